@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: [
+    ['react-native-unistyles/plugin', { root: 'src' }],
+    ['inline-import', { extensions: ['.sql'] }],
+  ],
+};

@@ -1,0 +1,43 @@
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@formatjs',
+  'phosphor-react-native',
+  'fast-check',
+  'pure-rand',
+  'hono',
+];
+const transformIgnorePatterns = [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`];
+
+/** Files named `*.test.tsx` render components, so they run once for each phone platform. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{src,dev,server,test,tools}/**/*.test.ts'],
+      transform: {
+        '\\.[cm]?[jt]sx?$': 'babel-jest',
+        '\\.(m4a|webp|png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};
