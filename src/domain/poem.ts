@@ -10,6 +10,18 @@ export const COLOR_GROUPS = ['blue', 'pink', 'yellow', 'green', 'orange'] as con
 
 export const poemNumberSchema = z.int().min(1).max(POEM_COUNT);
 
+/** Each kanji, or word whose reading does not divide, precedes its reading: `紅葉[もみぢ]踏[ふ]み`. */
+const rubyNotationSchema = z.string().regex(/^(?:[ぁ-ん ]|[一-龠々]+\[[ぁ-ん]+\])+$/);
+
+/** Another spelling or reading of one phrase. `kana` is historical. */
+const variantSchema = z.object({
+  phraseIndex: z.int().min(0).max(4),
+  text: z.string(),
+  kana: z.string(),
+});
+
+const authorAliasSchema = z.object({ name: z.string(), kana: z.string() });
+
 /** The fields that the prefatory poem shares with the hundred. A space separates phrases. */
 export const poemTextSchema = z.object({
   number: z.int().min(PREFACE_POEM_NUMBER).max(POEM_COUNT),
@@ -17,16 +29,25 @@ export const poemTextSchema = z.object({
   lower: z.string(),
   upperKana: z.string(),
   lowerKana: z.string(),
+  ruby: rubyNotationSchema,
   modernReading: z.string(),
   spokenReading: z.string(),
+  /** Hepburn without macrons. A space separates words and ` / ` separates phrases. */
+  romanization: z.string().regex(/^[A-Za-z /]+$/),
   author: z.string(),
   authorKana: z.string(),
+  authorRuby: rubyNotationSchema,
+  authorEnglish: z.string(),
   source: z.string(),
   sourceSection: z.string(),
+  audioUpper: z.string(),
+  audioLower: z.string(),
 });
 
 export const poemSchema = poemTextSchema.extend({
   number: poemNumberSchema,
+  variants: z.array(variantSchema),
+  authorAliases: z.array(authorAliasSchema),
   takingCardText: z.string(),
   decidingUpper: z.string(),
   decidingLower: z.string(),
