@@ -13,15 +13,29 @@ let serverProcess: ChildProcess;
 beforeAll(async () => {
   environment = await createTestEnvironment();
 });
-afterEach(() => serverProcess.kill('SIGKILL'));
+afterEach(() => serverProcess.kill());
 afterAll(() => environment.removeFiles());
 
-function spawnServer(entryPath: string, variables: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    env: { NODE_ENV: 'production', PORT: '0', ...variables },
+function spawnServer(command: string, args: string[], variables: Record<string, string> = {}) {
+  const child = spawn(command, args, {
+    env: {
+      PATH: process.env.PATH,
+      NODE_ENV: 'production',
+      HOST: '127.0.0.1',
+      PORT: '0',
+      ...variables,
+    },
   });
   serverProcess = child;
   return child;
+}
+
+function runStartScript(variables: Record<string, string>) {
+  return spawnServer(
+    'npm',
+    ['start', '--silent', '--no-update-notifier', '-w', 'server'],
+    variables,
+  );
 }
 
 async function readServerUrl(log: Readable): Promise<string> {
@@ -30,14 +44,14 @@ async function readServerUrl(log: Readable): Promise<string> {
 }
 
 test('a missing variable stops start-up and is named', async () => {
-  const child = spawnServer('server/src/main.ts', { ...environment.variables, SMTP_USER: '' });
+  const child = runStartScript({ ...environment.variables, SMTP_USER: '' });
   const [errorText, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
   expect(errorText).toContain('Invalid configuration:\n  SMTP_USER: is required\n');
   expect(exitCode).toBe(1);
 });
 
-test('the production entry serves until SIGTERM and then exits with 0', async () => {
-  const child = spawnServer('server/src/main.ts', environment.variables);
+test('npm start serves until npm receives SIGTERM, and then exits with 0', async () => {
+  const child = runStartScript(environment.variables);
   const response = await fetch(`${await readServerUrl(child.stdout)}/health`);
   expect(await response.json()).toEqual({ status: 'ok' });
 
@@ -46,7 +60,8 @@ test('the production entry serves until SIGTERM and then exits with 0', async ()
 });
 
 test('the dev entry records feedback in memory without any credentials', async () => {
-  const serverUrl = await readServerUrl(spawnServer('dev/server/index.ts').stdout);
+  const child = spawnServer(process.execPath, ['--import', 'tsx', 'dev/server/index.ts']);
+  const serverUrl = await readServerUrl(child.stdout);
   await fetch(`${serverUrl}/v1/feedback`, createJsonRequest(VALID_DRAFT));
   const response = await fetch(`${serverUrl}/dev/messages`);
   expect(await response.json()).toMatchObject([{ subject: '[百人一首] 札の誤り / Card error' }]);
