@@ -1,9 +1,11 @@
 /** 850 ms plus the silence at the edges of two verse clips is a pause of 1 s. */
 export const SILENCE_DURATIONS_MS = [500, 850, 5000, 10_000] as const;
 
+export type Verse = 'upper' | 'lower';
+
 /** A `deciding` clip is the upper verse, cut at the end of its deciding syllables. */
 export interface PoemClip {
-  kind: 'upper' | 'lower' | 'deciding';
+  kind: Verse | 'deciding';
   poemNumber: number;
 }
 
@@ -13,3 +15,9 @@ export interface SilenceClip {
 }
 
 export type Clip = PoemClip | SilenceClip;
+
+/** Returns the file name of `clip` without its extension, such as `017-upper` or `silence-850`. */
+export function getClipName(clip: Clip): string {
+  if (clip.kind === 'silence') return `silence-${clip.durationMs}`;
+  return `${String(clip.poemNumber).padStart(3, '0')}-${clip.kind}`;
+}
