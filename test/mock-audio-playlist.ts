@@ -111,9 +111,9 @@ export class MockAudioPlaylist {
 
   /** Advances the native player alone, without running any JavaScript timer. */
   advanceBy(durationMs: number) {
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TICK_MS) {
-      if (this.remainingLoadMs > 0) this.remainingLoadMs -= TICK_MS;
-      else if (this.wantsToPlay) this.playTick();
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs++) {
+      if (this.remainingLoadMs > 0) this.remainingLoadMs -= 1;
+      else if (this.wantsToPlay) this.playOneMillisecond();
     }
   }
 
@@ -127,8 +127,8 @@ export class MockAudioPlaylist {
     this.advanceBy(durationMs);
   }
 
-  private playTick() {
-    this.timeMs += TICK_MS;
+  private playOneMillisecond() {
+    this.timeMs += 1;
     if (this.timeMs < this.trackDurationMs) return;
     if (this.trackIndex === this.options.trackDurationsMs.length - 1) {
       this.hasEnded = true;
