@@ -1,0 +1,49 @@
+import { between, eq, sql } from 'drizzle-orm';
+
+import { getItemAt } from '../domain/arrays';
+import { countDaysBetween, type CalendarDate } from '../domain/calendar-date';
+import { createEmptyDailyLog, getStreakEndDate, type DailyLog } from '../domain/study/daily-log';
+import type { Database } from './database';
+import { dailyLogsTable } from './schema/study';
+
+export function readDailyLog(database: Database, date: CalendarDate): DailyLog {
+  const log = database.select().from(dailyLogsTable).where(eq(dailyLogsTable.date, date)).get();
+  return log ?? createEmptyDailyLog(date);
+}
+
+/** Returns the stored logs from `startDate` to `endDate`, both included. */
+export function readDailyLogs(
+  database: Database,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): DailyLog[] {
+  return database
+    .select()
+    .from(dailyLogsTable)
+    .where(between(dailyLogsTable.date, startDate, endDate))
+    .all();
+}
+
+export function writeDailyLog(database: Database, log: DailyLog): void {
+  database
+    .insert(dailyLogsTable)
+    .values(log)
+    .onConflictDoUpdate({ target: dailyLogsTable.date, set: log })
+    .run();
+}
+
+export function readStreakDayCount(database: Database, today: CalendarDate): number {
+  const endDate = getStreakEndDate(readDailyLog(database, today));
+  if (!readDailyLog(database, endDate).goalMet) return 0;
+
+  // The streak starts on the latest met day whose previous day is unmet. SQLite finds that day
+  // without passing years of rows to JavaScript.
+  const rows = database.all<{ startDate: CalendarDate }>(sql`
+    select date as startDate from daily_logs as log
+    where goal_met and date <= ${endDate} and not exists (
+      select 1 from daily_logs where goal_met and date = date(log.date, '-1 day')
+    )
+    order by date desc limit 1
+  `);
+  return countDaysBetween(getItemAt(rows, 0).startDate, endDate) + 1;
+}

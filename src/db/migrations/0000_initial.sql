@@ -1,0 +1,41 @@
+CREATE TABLE `custom_card_sets` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`name` text NOT NULL,
+	`poem_numbers` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`full_unlock` integer NOT NULL,
+	`purchased_at` integer NOT NULL,
+	`last_verified_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`section` text NOT NULL,
+	`key` text NOT NULL,
+	`value_json` text NOT NULL,
+	PRIMARY KEY(`section`, `key`)
+);
+--> statement-breakpoint
+CREATE TABLE `daily_logs` (
+	`date` text PRIMARY KEY NOT NULL,
+	`answer_count` integer NOT NULL,
+	`correct_count` integer NOT NULL,
+	`goal_met` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `poem_progress` (
+	`poem_number` integer PRIMARY KEY NOT NULL,
+	`level` integer NOT NULL,
+	`correct_count` integer NOT NULL,
+	`wrong_count` integer NOT NULL,
+	`last_seen` text NOT NULL,
+	`due_date` text NOT NULL,
+	`first_learned` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `title_awards` (
+	`title_id` text PRIMARY KEY NOT NULL,
+	`earned_at` integer NOT NULL
+);
