@@ -59,10 +59,14 @@ const ICON_INDEX = {
   allowTypeImports: true,
   message: 'Import one icon at a time from phosphor-react-native/src/icons.',
 };
+const UNISTYLES = {
+  name: 'react-native-unistyles',
+  message: 'The Unistyles Babel plugin processes only src/ui/layout.',
+};
 const RAW_PRIMITIVES = {
   name: 'react-native',
-  importNames: ['Text', 'TextInput', 'Image', 'Switch', 'Alert', 'StyleSheet', 'TouchableOpacity'],
-  message: 'Use the primitive from src/ui, and StyleSheet from react-native-unistyles.',
+  importNames: ['Text', 'TextInput', 'Image', 'Switch', 'Alert', 'Modal', 'TouchableOpacity'],
+  message: 'Use the primitive from src/ui.',
 };
 
 module.exports = defineConfig([
@@ -97,12 +101,19 @@ module.exports = defineConfig([
   {
     files: ['src/{app,features,hooks}/**'],
     rules: {
-      'no-restricted-imports': ['error', ICON_INDEX, RAW_PRIMITIVES, ...DEVICE_LIBRARIES],
+      'no-restricted-imports': [
+        'error',
+        ICON_INDEX,
+        UNISTYLES,
+        RAW_PRIMITIVES,
+        ...DEVICE_LIBRARIES,
+      ],
     },
   },
   {
     files: ['src/ui/**'],
-    rules: { 'no-restricted-imports': ['error', ICON_INDEX, ...DEVICE_LIBRARIES] },
+    ignores: ['src/ui/layout/**'],
+    rules: { 'no-restricted-imports': ['error', ICON_INDEX, UNISTYLES, ...DEVICE_LIBRARIES] },
   },
   {
     files: ['src/domain/**'],

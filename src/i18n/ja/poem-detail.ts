@@ -1,0 +1,4 @@
+import type { poemDetail as english } from '../en/poem-detail';
+import type { Japanese } from '../japanese';
+
+export const poemDetail: Japanese<typeof english> = {};

@@ -1,0 +1,50 @@
+import type { poem as english } from '../en/poem';
+import type { Japanese } from '../japanese';
+
+export const poem: Japanese<typeof english> = {
+  number: '{{poemNumber}}番',
+  poemCount_other: '{{count}}首',
+  cardCount_other: '{{count}}枚',
+  upperVerse: '上の句',
+  lowerVerse: '下の句',
+  decidingSyllables: '決まり字',
+  level: 'おぼえ度 {{level}} / 5',
+  statuses: { new: 'まだ', learning: '学習中', memorized: 'おぼえた' },
+  dueToday: 'きょう',
+  dueTomorrow: 'あした',
+  dueInDays: '{{dayCount}}日後',
+  themes: {
+    spring: '春',
+    summer: '夏',
+    autumn: '秋',
+    winter: '冬',
+    love: '恋',
+    moon: '月',
+    travel: '旅',
+  },
+  colorGroups: { blue: '青札', pink: '桃札', yellow: '黄札', green: '緑札', orange: '橙札' },
+  decidingLengths: {
+    length1: '一字決まり',
+    length2: '二字決まり',
+    length3: '三字決まり',
+    length4: '四字決まり',
+    length5: '五字決まり',
+    length6: '六字決まり',
+  },
+  cardSets: {
+    label: 'つかう札',
+    all: 'すべて',
+    missed: 'にがてな歌',
+    numbered: 'コース{{courseNumber}}',
+    deleted: 'えらんでいたセットは削除されたので、すべての札をつかいます。',
+  },
+  titles: {
+    memorized10: '歌の芽',
+    memorized25: '歌よみ',
+    memorized50: '歌人',
+    memorized75: '歌の匠',
+    memorized100: '歌聖',
+    oneSyllable: '一字決まりの達人',
+    longDeciding: '大山札の達人',
+  },
+};

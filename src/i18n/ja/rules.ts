@@ -1,0 +1,4 @@
+import type { rules as english } from '../en/rules';
+import type { Japanese } from '../japanese';
+
+export const rules: Japanese<typeof english> = {};

@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native';
+
+import { colors, type ColorName } from '../theme';
+
+export function Spinner({ label, color = 'secondary' }: { label: string; color?: ColorName }) {
+  return <ActivityIndicator aria-label={label} color={colors[color]} />;
+}

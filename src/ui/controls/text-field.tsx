@@ -1,0 +1,87 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Text } from '../text/text';
+import { useTextScale } from '../text/text-scale';
+import { useAnnouncement } from '../text/use-announcement';
+import { colors, radii, spacing } from '../theme';
+
+const FONT_SIZE = 16;
+
+interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
+  label: string;
+  errorMessage?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  errorMessage = null,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const fontSize = FONT_SIZE * useTextScale();
+  useAnnouncement(errorMessage);
+
+  return (
+    <View style={styles.field}>
+      <View style={[styles.box, (isFocused || errorMessage !== null) && styles.emphasizedBox]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          allowFontScaling={false}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.secondary}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, { fontSize }]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {errorMessage !== null && (
+        <Text role="alert" variant="label" color="secondary">
+          {errorMessage}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xxs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: 14,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  emphasizedBox: { borderColor: colors.secondary, boxShadow: `0 0 0 1px ${colors.secondary}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    paddingVertical: 10,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { height: 160, textAlignVertical: 'top' },
+});

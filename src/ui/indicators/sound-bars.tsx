@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+
+import { createRange, getItemAt } from '../../domain/arrays';
+import { AnimatedView } from '../motion/animated-view';
+import { colors, radii } from '../theme';
+
+const BAR_HEIGHTS = [10, 20, 28, 14, 22];
+const BAR_DELAY_MS = 110;
+const PULSE: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ scaleY: 1 }] }, to: { transform: [{ scaleY: 0.4 }] } },
+  animationDuration: 420,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
+export const SoundBars = memo(function SoundBars({
+  isPlaying,
+  barCount = 5,
+}: {
+  isPlaying: boolean;
+  barCount?: number;
+}) {
+  const isAnimated = !useReducedMotion() && isPlaying;
+  return (
+    <View style={styles.row}>
+      {createRange(barCount).map((index) => {
+        const patternIndex = index % BAR_HEIGHTS.length;
+        const pulse = { ...PULSE, animationDelay: patternIndex * BAR_DELAY_MS };
+        return (
+          <AnimatedView
+            key={index}
+            style={[
+              styles.bar,
+              { height: getItemAt(BAR_HEIGHTS, patternIndex) },
+              isAnimated && pulse,
+            ]}
+          />
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  bar: { width: 3, borderRadius: radii.round, backgroundColor: colors.primary },
+});

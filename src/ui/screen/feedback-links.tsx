@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../controls/icon';
+import { LinkRow } from '../controls/list-row';
+import { TextButton } from '../controls/text-button';
+import { Divider } from '../surfaces/panel';
+import { HeaderButton } from './header';
+
+interface FeedbackLinkProps {
+  /** The card that the user can report, or null while there is none. */
+  poemNumber: number | null;
+}
+
+/** With a `poemNumber` the form starts as a card error; the user can change it to any kind. */
+function openFeedbackForm(poemNumber: number | null): void {
+  router.navigate(poemNumber === null ? '/feedback' : `/feedback?poemNumber=${poemNumber}`);
+}
+
+export const ReportCardButton = memo(function ReportCardButton({
+  poemNumber,
+}: {
+  poemNumber: number;
+}) {
+  const { t } = useTranslation();
+  return (
+    <TextButton
+      variant="subtle"
+      icon={FlagIcon}
+      label={t('reportCardError')}
+      onPress={() => openFeedbackForm(poemNumber)}
+    />
+  );
+});
+
+export function FeedbackHeaderButton({ poemNumber }: FeedbackLinkProps) {
+  const { t } = useTranslation();
+  return (
+    <HeaderButton
+      icon={FlagIcon}
+      label={t(poemNumber === null ? 'sendFeedback' : 'reportCardError')}
+      onPress={() => openFeedbackForm(poemNumber)}
+    />
+  );
+}
+
+/** Rows for the `ListPanel` of a pause sheet. */
+export function FeedbackRows({ poemNumber }: FeedbackLinkProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {poemNumber !== null && (
+        <>
+          <LinkRow
+            title={t('reportCardError')}
+            leading={<Icon glyph={FlagIcon} color="secondary" />}
+            onPress={() => openFeedbackForm(poemNumber)}
+          />
+          <Divider />
+        </>
+      )}
+      <LinkRow
+        title={t('sendFeedback')}
+        leading={<Icon glyph={EnvelopeSimpleIcon} color="secondary" />}
+        onPress={() => openFeedbackForm(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconGlyph } from '../controls/icon';
+import { Touchable } from '../controls/touchable';
+import { LockBadge } from '../indicators/lock-badge';
+import { Text } from '../text/text';
+import { useAnnouncement } from '../text/use-announcement';
+import { colors, radii, spacing } from '../theme';
+
+interface NoticeTextProps {
+  title?: string;
+  message?: string;
+}
+
+function NoticeText({ title, message }: NoticeTextProps) {
+  return (
+    <View style={styles.texts}>
+      {title !== undefined && (
+        <Text variant="label" color="secondary">
+          {title}
+        </Text>
+      )}
+      {message !== undefined && (
+        <Text variant="caption" size={14} color="secondary">
+          {message}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface NoticeProps extends NoticeTextProps {
+  icon?: IconGlyph;
+  /** An alert reports the outcome of an action, and a screen reader announces it. */
+  isAlert?: boolean;
+}
+
+export function Notice({
+  title,
+  message,
+  isAlert = false,
+  icon = isAlert ? WarningCircleIcon : InfoIcon,
+}: NoticeProps) {
+  useAnnouncement(isAlert ? [title, message].join(' ').trim() : null);
+  return (
+    <View accessible role={isAlert ? 'alert' : undefined} style={styles.notice}>
+      <Icon glyph={icon} color="secondary" />
+      <NoticeText title={title} message={message} />
+    </View>
+  );
+}
+
+/** Says what the purchase would open here. */
+export function LockNotice({ message, onPress }: { message: string; onPress: () => void }) {
+  return (
+    <Touchable label={message} onPress={() => onPress()} style={styles.notice}>
+      <LockBadge />
+      <NoticeText message={message} />
+      <Icon glyph={CaretRightIcon} color="secondary" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.secondaryMuted,
+  },
+  texts: { flex: 1, gap: 2 },
+});

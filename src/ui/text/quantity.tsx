@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../theme';
+import { Text } from './text';
+
+const MAX_NUMERAL_SCALE = 1.3;
+
+interface QuantityProps {
+  value: number | string;
+  prefix?: string;
+  unit?: string;
+  size?: number;
+  color?: ColorName;
+  unitColor?: ColorName;
+}
+
+/** A large numeral with a small unit, which a screen reader reads as one phrase. */
+export function Quantity({
+  value,
+  prefix,
+  unit,
+  size = 26,
+  color = 'text',
+  unitColor = color,
+}: QuantityProps) {
+  return (
+    <View accessible style={styles.row}>
+      {!!prefix && (
+        <Text variant="label" color={unitColor}>
+          {prefix}
+        </Text>
+      )}
+      <Text variant="score" size={size} color={color} maxScale={MAX_NUMERAL_SCALE}>
+        {value}
+      </Text>
+      {!!unit && (
+        <Text variant="label" color={unitColor}>
+          {unit}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 3 },
+});
