@@ -1,0 +1,3 @@
+import type { Scenario } from './scenario';
+
+export const flashcardScenarios = {} satisfies Record<string, Scenario>;

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+export const DEVICES = {
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  folded: { width: 344, height: 882, insets: { top: 32, bottom: 16 } },
+  unfolded: { width: 840, height: 700, insets: { top: 32, bottom: 16 } },
+  tablet: { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
+};
+
+export type DeviceName = keyof typeof DEVICES;
+
+/** Sets the size and the safe-area insets of the window. */
+export async function emulateDevice(page: Page, deviceName: DeviceName): Promise<void> {
+  const { width, height, insets } = DEVICES[deviceName];
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+}

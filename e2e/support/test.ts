@@ -1,0 +1,20 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+export { expect };
+
+/** Every test fails on a console error, an uncaught exception or a request to another origin. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') errors.push(message.text());
+    });
+    page.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) errors.push(`Request to ${url}`);
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,4 @@
+import { registerApp } from './src/register-app';
+import { createProductionServices } from './src/services/production-services';
+
+registerApp(createProductionServices);

@@ -1,0 +1,15 @@
+import { RootStack } from '../features/navigation/root-stack';
+import { AppProviders } from '../features/startup/app-providers';
+
+export { CrashScreen as ErrorBoundary } from '../features/startup/crash-screen';
+
+/** Puts the tabs under a deep-linked screen, so that it has a screen to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
+  );
+}

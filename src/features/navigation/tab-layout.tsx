@@ -1,0 +1,21 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { useLayout } from '../../ui/layout/use-layout';
+import { CoveredEdgeContext } from '../../ui/screen/screen';
+import { TabBar, TABS } from './tab-bar';
+
+export function TabLayout() {
+  const tabBarPosition = useLayout().isWide ? 'left' : 'bottom';
+  return (
+    <CoveredEdgeContext value={tabBarPosition}>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition }}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </CoveredEdgeContext>
+  );
+}

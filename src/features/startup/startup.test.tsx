@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+
+import { pressControl, renderApp } from '../../../test/render-app';
+import { PHONE_WINDOW } from '../../../test/window';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+test('starting over keeps the corrupt file', async () => {
+  const { services } = await renderApp({ scenarios: ['corruptDatabase'] });
+  await pressControl('Start over');
+  expect(services.databaseFile.archivedFiles).toEqual([new Uint8Array(4096).fill(0xff)]);
+});
+
+test('a corrupt database is reported, and starting over opens the app', async () => {
+  await renderApp({ scenarios: ['corruptDatabase'] });
+  expect(screen.getByText('Your records cannot be read')).toBeOnTheScreen();
+  await pressControl('Start over');
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('records of a newer release are refused with a request to update', async () => {
+  await renderApp({ scenarios: ['newerSchema'] });
+  expect(screen.getByText('Please update the app')).toBeOnTheScreen();
+});
+
+test('an error during rendering offers a restart', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await renderApp({ scenarios: ['renderError'] });
+  consoleError.mockRestore();
+  jest.spyOn(console, 'error');
+
+  await pressControl('Restart');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test('an unknown link leads back to Home', async () => {
+  await renderApp({ url: '/no/such/page' });
+  await pressControl('Go to Home');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test.each([
+  [1, 20.8],
+  [1.25, 26],
+  [3, 32],
+])(
+  'the largest text size at system font scale %d sets body text in %d',
+  async (fontScale, fontSize) => {
+    await renderApp({
+      url: '/unknown',
+      scenarios: ['largestText'],
+      window: { ...PHONE_WINDOW, fontScale },
+    });
+    expect(screen.getByText('The link may be mistyped.')).toHaveStyle({ fontSize });
+  },
+);

@@ -1,0 +1,5 @@
+export type HapticEffect = 'light' | 'medium' | 'heavy' | 'success' | 'warning';
+
+export interface HapticsService {
+  playEffect(effect: HapticEffect): void;
+}

@@ -1,0 +1,37 @@
+import { createContext, use } from 'react';
+
+import type { DatabaseFile } from '../db/database';
+import type { AudioService } from '../domain/playback';
+import type { RandomSource } from '../domain/random';
+import type { Clock } from './device/clock';
+import type { HapticsService } from './device/haptics-service';
+import type { VolumeService } from './device/volume-service';
+import type { FeedbackService } from './feedback/feedback-service';
+import type { PurchaseService } from './purchase/purchase-service';
+
+export interface AppInfo {
+  version: string;
+  privacyPolicyUrl: string;
+  legalNoticeUrl: string;
+}
+
+/** Everything outside the app's own code. The entry point decides the implementations. */
+export interface Services {
+  appInfo: AppInfo;
+  audio: AudioService;
+  clock: Clock;
+  databaseFile: DatabaseFile;
+  feedback: FeedbackService;
+  haptics: HapticsService;
+  purchase: PurchaseService;
+  random: RandomSource;
+  volume: VolumeService;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
