@@ -1,0 +1,6 @@
+export interface FlashcardResult {
+  startedAt: Date;
+  poemNumbers: number[];
+  missedPoemNumbers: number[];
+  totalTimeMs: number;
+}
