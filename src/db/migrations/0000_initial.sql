@@ -11,6 +11,15 @@ CREATE TABLE `entitlement` (
 	`last_verified_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `flashcard_results` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`started_at` integer NOT NULL,
+	`poem_numbers` text NOT NULL,
+	`missed_poem_numbers` text NOT NULL,
+	`total_time_ms` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `flashcard_results_best_time` ON `flashcard_results` (`poem_numbers`,`missed_poem_numbers`,`total_time_ms`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`section` text NOT NULL,
 	`key` text NOT NULL,
