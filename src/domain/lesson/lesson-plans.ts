@@ -1,0 +1,71 @@
+import type { CardSet } from '../card-sets';
+import { isCourseLocked, removeLockedPoems } from '../locks';
+import { ALL_POEM_NUMBERS } from '../poem';
+import { shuffleItems } from '../random';
+import { filterByStudyStatus, getDuePoemNumbers } from '../study/progress';
+import type { LessonPlan } from './lesson';
+import { generateQuestions, type StudyContext } from './questions';
+
+const LESSON_POEM_COUNT = 5;
+const MAX_LESSON_DUE_POEM_COUNT = 5;
+const MAX_REVIEW_POEM_COUNT = 10;
+const MAX_REVIEW_QUESTIONS_PER_POEM = 2;
+
+function getAvailablePoemNumbers(course: CardSet, { isUnlocked }: StudyContext): number[] {
+  return isCourseLocked(course, isUnlocked)
+    ? []
+    : removeLockedPoems(course.poemNumbers, isUnlocked);
+}
+
+/** Returns the next unseen poems of `course`, which Learn shows as cards. */
+export function selectNewPoemNumbers(course: CardSet, context: StudyContext): number[] {
+  const poemNumbers = getAvailablePoemNumbers(course, context);
+  return filterByStudyStatus(poemNumbers, context.progressByPoem, 'new').slice(
+    0,
+    LESSON_POEM_COUNT,
+  );
+}
+
+/** Returns the due poems of every course, oldest first. */
+export function selectDuePoemNumbers({
+  progressByPoem,
+  isUnlocked,
+  today,
+}: StudyContext): number[] {
+  return getDuePoemNumbers(removeLockedPoems(ALL_POEM_NUMBERS, isUnlocked), progressByPoem, today);
+}
+
+/** Poems not answered today come first, then the lowest level, with ties at random. */
+function sortForPractice(course: CardSet, context: StudyContext): number[] {
+  const { progressByPoem, today, random } = context;
+  const getLevel = (poemNumber: number) => progressByPoem.get(poemNumber)?.level ?? 0;
+  const isSeenToday = (poemNumber: number) => progressByPoem.get(poemNumber)?.lastSeen === today;
+  return shuffleItems(getAvailablePoemNumbers(course, context), random).sort(
+    (first, second) =>
+      Number(isSeenToday(first)) - Number(isSeenToday(second)) ||
+      getLevel(first) - getLevel(second),
+  );
+}
+
+export function planNewLesson(course: CardSet, context: StudyContext): LessonPlan {
+  const requiredPoemNumbers = [
+    ...shuffleItems(selectNewPoemNumbers(course, context), context.random),
+    ...selectDuePoemNumbers(context).slice(0, MAX_LESSON_DUE_POEM_COUNT),
+  ];
+  const poemCount = Math.max(LESSON_POEM_COUNT, requiredPoemNumbers.length);
+  const poemNumbers = [...new Set([...requiredPoemNumbers, ...sortForPractice(course, context)])];
+  const questions = generateQuestions(poemNumbers.slice(0, poemCount), context);
+  return { kind: 'new', courseId: course.id, questions };
+}
+
+export function planPracticeLesson(course: CardSet, context: StudyContext): LessonPlan {
+  const poemNumbers = sortForPractice(course, context).slice(0, LESSON_POEM_COUNT);
+  const questions = generateQuestions(poemNumbers, context);
+  return { kind: 'practice', courseId: course.id, questions };
+}
+
+export function planReviewLesson(context: StudyContext): LessonPlan {
+  const poemNumbers = selectDuePoemNumbers(context).slice(0, MAX_REVIEW_POEM_COUNT);
+  const questions = generateQuestions(poemNumbers, context, MAX_REVIEW_QUESTIONS_PER_POEM);
+  return { kind: 'review', courseId: null, questions };
+}
