@@ -20,6 +20,16 @@ CREATE TABLE `flashcard_results` (
 );
 --> statement-breakpoint
 CREATE INDEX `flashcard_results_best_time` ON `flashcard_results` (`poem_numbers`,`missed_poem_numbers`,`total_time_ms`);--> statement-breakpoint
+CREATE TABLE `lesson_sessions` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`course_id` text,
+	`started_at` integer NOT NULL,
+	`finished_at` integer,
+	`questions` text NOT NULL,
+	`earned_title_ids` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`section` text NOT NULL,
 	`key` text NOT NULL,
