@@ -1,6 +1,7 @@
 import type { Poem } from '../poem';
 import { getPhrases } from './phrases';
-import { getRubyPhrases, isDecidingSegment, joinSegmentTexts } from './ruby';
+import { countDecidingCharacters, getRubyPhrases } from './ruby';
+import type { DecidingLengths } from './ruby';
 
 /** `deciding + rest` is the whole verse, with a space between phrases. */
 export interface DecidingSplit {
@@ -26,6 +27,14 @@ function getSounds(poem: Poem): string {
   return poem.spokenReading.replaceAll(' ', '');
 }
 
+/** Returns the lengths of both verses' deciding syllables among all hundred poems. */
+export function getDecidingLengths(poem: Poem): DecidingLengths {
+  return {
+    upperDecidingLength: poem.decidingLength,
+    lowerDecidingLength: poem.decidingLower.length,
+  };
+}
+
 /** Returns the players' conventional spelling of deciding syllables shortened to `decidingLength`. */
 export function spellDecidingSyllables(poem: Poem, decidingLength: number): string {
   return poem.decidingUpper.slice(0, decidingLength);
@@ -38,8 +47,8 @@ export function splitUpperKana(poem: Poem, decidingLength = poem.decidingLength)
 
 /** Splits the lower verse, as written with kanji, after the last character that is deciding. */
 export function splitLowerText(poem: Poem): DecidingSplit {
-  const segments = getRubyPhrases(poem, 'lower', { lower: poem.decidingLower.length }).flat();
-  return splitVerse(poem.lower, joinSegmentTexts(segments.filter(isDecidingSegment)).length);
+  const segments = getRubyPhrases(poem, 'lower', getDecidingLengths(poem)).flat();
+  return splitVerse(poem.lower, countDecidingCharacters(segments));
 }
 
 /** Deciding syllables end in the first or the second phrase, so they span at most one space. */

@@ -31,3 +31,8 @@ export function getPhrases(
 export function getVerseOfPhrase(phraseIndex: number): Verse {
   return phraseIndex < PHRASE_INDEXES.upper.length ? 'upper' : 'lower';
 }
+
+/** Returns the text that a screen reader pronounces correctly, with a space between phrases. */
+export function getModernReading(poem: PoemText, verse: VerseSelection): string {
+  return getPhrases(poem, 'modern', verse).join(' ');
+}

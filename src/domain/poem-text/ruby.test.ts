@@ -20,12 +20,15 @@ test('marks nothing without deciding lengths', () => {
 });
 
 test('marks the start of each verse', () => {
-  const phrases = getRubyPhrases(getPoem(9), 'both', { upper: 3, lower: 4 });
+  const phrases = getRubyPhrases(getPoem(9), 'both', {
+    upperDecidingLength: 3,
+    lowerDecidingLength: 4,
+  });
   expect(getDecidingTexts(phrases)).toEqual(['花の', '', '', 'わが身世', '']);
 });
 
 test('splits a run of kana where the deciding syllables end', () => {
-  expect(getRubyPhrases(getPoem(17), 'upper', { upper: 2 })[0]).toEqual([
+  expect(getRubyPhrases(getPoem(17), 'upper', { upperDecidingLength: 2 })[0]).toEqual([
     { text: 'ちは', ruby: '', decidingKanaCount: 2 },
     { text: 'やぶる', ruby: '', decidingKanaCount: 0 },
   ]);
@@ -33,7 +36,7 @@ test('splits a run of kana where the deciding syllables end', () => {
 
 test('marks なにはが in poem 19, ending inside a kanji', () => {
   const poem = getPoem(19);
-  expect(getRubyPhrases(poem, 'upper', { upper: poem.decidingLength })[0]).toEqual([
+  expect(getRubyPhrases(poem, 'upper', { upperDecidingLength: poem.decidingLength })[0]).toEqual([
     { text: '難波', ruby: 'なには', decidingKanaCount: 3 },
     { text: '潟', ruby: 'がた', decidingKanaCount: 1 },
   ]);
@@ -41,7 +44,7 @@ test('marks なにはが in poem 19, ending inside a kanji', () => {
 
 test('marks あさぼらけ あ in poem 31, across a phrase break', () => {
   const poem = getPoem(31);
-  const phrases = getRubyPhrases(poem, 'upper', { upper: poem.decidingLength });
+  const phrases = getRubyPhrases(poem, 'upper', { upperDecidingLength: poem.decidingLength });
   expect(phrases.flat().filter(isDecidingSegment)).toEqual([
     { text: '朝', ruby: 'あさ', decidingKanaCount: 2 },
     { text: 'ぼらけ', ruby: '', decidingKanaCount: 3 },

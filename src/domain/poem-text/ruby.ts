@@ -1,6 +1,6 @@
 import type { PoemText } from '../poem';
 import { getPhrases } from './phrases';
-import type { Verse, VerseSelection } from './phrases';
+import type { VerseSelection } from './phrases';
 
 export interface RubySegment {
   text: string;
@@ -11,7 +11,10 @@ export interface RubySegment {
 }
 
 /** The number of kana to mark at the start of each verse. */
-export type DecidingLengths = Partial<Record<Verse, number>>;
+export interface DecidingLengths {
+  upperDecidingLength?: number;
+  lowerDecidingLength?: number;
+}
 
 const SEGMENT_PATTERN = /([ぁ-ん]+|[^[]+)(?:\[(.+?)\])?/g;
 
@@ -35,7 +38,7 @@ export function getRubyPhrases(
       ...getRubyPhrases(poem, 'lower', decidingLengths),
     ];
   }
-  let remainingKanaCount = decidingLengths[verse] ?? 0;
+  let remainingKanaCount = decidingLengths[`${verse}DecidingLength`] ?? 0;
   return getPhrases(poem, 'rubyNotation', verse).map((notation) =>
     parseRuby(notation).flatMap((segment) => {
       const kanaCount = Math.min(remainingKanaCount, (segment.ruby || segment.text).length);
@@ -61,4 +64,9 @@ export function joinSegmentTexts(segments: readonly RubySegment[]): string {
 
 export function isDecidingSegment(segment: RubySegment): boolean {
   return segment.decidingKanaCount > 0;
+}
+
+/** A kanji counts as deciding when any part of its reading is. */
+export function countDecidingCharacters(segments: readonly RubySegment[]): number {
+  return joinSegmentTexts(segments.filter(isDecidingSegment)).length;
 }

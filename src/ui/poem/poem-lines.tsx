@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PoemText } from '../../domain/poem';
+import { getPhrases, type Verse } from '../../domain/poem-text/phrases';
+import { Text } from '../text/text';
+import { spacing } from '../theme';
+
+const VERSES: Verse[] = ['upper', 'lower'];
+
+interface PoemLinesProps {
+  poem: PoemText;
+  /** The size before text scaling. */
+  fontSize?: number;
+}
+
+/** The list form of a poem: a line for each verse, which wraps between phrases. */
+export const PoemLines = memo(function PoemLines({ poem, fontSize }: PoemLinesProps) {
+  return (
+    <View>
+      {VERSES.map((verse) => (
+        <View key={verse} style={[styles.line, verse === 'lower' && styles.indented]}>
+          {getPhrases(poem, 'kanji', verse).map((phrase, index) => (
+            <Text key={index} variant="poem" size={fontSize} style={styles.phrase}>
+              {phrase}
+            </Text>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  indented: { paddingLeft: spacing.md },
+  phrase: { maxWidth: '100%' },
+});
