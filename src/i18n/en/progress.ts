@@ -1,1 +1,49 @@
-export const progress = {} as const;
+export const progress = {
+  empty: {
+    message: 'Your progress appears here after your first lesson.',
+    action: 'Choose a course',
+  },
+  titles: {
+    label: 'Title',
+    heading: 'Titles',
+    none: 'None yet',
+    next_one: '{{count}} more poem to “{{title}}”',
+    next_other: '{{count}} more poems to “{{title}}”',
+    allEarned: 'You have earned every title',
+    showAll: 'Titles: {{earnedCount}} of {{titleCount}} earned',
+    earned: 'Earned',
+    remaining: '{{poemCount}} to go',
+    captions: { memorized: '{{poemCount}}', oneSyllable: '1 syl.', longDeciding: '6 syl.' },
+    requirements: {
+      memorized: 'Memorize {{poemCount}} poems',
+      oneSyllable: 'Memorize all {{poemCount}} one-syllable poems',
+      longDeciding: 'Memorize all {{poemCount}} six-syllable poems',
+    },
+  },
+  poems: {
+    label: 'Memorized',
+    total: '/ {{poemCount}}',
+    hint: 'Each poem turns a deeper green as you learn it.',
+  },
+  calendar: {
+    month: '{{monthName}} {{year}}',
+    day: '{{monthName}} {{dayNumber}}',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    streakUnit: 'day streak',
+    streak_one: 'Streak: {{count}} day',
+    streak_other: 'Streak: {{count}} days',
+    today: 'Today',
+    statuses: { goalMet: 'Goal met', studied: 'Studied' },
+    hint: 'No study days this month. A blossom marks each day you meet your goal.',
+    weekdays: {
+      sunday: 'Sun',
+      monday: 'Mon',
+      tuesday: 'Tue',
+      wednesday: 'Wed',
+      thursday: 'Thu',
+      friday: 'Fri',
+      saturday: 'Sat',
+    },
+  },
+} as const;

@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { createRange } from '../../domain/arrays';
+import { ALL_POEM_NUMBERS, POEM_COUNT } from '../../domain/poem';
+import { filterByStudyStatus, MAX_LEVEL, type ProgressByPoem } from '../../domain/study/progress';
+import { Touchable } from '../../ui/controls/touchable';
+import { Panel } from '../../ui/surfaces/panel';
+import { Quantity } from '../../ui/text/quantity';
+import { Text } from '../../ui/text/text';
+import { levelColors, spacing, type ColorName } from '../../ui/theme';
+import { PanelHeader } from './panel-header';
+import { useGridMetrics } from './use-grid-metrics';
+
+const COLUMN_COUNT = 10;
+const CELL_MARGIN = 1.5;
+const POEM_NUMBER_ROWS = createRange(POEM_COUNT / COLUMN_COUNT).map((rowIndex) =>
+  ALL_POEM_NUMBERS.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+);
+
+interface PoemCellProps {
+  poemNumber: number;
+  /** Undefined for a new poem. */
+  level: number | undefined;
+  label: string;
+  metrics: ReturnType<typeof useGridMetrics>;
+}
+
+function getNumberColor(level: number | undefined): ColorName {
+  if (level === undefined) return 'textSecondary';
+  return level === MAX_LEVEL ? 'onSecondary' : 'text';
+}
+
+const PoemCell = memo(function PoemCell({ poemNumber, level, label, metrics }: PoemCellProps) {
+  return (
+    <Touchable
+      label={label}
+      hitSlop={CELL_MARGIN}
+      onPress={() => router.navigate(`/poems/${poemNumber}`)}
+      style={[styles.cell, { backgroundColor: levelColors[level ?? 0] }]}
+    >
+      <Text
+        variant="label"
+        size={metrics.fontSize}
+        maxScale={metrics.maxTextScale}
+        color={getNumberColor(level)}
+      >
+        {poemNumber}
+      </Text>
+    </Touchable>
+  );
+});
+
+function LevelLegend() {
+  const { t } = useTranslation('poem');
+  return (
+    <View aria-hidden style={styles.legend}>
+      <Text variant="micro" color="textSecondary" maxScale={1.3}>
+        {t('statuses.new')}
+      </Text>
+      <View style={styles.swatches}>
+        {levelColors.map((backgroundColor) => (
+          <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
+        ))}
+      </View>
+      <Text variant="micro" color="textSecondary" maxScale={1.3}>
+        {t('statuses.memorized')}
+      </Text>
+    </View>
+  );
+}
+
+export function PoemLevelsPanel({ progressByPoem }: { progressByPoem: ProgressByPoem }) {
+  const { t } = useTranslation(['progress', 'poem']);
+  const metrics = useGridMetrics();
+  const memorizedCount = filterByStudyStatus(ALL_POEM_NUMBERS, progressByPoem, 'memorized').length;
+
+  function renderCell(poemNumber: number) {
+    const level = progressByPoem.get(poemNumber)?.level;
+    const status = level === undefined ? t('poem:statuses.new') : t('poem:level', { level });
+    const label = `${t('poem:number', { poemNumber })}, ${status}`;
+    return (
+      <PoemCell
+        key={poemNumber}
+        poemNumber={poemNumber}
+        level={level}
+        label={label}
+        metrics={metrics}
+      />
+    );
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <PanelHeader
+        label={t('poems.label')}
+        value={
+          <Quantity
+            value={memorizedCount}
+            unit={t('poems.total', { poemCount: POEM_COUNT })}
+            size={24}
+          />
+        }
+        trailing={<LevelLegend />}
+      />
+      <View style={styles.grid}>
+        {POEM_NUMBER_ROWS.map((poemNumbers, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {poemNumbers.map(renderCell)}
+          </View>
+        ))}
+      </View>
+      {progressByPoem.size === 0 && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('poems.hint')}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.xs },
+  grid: { flexGrow: 1, margin: -CELL_MARGIN },
+  row: { flexGrow: 1, flexDirection: 'row' },
+  cell: {
+    flex: 1,
+    minHeight: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: CELL_MARGIN,
+    borderRadius: 5,
+  },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  swatches: { flexDirection: 'row', gap: 2 },
+  swatch: { width: 8, height: 11, borderRadius: 2 },
+});
