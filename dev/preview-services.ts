@@ -6,6 +6,7 @@ import { createExpoAudioService } from '../src/services/audio/expo-audio-service
 import { systemClock, type Clock } from '../src/services/device/clock';
 import type { Services } from '../src/services/services';
 import { createFakeServices } from './fakes/fake-services';
+import { PreviewTimePicker } from './fakes/preview-time-picker';
 import { getScenario } from './scenarios';
 import { applyScenarios } from './scenarios/scenario';
 
@@ -49,5 +50,5 @@ export async function createPreviewServices(): Promise<Services> {
     localStorage.setItem(STORAGE_KEY, services.databaseFile.exportBytes().toBase64());
   });
 
-  return { ...services, audio: await createExpoAudioService() };
+  return { ...services, audio: await createExpoAudioService(), TimePicker: PreviewTimePicker };
 }

@@ -8,6 +8,8 @@ import { createFakeAudioService } from './fake-audio-service';
 import { createFakeFeedbackService } from './fake-feedback-service';
 import { createFakeHapticsService } from './fake-haptics-service';
 import { createFakePurchaseService } from './fake-purchase-service';
+import { createFakeReminderService } from './fake-reminder-service';
+import { FakeTimePicker } from './fake-time-picker';
 import { createFakeVolumeService } from './fake-volume-service';
 import { createSqlJsDatabaseFile } from './sql-js-database-file';
 
@@ -22,6 +24,8 @@ export function createFakeServices(sqlJs: SqlJsStatic, clock: Clock, seed: numbe
     haptics: createFakeHapticsService(),
     purchase: createFakePurchaseService(),
     random: createSeededRandom(seed),
+    reminder: createFakeReminderService(),
+    TimePicker: FakeTimePicker,
     volume: createFakeVolumeService(),
   } satisfies Services;
 }

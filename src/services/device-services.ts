@@ -3,6 +3,8 @@ import { createExpoDatabaseFile } from './database/expo-database-file';
 import { systemClock } from './device/clock';
 import { expoHapticsService } from './device/expo-haptics-service';
 import { createNativeVolumeService } from './device/native-volume-service';
+import { createExpoReminderService } from './reminder/expo-reminder-service';
+import { NativeTimePicker } from './reminder/native-time-picker';
 
 /** Creates the services that need a phone, but neither configuration nor a network. */
 export async function createDeviceServices() {
@@ -15,6 +17,8 @@ export async function createDeviceServices() {
     databaseFile: createExpoDatabaseFile(),
     haptics: expoHapticsService,
     random: Math.random,
+    reminder: createExpoReminderService(),
+    TimePicker: NativeTimePicker,
     volume,
   };
 }

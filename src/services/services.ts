@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type ComponentType } from 'react';
 
 import type { DatabaseFile } from '../db/database';
 import type { AudioService } from '../domain/playback';
@@ -8,6 +8,8 @@ import type { HapticsService } from './device/haptics-service';
 import type { VolumeService } from './device/volume-service';
 import type { FeedbackService } from './feedback/feedback-service';
 import type { PurchaseService } from './purchase/purchase-service';
+import type { ReminderService } from './reminder/reminder-service';
+import type { TimePickerProps } from './reminder/time-picker';
 
 export interface AppInfo {
   version: string;
@@ -25,6 +27,8 @@ export interface Services {
   haptics: HapticsService;
   purchase: PurchaseService;
   random: RandomSource;
+  reminder: ReminderService;
+  TimePicker: ComponentType<TimePickerProps>;
   volume: VolumeService;
 }
 

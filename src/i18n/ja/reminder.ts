@@ -1,4 +1,17 @@
 import type { reminder as english } from '../en/reminder';
 import type { Japanese } from '../japanese';
 
-export const reminder: Japanese<typeof english> = {};
+export const reminder: Japanese<typeof english> = {
+  title: '毎日のお知らせ',
+  subtitle: '目標を達成した日は とどきません',
+  time: 'お知らせの時刻',
+  failures: {
+    permissionDenied: '通知が許可されていないため、お知らせはオフです。',
+    schedulingFailed: 'お知らせを設定できませんでした。オンにしなおしてください。',
+  },
+  openSystemSettings: '端末の設定をひらく',
+  notification: {
+    title: 'きょうの歌の時間です',
+    body: 'レッスンをひとつ、いかがですか。',
+  },
+};

@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { Text } from '../../ui/text/text';
+import { spacing } from '../../ui/theme';
+
+type ChoiceRowProps<Value> = ComponentProps<typeof SegmentedControl<Value>> & {
+  subtitle?: string;
+  children?: ReactNode;
+};
+
+export function ChoiceRow<Value>({ subtitle, children, ...controlProps }: ChoiceRowProps<Value>) {
+  return (
+    <View style={styles.row}>
+      <View>
+        <Text variant="bodyBold">{controlProps.label}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <SegmentedControl {...controlProps} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: 14 },
+});

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoem } from '../../content/poems';
+import { getItemAt } from '../../domain/arrays';
+import { LANGUAGE_SETTINGS, TEXT_SCALES } from '../../domain/settings';
+import { useSettings } from '../../hooks/use-settings';
+import { ToggleRow } from '../../ui/controls/toggle-row';
+import { Text } from '../../ui/text/text';
+import { colors, radii, spacing } from '../../ui/theme';
+import { ChoiceRow } from './choice-row';
+import { TitledPanel } from './titled-panel';
+
+/** In the order of `TEXT_SCALES`. */
+const TEXT_SIZE_NAMES = ['standard', 'large', 'largest'] as const;
+const SAMPLE_POEM = getPoem(1);
+
+export function DisplaySettings() {
+  const { t } = useTranslation('settings');
+  const [settings, updateSettings] = useSettings();
+
+  return (
+    <TitledPanel title={t('sections.display')}>
+      <ToggleRow
+        title={t('seasonalDecor.title')}
+        subtitle={t('seasonalDecor.subtitle')}
+        isOn={settings.seasonalDecor}
+        onChange={(seasonalDecor) => updateSettings({ seasonalDecor })}
+      />
+      <ToggleRow
+        title={t('noVoicingMarks.title')}
+        subtitle={t('noVoicingMarks.subtitle')}
+        isOn={settings.noVoicingMarks}
+        onChange={(noVoicingMarks) => updateSettings({ noVoicingMarks })}
+      />
+      <ChoiceRow
+        label={t('textSize.title')}
+        options={TEXT_SCALES.map((value, index) => ({
+          value,
+          label: t(`textSize.${getItemAt(TEXT_SIZE_NAMES, index)}`),
+        }))}
+        selectedValue={settings.textScale}
+        onSelect={(textScale) => updateSettings({ textScale })}
+      >
+        <View style={styles.sample}>
+          <Text variant="label" size={12} color="accentText">
+            {t('textSize.sample')}
+          </Text>
+          <Text variant="poem">{SAMPLE_POEM.upper}</Text>
+        </View>
+      </ChoiceRow>
+      <ChoiceRow
+        label={t('language.title')}
+        options={LANGUAGE_SETTINGS.map((value) => ({ value, label: t(`language.${value}`) }))}
+        selectedValue={settings.language}
+        onSelect={(language) => updateSettings({ language })}
+      />
+    </TitledPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  sample: {
+    gap: 2,
+    padding: spacing.sm,
+    borderRadius: radii.input,
+    backgroundColor: colors.background,
+  },
+});
