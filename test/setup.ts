@@ -1,3 +1,4 @@
+import './hermes-globals';
 import 'react-native-unistyles/mocks';
 
 import { installAppState } from './app-state';

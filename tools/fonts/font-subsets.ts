@@ -8,10 +8,16 @@ const RUNTIME_CODE_POINT_RANGES = [
 ] as const;
 const RUNTIME_CHARACTERS = '年月日火水木金土曜時分秒午前後¥￥€£';
 
+/** Old forms in two author aliases. Search matches them, but Zen Maru Gothic has no glyphs. */
+const SEARCH_ONLY_CHARACTERS = '鸕蟬';
+
 const MINCHO_PACKAGE = 'node_modules/@expo-google-fonts/shippori-mincho';
 const GOTHIC_PACKAGE = 'node_modules/@expo-google-fonts/zen-maru-gothic';
 
-const INTERFACE_FILES = ['src/**/*.{ts,tsx}', 'assets/poems/{poems,preface}.json'];
+const INTERFACE_FILES = [
+  'src/{features,i18n,ui,domain/poem-text}/**/*.{ts,tsx}',
+  'assets/poems/{poems,preface}.json',
+];
 const REFERENCE_FILES = 'assets/poems/reference.*.json';
 
 /** Only the body font shows the reference text, which has most of the kanji. */
@@ -47,5 +53,7 @@ export function collectCharacters(textFiles: string[]): string[] {
     Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index)),
   );
   const characters = new Set([...fileText, ...rangeCharacters, RUNTIME_CHARACTERS].join(''));
-  return [...characters].filter((character) => !/\p{Control}/u.test(character));
+  return [...characters].filter(
+    (character) => !/\p{Control}/u.test(character) && !SEARCH_ONLY_CHARACTERS.includes(character),
+  );
 }

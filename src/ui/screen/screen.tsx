@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { setStatusBarStyle } from 'expo-status-bar';
+import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +42,9 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const coveredEdge = use(CoveredEdgeContext);
-  useFocusEffect(useCallback(() => setStatusBarStyle(tone === 'washi' ? 'dark' : 'light'), [tone]));
+  useFocusEffect(
+    useCallback(() => StatusBar.setStyle(tone === 'washi' ? 'dark' : 'light'), [tone]),
+  );
 
   const safeAreaPadding = {
     paddingLeft: coveredEdge === 'left' ? 0 : insets.left,
