@@ -1,0 +1,96 @@
+import type { Clip, PoemClip, SilenceClip } from '../clip';
+import { PREFACE_POEM_NUMBER } from '../poem';
+import type { ReciterOptions } from './options';
+import { PREFACE_CARD_INDEX } from './session';
+
+/** Bluetooth speakers drop the first sound after idle time. */
+const LEAD_IN: SilenceClip = { kind: 'silence', durationMs: 500 };
+/** With the silence at the edges of the two verse clips, this is 1 s. */
+const VERSE_GAP: SilenceClip = { kind: 'silence', durationMs: 850 };
+const CARD_GAPS = {
+  0: null,
+  5: { kind: 'silence', durationMs: 5000 },
+  10: { kind: 'silence', durationMs: 10_000 },
+} as const;
+
+/** One verse of a session. */
+export interface Cue {
+  cardIndex: number;
+  /** `previousLower` is the lower verse that announces a card in the competition order. */
+  kind: 'upper' | 'lower' | 'repeatedLower' | 'previousLower';
+  poemNumber: number;
+  /** Null where the reading stops. */
+  gapAfter: SilenceClip | null;
+}
+
+export interface CuePosition {
+  cueIndex: number;
+  phase: 'pending' | 'started' | 'ended';
+}
+
+type Card = Pick<Cue, 'cardIndex' | 'poemNumber'>;
+
+function buildStandardCues(card: Card, options: ReciterOptions): Cue[] {
+  const cardGap = CARD_GAPS[options.autoAdvanceSeconds];
+  const upper: Cue = { ...card, kind: 'upper', gapAfter: VERSE_GAP };
+  if (!options.readsLowerTwice) return [upper, { ...card, kind: 'lower', gapAfter: cardGap }];
+  return [
+    upper,
+    { ...card, kind: 'lower', gapAfter: VERSE_GAP },
+    { ...card, kind: 'repeatedLower', gapAfter: cardGap },
+  ];
+}
+
+function buildCompetitionCues(card: Card, options: ReciterOptions): Cue[] {
+  const nextCardOpening: Cue = {
+    ...card,
+    cardIndex: card.cardIndex + 1,
+    kind: 'previousLower',
+    gapAfter: VERSE_GAP,
+  };
+  if (card.cardIndex === PREFACE_CARD_INDEX) {
+    return [
+      { ...card, kind: 'upper', gapAfter: VERSE_GAP },
+      { ...card, kind: 'lower', gapAfter: VERSE_GAP },
+      nextCardOpening,
+    ];
+  }
+  const cardGap = CARD_GAPS[options.autoAdvanceSeconds];
+  return [{ ...card, kind: 'upper', gapAfter: cardGap }, nextCardOpening];
+}
+
+/** Returns every verse of a session, in order. */
+export function buildCues(poemNumbers: readonly number[], options: ReciterOptions): Cue[] {
+  const cards = poemNumbers.map((poemNumber, cardIndex) => ({ cardIndex, poemNumber }));
+  if (options.readsPreface) {
+    cards.unshift({ cardIndex: PREFACE_CARD_INDEX, poemNumber: PREFACE_POEM_NUMBER });
+  }
+  const buildCardCues =
+    options.readingOrder === 'competition' ? buildCompetitionCues : buildStandardCues;
+  return cards.flatMap((card) => buildCardCues(card, options));
+}
+
+export function getCueClip({ kind, poemNumber }: Cue) {
+  return { kind: kind === 'upper' ? 'upper' : 'lower', poemNumber } satisfies PoemClip;
+}
+
+/** Returns the clips from `firstCueIndex` to the next stop. Silences and verses alternate. */
+export function buildPlaylist(cues: readonly Cue[], firstCueIndex: number): Clip[] {
+  const clips: Clip[] = [];
+  let gapBefore: SilenceClip | null = LEAD_IN;
+  for (const cue of cues.slice(firstCueIndex)) {
+    if (!gapBefore) break;
+    clips.push(gapBefore, getCueClip(cue));
+    gapBefore = cue.gapAfter;
+  }
+  return clips;
+}
+
+/** Converts a `clipIndex` of `buildPlaylist(cues, firstCueIndex)` to a position in `cues`. */
+export function toCuePosition(firstCueIndex: number, clipIndex: number): CuePosition {
+  if (clipIndex === 0) return { cueIndex: firstCueIndex, phase: 'pending' };
+  return {
+    cueIndex: firstCueIndex + Math.floor((clipIndex - 1) / 2),
+    phase: clipIndex % 2 === 1 ? 'started' : 'ended',
+  };
+}

@@ -1,0 +1,85 @@
+import { getItemAt } from '../arrays';
+import { buildCues, type Cue, type CuePosition } from './cues';
+import type { ReciterOptions } from './options';
+import { getCardNumber, isPoemUnread, PREFACE_CARD_INDEX, type ReciterSession } from './session';
+
+/** An open session, with its position to the verse. Only `session` is stored. */
+export interface Reading {
+  session: ReciterSession;
+  cues: Cue[];
+  position: CuePosition;
+}
+
+export function getCurrentCue({ cues, position }: Reading): Cue {
+  return getItemAt(cues, position.cueIndex);
+}
+
+function getLastCardIndex(cues: readonly Cue[]): number {
+  return getItemAt(cues, cues.length - 1).cardIndex;
+}
+
+export function moveToPosition(
+  { session, cues }: Omit<Reading, 'position'>,
+  position: CuePosition,
+): Reading {
+  const { cardIndex, kind } = getItemAt(cues, position.cueIndex);
+  const isBeforeUpperVerse =
+    kind === 'previousLower' || (kind === 'upper' && position.phase === 'pending');
+  const readCount = Math.max(session.readCount, isBeforeUpperVerse ? cardIndex : cardIndex + 1);
+  return { session: { ...session, cardIndex, readCount }, cues, position };
+}
+
+/** Moves to the start of `cardIndex`, or of the nearest card that `reading.cues` has. */
+export function moveToCard(reading: Omit<Reading, 'position'>, cardIndex: number): Reading {
+  const targetIndex = Math.min(cardIndex, getLastCardIndex(reading.cues));
+  const cueIndex = reading.cues.findIndex((cue) => cue.cardIndex >= targetIndex);
+  return moveToPosition(reading, { cueIndex, phase: 'pending' });
+}
+
+export function openReading(session: ReciterSession): Reading {
+  const cues = buildCues(session.poemNumbers, session.options);
+  return moveToCard({ session, cues }, session.cardIndex);
+}
+
+/** Moves to the start of the first verse that has not been read to its end. */
+export function moveToResumePosition(reading: Reading): Reading {
+  const { cueIndex, phase } = reading.position;
+  return moveToPosition(reading, {
+    cueIndex: phase === 'ended' ? cueIndex + 1 : cueIndex,
+    phase: 'pending',
+  });
+}
+
+export function hasCardEnded({ session, cues, position }: Reading): boolean {
+  return position.phase === 'ended' && cues[position.cueIndex + 1]?.cardIndex !== session.cardIndex;
+}
+
+export function isLastCard({ session, cues }: Reading): boolean {
+  return session.cardIndex === getLastCardIndex(cues);
+}
+
+/** False until the upper verse of the current card starts, so that a double tap skips no card. */
+export function canLeaveCard({ session }: Reading): boolean {
+  return session.readCount >= getCardNumber(session);
+}
+
+/** Returns the poem that the screen may show, or null while that would reveal an unread card. */
+export function getVisiblePoemNumber(reading: Reading): number | null {
+  const { poemNumber } = getCurrentCue(reading);
+  return isPoemUnread(reading.session, poemNumber) ? null : poemNumber;
+}
+
+/** Restarts the current card under the new options, unless it has ended in the same order. */
+export function applyOptions(reading: Reading, changes: Partial<ReciterOptions>): Reading {
+  const { session } = reading;
+  const options = { ...session.options, ...changes };
+  const changed = openReading({ ...session, options });
+  if (changes.readsPreface && session.cardIndex === 0) {
+    return moveToCard(changed, PREFACE_CARD_INDEX);
+  }
+  if (!hasCardEnded(reading) || options.readingOrder !== session.options.readingOrder) {
+    return changed;
+  }
+  const nextCard = moveToCard(changed, session.cardIndex + 1);
+  return moveToPosition(changed, { cueIndex: nextCard.position.cueIndex - 1, phase: 'ended' });
+}
