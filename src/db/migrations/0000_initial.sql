@@ -30,6 +30,16 @@ CREATE TABLE `lesson_sessions` (
 	`earned_title_ids` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `reciter_sessions` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`start_date` text,
+	`poem_numbers` text NOT NULL,
+	`card_index` integer NOT NULL,
+	`read_count` integer NOT NULL,
+	`options` text NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`section` text NOT NULL,
 	`key` text NOT NULL,
