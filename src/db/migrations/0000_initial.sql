@@ -20,6 +20,21 @@ CREATE TABLE `flashcard_results` (
 );
 --> statement-breakpoint
 CREATE INDEX `flashcard_results_best_time` ON `flashcard_results` (`poem_numbers`,`missed_poem_numbers`,`total_time_ms`);--> statement-breakpoint
+CREATE TABLE `karuta_results` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`mode` text NOT NULL,
+	`opponent` text,
+	`is_competition` integer NOT NULL,
+	`has_hints` integer NOT NULL,
+	`field_size` integer NOT NULL,
+	`card_count` integer NOT NULL,
+	`started_at` integer NOT NULL,
+	`score` integer NOT NULL,
+	`opponent_score` integer NOT NULL,
+	`is_record_eligible` integer NOT NULL,
+	`takes` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `lesson_sessions` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`kind` text NOT NULL,
