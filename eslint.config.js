@@ -45,6 +45,7 @@ const MISSING_INTL_APIS = [
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'server/test/**'];
 
 const DEVICE_LIBRARIES = [
+  '@react-native-community/datetimepicker',
   'expo-audio',
   'expo-clipboard',
   'expo-haptics',

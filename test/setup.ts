@@ -1,4 +1,5 @@
 import './hermes-globals';
+import '@shopify/flash-list/jestSetup';
 import 'react-native-unistyles/mocks';
 
 import { installAppState } from './app-state';

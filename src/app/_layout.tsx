@@ -1,4 +1,5 @@
 import { RootStack } from '../features/navigation/root-stack';
+import { ReminderScheduler } from '../features/reminder/reminder-scheduler';
 import { AppProviders } from '../features/startup/app-providers';
 
 export { CrashScreen as ErrorBoundary } from '../features/startup/crash-screen';
@@ -10,6 +11,7 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <RootStack />
+      <ReminderScheduler />
     </AppProviders>
   );
 }

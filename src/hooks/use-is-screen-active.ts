@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(listener: () => void) {
+export function subscribeToAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

@@ -45,6 +45,15 @@ export const cardTints = {
   emperor: '#F7E6B0',
 };
 
+/** Grounds for `onSecondary` text that names the kind of a reading card. */
+export const cardKindColors = {
+  nobleman: '#33664A',
+  princess: '#B0365B',
+  monk: '#4B4A55',
+  specialMonk: '#23426B',
+  emperor: '#7A5A10',
+};
+
 /** Light grounds for illustrations. */
 export const artTints = {
   blue: '#E2E9F1',

@@ -1,9 +1,17 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver or TalkBack read `message` each time it changes to a string. */
-export function useAnnouncement(message: string | null): void {
+/**
+ * Has VoiceOver or TalkBack read `message` each time it changes to a string. With `isQueued`,
+ * VoiceOver first finishes its current speech; Android has no such option.
+ */
+export function useAnnouncement(message: string | null, { isQueued = false } = {}): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!message) return;
+    if (isQueued && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isQueued, message]);
 }
