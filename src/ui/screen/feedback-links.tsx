@@ -40,7 +40,7 @@ export function FeedbackHeaderButton({ poemNumber }: FeedbackLinkProps) {
   const { t } = useTranslation();
   return (
     <HeaderButton
-      icon={FlagIcon}
+      icon={poemNumber === null ? EnvelopeSimpleIcon : FlagIcon}
       label={t(poemNumber === null ? 'sendFeedback' : 'reportCardError')}
       onPress={() => openFeedbackForm(poemNumber)}
     />
