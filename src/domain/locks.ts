@@ -1,5 +1,5 @@
 import type { CalendarDate } from './calendar-date';
-import type { CardSet } from './card-sets';
+import type { CardSet, CardSetActivity } from './card-sets';
 
 export const FREE_POEM_COUNT = 20;
 
@@ -10,6 +10,17 @@ export function isPoemLocked(poemNumber: number, isUnlocked: boolean): boolean {
 
 export function removeLockedPoems(poemNumbers: readonly number[], isUnlocked: boolean): number[] {
   return poemNumbers.filter((poemNumber) => !isPoemLocked(poemNumber, isUnlocked));
+}
+
+/** Returns the poems of `cardSet` that the user may use for `activity`. */
+export function getActivityPoemNumbers(
+  cardSet: CardSet,
+  activity: CardSetActivity,
+  isUnlocked: boolean,
+): readonly number[] {
+  return activity === 'reciter'
+    ? cardSet.poemNumbers
+    : removeLockedPoems(cardSet.poemNumbers, isUnlocked);
 }
 
 /** A course that is not locked can still contain locked poems; `removeLockedPoems` drops them. */

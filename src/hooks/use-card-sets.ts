@@ -9,7 +9,7 @@ import {
   DEFAULT_CARD_SET_ID,
 } from '../domain/card-sets';
 import type { CardSet, CardSetActivity } from '../domain/card-sets';
-import { removeLockedPoems } from '../domain/locks';
+import { getActivityPoemNumbers } from '../domain/locks';
 import { useDatabaseQuery } from './use-database-query';
 import { useEntitlement } from './use-entitlement';
 import { useSettingsSection } from './use-settings';
@@ -36,10 +36,6 @@ export function useSelectedCardSet(activity: CardSetActivity) {
     cardSet,
     /** True when the default set replaces a selected set that no longer exists. */
     isSelectionDeleted: selectedCardSet === undefined,
-    /** The poems of `cardSet` that the user may use for `activity`. */
-    availablePoemNumbers:
-      activity === 'reciter'
-        ? cardSet.poemNumbers
-        : removeLockedPoems(cardSet.poemNumbers, isUnlocked),
+    availablePoemNumbers: getActivityPoemNumbers(cardSet, activity, isUnlocked),
   };
 }
