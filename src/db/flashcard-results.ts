@@ -26,9 +26,16 @@ export function readBestFlashcardTimeMs(
   return row?.bestTimeMs ?? null;
 }
 
-export function writeFlashcardResult(database: Database, result: FlashcardResult): void {
+export function writeFlashcardResult(
+  database: Database,
+  result: FlashcardResult,
+): { isNewBest: boolean } {
+  const previousBestTimeMs = readBestFlashcardTimeMs(database, result.poemNumbers);
   database
     .insert(flashcardResultsTable)
     .values({ ...result, poemNumbers: sortAscending(result.poemNumbers) })
     .run();
+  return {
+    isNewBest: readBestFlashcardTimeMs(database, result.poemNumbers) !== previousBestTimeMs,
+  };
 }

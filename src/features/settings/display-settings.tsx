@@ -6,6 +6,7 @@ import { getItemAt } from '../../domain/arrays';
 import { LANGUAGE_SETTINGS, TEXT_SCALES } from '../../domain/settings';
 import { useSettings } from '../../hooks/use-settings';
 import { ToggleRow } from '../../ui/controls/toggle-row';
+import { PoemLines } from '../../ui/poem/poem-lines';
 import { Text } from '../../ui/text/text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { ChoiceRow } from './choice-row';
@@ -46,7 +47,7 @@ export function DisplaySettings() {
           <Text variant="label" size={12} color="accentText">
             {t('textSize.sample')}
           </Text>
-          <Text variant="poem">{SAMPLE_POEM.upper}</Text>
+          <PoemLines poem={SAMPLE_POEM} />
         </View>
       </ChoiceRow>
       <ChoiceRow

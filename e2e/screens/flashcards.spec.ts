@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from '../support/app';
+import { answerFlashcards } from '../support/flashcards';
+import { testScreenStates } from '../support/screen-states';
+
+const path = '/flashcards';
+
+async function playCards(page: Page, startButtonName: string, answerButtonNames: string[]) {
+  await page.clock.install();
+  await getButton(page, startButtonName).click();
+  await answerFlashcards(page, answerButtonNames);
+}
+
+testScreenStates([
+  { name: 'flashcards-setup', path, scenarios: ['flashcardBestTime'] },
+  { name: 'flashcards-empty-set', path, scenarios: ['noFlashcards'] },
+  { name: 'flashcards-locked-set', path, scenarios: ['twoFlashcards'] },
+  {
+    name: 'timed-flashcards',
+    path,
+    scenarios: ['flashcardBestTime'],
+    prepare: (page, { flashcards: { setup, play } }) =>
+      playCards(page, setup.start, [play.recalled, play.recalled]),
+  },
+  {
+    name: 'flashcards-pause',
+    path,
+    async prepare(page, { flashcards: { setup, play } }) {
+      await getButton(page, setup.start).click();
+      await getButton(page, play.pause).click();
+    },
+  },
+  {
+    name: 'flashcards-quit',
+    path,
+    async prepare(page, { flashcards: { setup, play, pause } }) {
+      await getButton(page, setup.start).click();
+      await getButton(page, play.pause).click();
+      await getButton(page, pause.quit).click();
+    },
+  },
+  {
+    name: 'flashcards-results-best',
+    path,
+    scenarios: ['unlocked', 'twoFlashcards'],
+    prepare: (page, { flashcards: { setup, play } }) =>
+      playCards(page, setup.start, [play.recalled, play.recalled]),
+  },
+  {
+    name: 'flashcards-results-missed',
+    path,
+    scenarios: ['unlocked', 'twoFlashcards'],
+    prepare: (page, { flashcards: { setup, play } }) =>
+      playCards(page, setup.start, [play.missed, play.recalled]),
+  },
+]);

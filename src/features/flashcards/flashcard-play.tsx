@@ -1,0 +1,103 @@
+import { usePreventRemove } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
+import { Tatami, TatamiEdge } from '../../ui/art/tatami';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Screen } from '../../ui/screen/screen';
+import { Panel } from '../../ui/surfaces/panel';
+import { Text } from '../../ui/text/text';
+import { colors, spacing } from '../../ui/theme';
+import { AnswerButtons } from './answer-buttons';
+import { CardStack } from './card-stack';
+import { PauseSheet } from './pause-sheet';
+import { PlayHeader } from './play-header';
+import { PreviousAnswer } from './previous-answer';
+import { useFlashcardRun } from './use-flashcard-run';
+
+interface FlashcardPlayProps {
+  initialRun: FlashcardRun;
+  onComplete: (run: FlashcardRun) => void;
+  onQuit: () => void;
+}
+
+export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayProps) {
+  const { t } = useTranslation('flashcards');
+  const { isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const { run, stopwatch, isPaused, setIsPaused, submitAnswer } = useFlashcardRun(
+    initialRun,
+    onComplete,
+  );
+  const pauseRun = () => setIsPaused(true);
+  usePreventRemove(true, pauseRun);
+
+  const instruction = (
+    <Text variant={isWide ? 'heading' : 'label'} align="center" maxScale={1.3}>
+      {t('play.instruction')}
+    </Text>
+  );
+  const cardStack = <CardStack run={run} isFaceDown={isPaused} />;
+  const answerButtons = <AnswerButtons onAnswer={submitAnswer} />;
+
+  return (
+    <Screen
+      tone="indigo"
+      contentWidth="full"
+      coversBottomInset={isWide}
+      header={<PlayHeader run={run} stopwatch={stopwatch} onPause={pauseRun} />}
+      footer={!isWide && answerButtons}
+    >
+      <Tatami style={styles.mat}>
+        {isWide ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.wideContent, { paddingBottom: insets.bottom }]}
+          >
+            <View style={styles.half}>{cardStack}</View>
+            <View style={styles.half}>
+              <Panel style={styles.controls}>
+                {instruction}
+                <PreviousAnswer run={run} />
+                {answerButtons}
+              </Panel>
+            </View>
+          </ScrollView>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {instruction}
+            {cardStack}
+            <PreviousAnswer run={run} />
+          </ScrollView>
+        )}
+      </Tatami>
+      {!isWide && <TatamiEdge />}
+      {isPaused && (
+        <PauseSheet
+          poemNumber={getCurrentPoemNumber(run)}
+          onResume={() => setIsPaused(false)}
+          onQuit={onQuit}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mat: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.sm },
+  wideContent: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  half: {
+    flex: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  controls: { width: '100%', maxWidth: 440, gap: spacing.lg, backgroundColor: colors.background },
+});

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  buildFlashcardResult,
+  getMissedAnswers,
+  getSlowestAnswers,
+  type FlashcardRun,
+} from '../../domain/flashcards';
+import { ListRow } from '../../ui/controls/list-row';
+import { Columns } from '../../ui/layout/columns';
+import { ResultsBackdrop } from '../../ui/results/results-backdrop';
+import { Screen } from '../../ui/screen/screen';
+import { ListPanel } from '../../ui/surfaces/panel';
+import { AnswerList } from './answer-list';
+import { BestTimeRow } from './best-time-row';
+import { Duration } from './duration';
+import { ResultsActions } from './results-actions';
+import { ResultsSummary } from './results-summary';
+
+interface FlashcardResultsProps {
+  run: FlashcardRun;
+  isNewBest: boolean;
+  /** More than the poems of `run` when that was a retry of missed cards. */
+  fullSetPoemNumbers: readonly number[];
+  onStart: (poemNumbers: readonly number[]) => void;
+}
+
+function getOutcome(missedCount: number, isNewBest: boolean) {
+  if (missedCount > 0) return 'finished';
+  return isNewBest ? 'newBest' : 'allRecalled';
+}
+
+export function FlashcardResults({
+  run,
+  isNewBest,
+  fullSetPoemNumbers,
+  onStart,
+}: FlashcardResultsProps) {
+  const { t } = useTranslation('flashcards');
+  const insets = useSafeAreaInsets();
+  const result = buildFlashcardResult(run);
+  const missedCount = result.missedPoemNumbers.length;
+  const isFullSet = run.poemNumbers.length === fullSetPoemNumbers.length;
+  const outcome = getOutcome(missedCount, isNewBest && isFullSet);
+  const averageTimeMs = result.totalTimeMs / run.poemNumbers.length;
+
+  return (
+    <Screen
+      header={<View style={{ height: insets.top }} />}
+      backdrop={<ResultsBackdrop isCelebration={missedCount === 0} />}
+      footer={
+        <ResultsActions
+          missedCount={missedCount}
+          isFullSet={isFullSet}
+          onRetryMissed={() => onStart(result.missedPoemNumbers)}
+          onPlayFullSet={() => onStart(fullSetPoemNumbers)}
+        />
+      }
+    >
+      <Columns
+        start={
+          <>
+            <ResultsSummary heading={t(`results.${outcome}`)} result={result} />
+            <ListPanel>
+              <ListRow
+                title={t('results.average')}
+                trailing={<Duration durationMs={averageTimeMs} size={24} />}
+              />
+              {isFullSet && <BestTimeRow poemNumbers={run.poemNumbers} />}
+            </ListPanel>
+          </>
+        }
+        end={
+          <>
+            <AnswerList title={t('results.missedCards')} answers={getMissedAnswers(run)} />
+            <AnswerList title={t('results.slowestCards')} answers={getSlowestAnswers(run)} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoem } from '../../content/poems';
+import { useSettings } from '../../hooks/use-settings';
+import { Tatami } from '../../ui/art/tatami';
+import { TakingCard } from '../../ui/cards/taking-card';
+import { Icon } from '../../ui/controls/icon';
+import { Panel, panelSurface } from '../../ui/surfaces/panel';
+import { Text } from '../../ui/text/text';
+import { radii, spacing } from '../../ui/theme';
+import { PoemOpening } from './poem-opening';
+
+const EXAMPLE_POEM = getPoem(17);
+const STEP_NAMES = ['look', 'recall', 'check'] as const;
+
+export function InstructionsPanel() {
+  const { t } = useTranslation('flashcards');
+  const [{ noVoicingMarks }] = useSettings();
+  return (
+    <Panel>
+      <Tatami style={styles.example}>
+        <TakingCard poem={EXAMPLE_POEM} width={80} noVoicingMarks={noVoicingMarks} />
+        <Icon glyph={ArrowRightIcon} size={18} />
+        <View style={styles.answer}>
+          <PoemOpening poem={EXAMPLE_POEM} />
+        </View>
+      </Tatami>
+      <View style={styles.steps}>
+        {STEP_NAMES.map((name, index) => (
+          <View key={name} accessible style={styles.step}>
+            <Text variant="heading" color="accentText">
+              {index + 1}
+            </Text>
+            <Text size={15} style={styles.stepText}>
+              {t(`setup.steps.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  example: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.input,
+    overflow: 'hidden',
+  },
+  answer: { ...panelSurface, maxWidth: '100%', padding: spacing.sm },
+  steps: { gap: 2 },
+  step: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  stepText: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
+import { memo, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCardIndex, getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
+import type { Stopwatch } from '../../domain/stopwatch';
+import { TatamiEdge } from '../../ui/art/tatami';
+import { ProgressBar } from '../../ui/indicators/progress-bar';
+import { useLayout } from '../../ui/layout/use-layout';
+import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
+import { Header, HeaderButton } from '../../ui/screen/header';
+import { Quantity } from '../../ui/text/quantity';
+import { Text } from '../../ui/text/text';
+import { spacing } from '../../ui/theme';
+import { Duration } from './duration';
+import { useBestTimeMs } from './use-best-time-ms';
+import { usePlayMetrics } from './use-play-metrics';
+
+const TICK_INTERVAL_MS = 100;
+
+function ElapsedTime({ stopwatch, size }: { stopwatch: Stopwatch; size: number }) {
+  const [elapsedMs, setElapsedMs] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setElapsedMs(stopwatch.getElapsedMs()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [stopwatch]);
+  return <Duration durationMs={elapsedMs} size={size} color="onInverseAccent" />;
+}
+
+interface TimerRowProps {
+  stopwatch: Stopwatch;
+  poemNumbers: readonly number[];
+}
+
+const TimerRow = memo(function TimerRow({ stopwatch, poemNumbers }: TimerRowProps) {
+  const { t } = useTranslation('flashcards');
+  const { isShort } = useLayout();
+  const { timerRowHeight } = usePlayMetrics();
+  const bestTimeMs = useBestTimeMs(poemNumbers);
+  return (
+    <View style={[styles.timerRow, { minHeight: timerRowHeight }]}>
+      <ElapsedTime stopwatch={stopwatch} size={isShort ? 26 : 52} />
+      {bestTimeMs !== null && (
+        <View style={isShort ? styles.inlineBestTime : styles.bestTime}>
+          <Text variant="label" size={12} color="onInverseMuted" maxScale={1.3}>
+            {t('bestTime')}
+          </Text>
+          <Duration durationMs={bestTimeMs} size={isShort ? 18 : 24} color="onInverse" />
+        </View>
+      )}
+    </View>
+  );
+});
+
+interface PlayHeaderProps {
+  run: FlashcardRun;
+  stopwatch: Stopwatch;
+  onPause: () => void;
+}
+
+export function PlayHeader({ run, stopwatch, onPause }: PlayHeaderProps) {
+  const { t } = useTranslation('flashcards');
+  const cardCount = run.poemNumbers.length;
+  return (
+    <Header
+      leading={<HeaderButton label={t('play.pause')} icon={PauseIcon} onPress={onPause} />}
+      center={
+        <Quantity
+          value={getCardIndex(run) + 1}
+          unit={t('play.cardTotal', { cardCount })}
+          color="onInverse"
+          unitColor="onInverseMuted"
+        />
+      }
+      trailing={<FeedbackHeaderButton poemNumber={getCurrentPoemNumber(run)} />}
+    >
+      <ProgressBar fraction={run.answers.length / cardCount} />
+      <TimerRow stopwatch={stopwatch} poemNumbers={run.poemNumbers} />
+      <TatamiEdge />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  timerRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+  },
+  bestTime: { alignItems: 'flex-end' },
+  inlineBestTime: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});
