@@ -1,4 +1,78 @@
 import type { rules as english } from '../en/rules';
 import type { Japanese } from '../japanese';
 
-export const rules: Japanese<typeof english> = {};
+export const rules: Japanese<typeof english> = {
+  title: 'あそびかた',
+  games: {
+    'monk-flip': { title: '坊主めくり', summary: '運だめし' },
+    scattered: { title: 'ちらし取り', summary: '個人戦' },
+    'two-team': { title: '源平合戦', summary: 'チーム戦' },
+  },
+  playMonkFlip: '坊主めくりであそぶ',
+  returnToGame: 'ゲームにもどる',
+  openReciter: '読み上げの準備へ',
+  cards: {
+    title: '札は 2しゅるい',
+    body: '読み札は アプリが読みます。用意するのは 取り札だけです。',
+    readingCard: { title: '読み札', body: '絵と、歌のぜんぶ' },
+    takingCard: { title: '取り札', body: '歌の後半（下の句）' },
+  },
+  monkFlip: {
+    flip: {
+      title: '順番に 1枚ずつめくる',
+      body: '100枚の絵札を ふせて積みます。\n字が読めなくても あそべます。',
+      diagram: '4人が 山札と場をかこんでいる図',
+    },
+    move: { title: '出た絵で 札がうごく', body: '「場」は、まんなかの札おき場です。' },
+    win: {
+      title: '札の多い人が 勝ち',
+      body: '山札がなくなったら、かぞえます。\n場にのこった札は かぞえません。',
+    },
+    nobleman: {
+      title: 'その札を もらう',
+      body: '黒いぼうしの 男の人',
+      diagram: '殿の札が 自分のところへ来る図',
+    },
+    princess: {
+      title: '場の札も\nぜんぶもらう',
+      body: '長いかみの 女の人',
+      diagram: '場の札が 自分のところへ来る図',
+    },
+    monk: {
+      title: '自分の札を\nぜんぶ場へ',
+      body: 'まるい頭や ずきんの人',
+      diagram: '自分の札が 場へ出る図',
+    },
+    empressNote:
+      '持統天皇は、姫でも 天皇でもあります。蝉丸ルールがないとき、蝉丸は ふつうの坊主です。',
+  },
+  scattered: {
+    arrange: {
+      title: '取り札を ちらす',
+      body: '字だけの札100枚を おもてにして ひろげ、札をかこんで すわります。',
+      diagram: '4人が ちらした札をかこみ、読み手の声を聞いている図',
+    },
+    take: {
+      title: '読まれた歌の札を 取る',
+      body: '歌の後半（下の句）の札を さがします。\n先にさわった人が もらえます。\nさいごまで聞いてからでも 取れます。',
+    },
+    win: { title: '札の多い人が 勝ち', body: '100首を読みおえたら、かぞえます。' },
+  },
+  twoTeam: {
+    arrange: {
+      title: '2チームに分かれて ならべる',
+      body: '源氏と平氏に分かれます。取り札を50枚ずつ、自分たちに向けて 3段に ならべます。',
+      diagram: '2チームが 3段の札をはさんで向かい合う図',
+    },
+    take: {
+      title: '読まれた歌の札を 取る',
+      body: '歌の後半（下の句）の札を さがします。\n相手の前の札も 取れます。',
+    },
+    send: {
+      title: '札を わたす',
+      body: '相手の札を取ったら、1枚わたします。\nちがう札にさわったら（お手つき）、1枚うけとります。',
+      diagram: '自分の札を1枚 相手にわたす図',
+    },
+    win: { title: '先に札がなくなれば 勝ち', body: '自分たちの前の札を へらしましょう。' },
+  },
+};

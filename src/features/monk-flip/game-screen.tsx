@@ -1,0 +1,74 @@
+import { useMachine } from '@xstate/react';
+import { Redirect } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import { getPoem } from '../../content/poems';
+import { readMonkFlipGame, updateMonkFlipGame } from '../../db/monk-flip-games';
+import { getPileCountChange } from '../../domain/monk-flip/flip';
+import { isComputerTurn, type MonkFlipGame } from '../../domain/monk-flip/game';
+import { turnMachine } from '../../domain/monk-flip/turn-machine';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { useTransaction } from '../../hooks/use-transaction';
+import { useServices } from '../../services/services';
+import { PauseSheet } from './play/pause-sheet';
+import { PlayScreen } from './play/play-screen';
+import { RankingScreen } from './ranking/ranking-screen';
+
+function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
+  const { haptics } = useServices();
+  const runTransaction = useTransaction();
+
+  function saveGame(game: MonkFlipGame, onCommit: () => void) {
+    runTransaction(
+      (database) => updateMonkFlipGame(database, game),
+      () => {
+        const isLoss = game.lastFlip !== null && getPileCountChange(game.lastFlip) > 0;
+        haptics.playEffect(isLoss ? 'heavy' : 'light');
+        onCommit();
+      },
+    );
+  }
+
+  const [snapshot, send] = useMachine(turnMachine, {
+    input: { game: storedGame, getPoem, saveGame },
+  });
+  const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
+  const isRunning = useIsScreenActive() && !isPauseSheetOpen;
+
+  // Another instance of this screen, higher in the stack, may have advanced the stored game.
+  const resumeGame = useEffectEvent(() => send({ type: 'RESUME', game: storedGame }));
+  useEffect(() => {
+    if (isRunning) resumeGame();
+    else send({ type: 'PAUSE' });
+  }, [isRunning, send]);
+
+  const { game } = snapshot.context;
+  const deckEventType = game.state === 'finished' ? 'SHOW_RANKING' : 'FLIP';
+  const sendDeckEvent = useCallback(() => send({ type: deckEventType }), [deckEventType, send]);
+  const openPauseSheet = useCallback(() => setIsPauseSheetOpen(true), []);
+
+  if (snapshot.matches('ranking')) return <RankingScreen game={game} />;
+  return (
+    <>
+      <PlayScreen
+        game={game}
+        isDeckEnabled={!isComputerTurn(game) || snapshot.matches({ playing: 'saving' })}
+        onDeckPress={sendDeckEvent}
+        onPause={openPauseSheet}
+      />
+      {isPauseSheetOpen && (
+        <PauseSheet
+          poemNumber={game.lastFlip?.poemNumber ?? null}
+          onResume={() => setIsPauseSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function GameScreen() {
+  const storedGame = useDatabaseQuery(readMonkFlipGame);
+  if (!storedGame) return <Redirect href="/monk-flip" />;
+  return <GameSession key={storedGame.id} storedGame={storedGame} />;
+}

@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+
+import { getPoem } from '../../../content/poems';
+import { getItemAt } from '../../../domain/arrays';
+import { getPileCountChange } from '../../../domain/monk-flip/flip';
+import type { Flip, MonkFlipGame } from '../../../domain/monk-flip/game';
+import type { PlayerProfile } from '../player-profiles';
+
+type Translate = TFunction<['monkFlip', 'poem']>;
+
+/** `cards` is the part of `sentence` that states a number of cards, if it has one. */
+export function describeEffect(flip: Flip, t: Translate) {
+  const pileCountChange = getPileCountChange(flip);
+  const effect =
+    flip.cardKind === 'princess' && pileCountChange === 0 ? 'princessWithoutPile' : flip.cardKind;
+  const cards = t('poem:cardCount', { count: Math.max(1, Math.abs(pileCountChange)) });
+  const sentence = t(`play.effects.${effect}`, { cards });
+  return { cards, sentence: flip.hasExtraFlip ? t('play.extraFlip', { sentence }) : sentence };
+}
+
+export function describeTurn(game: MonkFlipGame, profiles: PlayerProfile[], t: Translate): string {
+  if (game.state === 'finished') return t('play.finished');
+  return `${t('play.next')} ${getItemAt(profiles, game.currentPlayerIndex).name}`;
+}
+
+/** Names the poet, so that two flips with the same effect still differ and both are announced. */
+export function createFlipAnnouncement(
+  game: MonkFlipGame,
+  profiles: PlayerProfile[],
+  t: Translate,
+): string {
+  const { lastFlip } = game;
+  if (!lastFlip) return describeTurn(game, profiles, t);
+  const { authorEnglish, authorKana } = getPoem(lastFlip.poemNumber);
+  return [
+    `${getItemAt(profiles, lastFlip.playerIndex).name}:`,
+    t('play.cardAnnouncement', {
+      authorEnglish,
+      authorKana,
+      cardKind: t(`cardKinds.${lastFlip.cardKind}`),
+    }),
+    describeEffect(lastFlip, t).sentence,
+    describeTurn(game, profiles, t),
+  ].join(' ');
+}

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getItemAt } from '../../../domain/arrays';
+import type { MonkFlipGame } from '../../../domain/monk-flip/game';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { spacing } from '../../../ui/theme';
+import type { PlayerProfile } from '../player-profiles';
+import { HandTile } from './hand-tile';
+
+const MIN_TILE_WIDTH = 70;
+const MAX_TILE_WIDTH = 220;
+const TILE_GAP = spacing.xxs;
+const GRID_MARGIN = spacing.xs;
+
+function calculateTileWidth(gridWidth: number, playerCount: number): number {
+  const divideRow = (columnCount: number) =>
+    Math.floor((gridWidth + TILE_GAP) / columnCount - TILE_GAP);
+  const singleRowWidth = divideRow(playerCount);
+  if (singleRowWidth < MIN_TILE_WIDTH) return divideRow(Math.ceil(playerCount / 2));
+  return Math.min(singleRowWidth, MAX_TILE_WIDTH);
+}
+
+export const HandGrid = memo(function HandGrid({
+  game,
+  profiles,
+}: {
+  game: MonkFlipGame;
+  profiles: PlayerProfile[];
+}) {
+  const { width, isShort } = useLayout();
+  const insets = useSafeAreaInsets();
+  const tileWidth = calculateTileWidth(
+    width - insets.left - insets.right - 2 * GRID_MARGIN,
+    profiles.length,
+  );
+  const largestHandCount = Math.max(...game.players.map(({ handCount }) => handCount));
+
+  return (
+    <View style={[styles.grid, isShort && styles.shortGrid]}>
+      {game.players.map(({ handCount }, playerIndex) => (
+        <HandTile
+          key={playerIndex}
+          profile={getItemAt(profiles, playerIndex)}
+          width={tileWidth}
+          handCount={handCount}
+          handCountChange={game.lastFlip?.handCountChanges[playerIndex] ?? 0}
+          isNext={game.state === 'playing' && playerIndex === game.currentPlayerIndex}
+          isLeading={handCount > 0 && handCount === largestHandCount}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: TILE_GAP,
+    rowGap: spacing.sm,
+    padding: GRID_MARGIN,
+    paddingTop: spacing.lg,
+  },
+  shortGrid: { rowGap: 10, paddingTop: spacing.sm, paddingBottom: spacing.xxs },
+});

@@ -1,0 +1,114 @@
+import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../ui/controls/icon';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { panelSurface } from '../../../ui/surfaces/panel';
+import { Text } from '../../../ui/text/text';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { colors, radii, spacing } from '../../../ui/theme';
+import { fitNameSize } from '../name-size';
+import { PlayerAvatar } from '../player-avatar';
+import type { PlayerProfile } from '../player-profiles';
+import { CardAnchor } from './card-anchors';
+import { HandCards } from './hand-cards';
+
+const MIN_NAME_SIZE = 12;
+const NAME_SIZE = 14;
+
+function ChangeBadge({ change }: { change: number }) {
+  return (
+    <View
+      style={[
+        styles.changeBadge,
+        { backgroundColor: change > 0 ? colors.primary : colors.secondary },
+      ]}
+    >
+      <Text variant="button" size={12} maxScale={1} color="onPrimary">
+        {change > 0 ? `+${change}` : change}
+      </Text>
+    </View>
+  );
+}
+
+interface HandTileProps {
+  profile: PlayerProfile;
+  width: number;
+  handCount: number;
+  handCountChange: number;
+  isNext: boolean;
+  isLeading: boolean;
+}
+
+export const HandTile = memo(function HandTile({
+  profile,
+  width,
+  handCount,
+  handCountChange,
+  isNext,
+  isLeading,
+}: HandTileProps) {
+  const { t } = useTranslation(['monkFlip', 'poem']);
+  const { isShort } = useLayout();
+  const nameSize = fitNameSize(profile.name, width - spacing.xxs, {
+    minSize: MIN_NAME_SIZE,
+    maxSize: NAME_SIZE * useTextScale(),
+  });
+  const countSize = isShort ? 21 : 30;
+  const color = isNext ? 'onSecondary' : 'text';
+  const label = `${profile.name}: ${t('poem:cardCount', { count: handCount })}`;
+
+  return (
+    <CardAnchor
+      name={profile.playerIndex}
+      accessible
+      role="img"
+      aria-label={isLeading ? `${label}, ${t('play.leader')}` : label}
+      style={[styles.tile, isShort && styles.shortTile, isNext && styles.nextTile, { width }]}
+    >
+      <View style={styles.name}>
+        <Text isUserText variant="button" size={nameSize} maxScale={1} color={color} align="center">
+          {profile.name}
+        </Text>
+      </View>
+      <View style={styles.countRow}>
+        <PlayerAvatar {...profile} size={countSize} />
+        <Text variant="score" size={countSize} maxScale={1} color={color}>
+          {handCount}
+        </Text>
+      </View>
+      <HandCards cardCount={handCount} width={width - spacing.lg} height={isShort ? 8 : 14} />
+      {isLeading && (
+        <View style={styles.crown}>
+          <Icon glyph={CrownIcon} color="accentStrong" size={22} isFilled />
+        </View>
+      )}
+      {handCountChange !== 0 && <ChangeBadge change={handCountChange} />}
+    </CardAnchor>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    ...panelSurface,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.input,
+  },
+  shortTile: { paddingTop: 5, paddingBottom: 3 },
+  nextTile: { borderColor: colors.secondary, backgroundColor: colors.secondary },
+  name: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  crown: { position: 'absolute', top: -15, left: spacing.xs },
+  changeBadge: {
+    position: 'absolute',
+    top: -12,
+    right: 2,
+    paddingHorizontal: 6,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.surface,
+  },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardBack } from '../../../ui/cards/card-back';
+import { Text } from '../../../ui/text/text';
+import { colors, radii } from '../../../ui/theme';
+import { CardAnchor } from './card-anchors';
+
+export const PILE_WIDTH = 60;
+const LARGE_PILE_WIDTH = 124;
+const CARD_WIDTH_RATIO = 0.46;
+/** Each drawn card appears once the pile has `minCount` cards. */
+const DRAWN_CARDS = [
+  { minCount: 1, rotate: '-6deg' },
+  { minCount: 2, rotate: '18deg' },
+  { minCount: 3, rotate: '-32deg' },
+  { minCount: 6, rotate: '48deg' },
+  { minCount: 12, rotate: '-64deg' },
+  { minCount: 20, rotate: '84deg' },
+];
+
+export function Pile({ cardCount, isLarge }: { cardCount: number; isLarge: boolean }) {
+  const { t } = useTranslation(['monkFlip', 'poem']);
+  const width = isLarge ? LARGE_PILE_WIDTH : PILE_WIDTH;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${t('play.pile')}: ${t('poem:cardCount', { count: cardCount })}`}
+      style={[styles.pile, { width }]}
+    >
+      <CardAnchor name="pile" style={[styles.disc, { width, height: width }]}>
+        {DRAWN_CARDS.filter(({ minCount }) => cardCount >= minCount).map(({ rotate }) => (
+          <View key={rotate} style={[styles.card, { transform: [{ rotate }] }]}>
+            <CardBack width={width * CARD_WIDTH_RATIO} />
+          </View>
+        ))}
+        <View style={[styles.count, { minWidth: width / 2 }]}>
+          <Text variant="score" size={isLarge ? 36 : 20} maxScale={1} align="center">
+            {cardCount}
+          </Text>
+        </View>
+      </CardAnchor>
+      <Text variant="label" size={isLarge ? 16 : 13} maxScale={1.3}>
+        {t('play.pile')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pile: { alignItems: 'center', gap: 2 },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
+  card: { position: 'absolute' },
+  count: { paddingHorizontal: 2, borderRadius: radii.round, backgroundColor: colors.background },
+});

@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { MonkFlipGame } from '../../../domain/monk-flip/game';
+import { useScreenAwake } from '../../../hooks/use-screen-awake';
+import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { Screen } from '../../../ui/screen/screen';
+import { useAnnouncement } from '../../../ui/text/use-announcement';
+import { durationsMs, spacing } from '../../../ui/theme';
+import { createPlayerProfile } from '../player-profiles';
+import { CardAnchorProvider } from './card-anchors';
+import { CardArea } from './card-area';
+import { CardTransferLayer } from './card-transfer-layer';
+import { EffectPanel } from './effect-panel';
+import { createFlipAnnouncement } from './flip-text';
+import { HandGrid } from './hand-grid';
+import { Pile } from './pile';
+import { TurnHeader } from './turn-header';
+import { useDelayedValue } from './use-delayed-value';
+
+interface PlayScreenProps {
+  game: MonkFlipGame;
+  isDeckEnabled: boolean;
+  onDeckPress: () => void;
+  onPause: () => void;
+}
+
+export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlayScreenProps) {
+  const { t } = useTranslation(['monkFlip', 'poem']);
+  const { isWide, isShort } = useLayout();
+  const [initialPlayers] = useState(game.players);
+  const profiles = useMemo(
+    () => initialPlayers.map((player, playerIndex) => createPlayerProfile(player, playerIndex, t)),
+    [initialPlayers, t],
+  );
+  // The hands, the pile and the next name change only once the card is face up.
+  const revealedGame = useDelayedValue(game, durationsMs.flip);
+  useScreenAwake();
+  useAnnouncement(createFlipAnnouncement(game, profiles, t), { isQueued: true });
+
+  const isLarge = isWide && !isShort;
+  const isCompact = isShort && !isWide;
+  const pile = useMemo(
+    () => <Pile cardCount={revealedGame.pileCount} isLarge={isLarge} />,
+    [isLarge, revealedGame.pileCount],
+  );
+
+  return (
+    <Screen
+      tone="indigo"
+      contentWidth="full"
+      header={<TurnHeader game={revealedGame} profiles={profiles} onPause={onPause} />}
+    >
+      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+        <CardAnchorProvider>
+          <Tatami style={[styles.mat, isShort && styles.shortMat, isWide && styles.wideMat]}>
+            <CardArea
+              game={game}
+              revealedGame={revealedGame}
+              pile={isCompact ? pile : null}
+              isDeckEnabled={isDeckEnabled}
+              onDeckPress={onDeckPress}
+            />
+            <View style={isWide && styles.effectColumn}>
+              <EffectPanel
+                flip={revealedGame.lastFlip}
+                profiles={profiles}
+                pile={isCompact ? null : pile}
+                isLarge={isLarge}
+              />
+            </View>
+          </Tatami>
+          <TatamiEdge />
+          <HandGrid game={revealedGame} profiles={profiles} />
+          <CardTransferLayer flip={revealedGame.lastFlip} />
+        </CardAnchorProvider>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  mat: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
+  shortMat: { gap: spacing.xs, padding: spacing.xs },
+  wideMat: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.xl },
+  effectColumn: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Rank } from '../../../domain/monk-flip/ranking';
+import { Tag } from '../../../ui/indicators/tag';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { Seal } from '../../../ui/results/seal';
+import { Quantity } from '../../../ui/text/quantity';
+import { Text } from '../../../ui/text/text';
+import { artTints, spacing } from '../../../ui/theme';
+import { PlayerAvatar } from '../player-avatar';
+import type { PlayerProfile } from '../player-profiles';
+
+const RANK_MARK_SIZE = 40;
+const RANK_SUFFIX_KEYS = ['first', 'second', 'third'] as const;
+
+function RankMark({ rank }: { rank: number }) {
+  const { t } = useTranslation('monkFlip');
+  const color = rank === 1 ? 'onPrimary' : 'secondary';
+  const ordinal = (
+    <View style={styles.ordinal}>
+      <Text variant="score" size={21} maxScale={1} color={color}>
+        {rank}
+      </Text>
+      <Text variant="score" size={12} maxScale={1} color={color}>
+        {t(`ranking.rankSuffixes.${RANK_SUFFIX_KEYS[rank - 1] ?? 'other'}`)}
+      </Text>
+    </View>
+  );
+  return rank === 1 ? <Seal size={RANK_MARK_SIZE}>{ordinal}</Seal> : ordinal;
+}
+
+interface RankingRowProps extends Rank {
+  profile: PlayerProfile;
+  handCount: number;
+}
+
+export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps) {
+  const { t } = useTranslation(['monkFlip', 'poem']);
+  const { isNarrowForText } = useLayout();
+  const label = [
+    t('ranking.rank', { rank }),
+    isTied && t('ranking.tie'),
+    profile.name,
+    t('poem:cardCount', { count: handCount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.row, rank === 1 && styles.winnerRow]}
+    >
+      <RankMark rank={rank} />
+      <PlayerAvatar {...profile} size={32} />
+      <View style={styles.nameCell}>
+        <Text isUserText variant="bodyBold" maxScale={1.3} style={styles.name}>
+          {profile.name}
+        </Text>
+        {isTied && <Tag label={t('ranking.tie')} />}
+      </View>
+      <View aria-hidden>
+        <Quantity
+          value={handCount}
+          unit={isNarrowForText ? undefined : t('cardUnit', { count: handCount })}
+          size={28}
+          color={rank === 1 ? 'primary' : 'text'}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  winnerRow: { backgroundColor: artTints.gold },
+  ordinal: {
+    width: RANK_MARK_SIZE,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+  },
+  nameCell: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { replaceMonkFlipGame } from '../../../db/monk-flip-games';
+import { createGame, type MonkFlipGame } from '../../../domain/monk-flip/game';
+import { rankPlayers } from '../../../domain/monk-flip/ranking';
+import { useTransaction } from '../../../hooks/use-transaction';
+import { useServices } from '../../../services/services';
+import { TatamiEdge } from '../../../ui/art/tatami';
+import { Button } from '../../../ui/controls/button';
+import { ButtonRow } from '../../../ui/controls/button-row';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { CloseButton, Header } from '../../../ui/screen/header';
+import { Screen } from '../../../ui/screen/screen';
+import { ListPanel } from '../../../ui/surfaces/panel';
+import { Text } from '../../../ui/text/text';
+import { createPlayerProfile } from '../player-profiles';
+import { RankingRow } from './ranking-row';
+import { WinnerBanner } from './winner-banner';
+
+export function RankingScreen({ game }: { game: MonkFlipGame }) {
+  const { t } = useTranslation('monkFlip');
+  const { isNarrowForText } = useLayout();
+  const { random } = useServices();
+  const runTransaction = useTransaction();
+  const ranking = rankPlayers(
+    game.players.map((player, playerIndex) => ({
+      profile: createPlayerProfile(player, playerIndex, t),
+      handCount: player.handCount,
+    })),
+  );
+  const winners = ranking.filter(({ rank }) => rank === 1).map(({ profile }) => profile);
+
+  function restartGame() {
+    runTransaction((database) =>
+      replaceMonkFlipGame(database, createGame(game.players, game, random)),
+    );
+  }
+
+  const setupButton = (
+    <Button
+      variant="secondary"
+      label={t('ranking.changePlayers')}
+      onPress={() => router.replace('/monk-flip')}
+    />
+  );
+
+  return (
+    <Screen
+      tone="indigo"
+      contentWidth="narrow"
+      header={
+        <Header title={t('ranking.title')} leading={<CloseButton />}>
+          <WinnerBanner winners={winners} isDraw={winners.length === ranking.length} />
+          <TatamiEdge />
+        </Header>
+      }
+      footer={
+        <ButtonRow>
+          {!isNarrowForText && setupButton}
+          <Button
+            label={t('ranking.playAgain')}
+            icon={ArrowCounterClockwiseIcon}
+            onPress={restartGame}
+          />
+        </ButtonRow>
+      }
+    >
+      <ListPanel style={styles.list}>
+        {ranking.map((entry) => (
+          <RankingRow key={entry.profile.playerIndex} {...entry} />
+        ))}
+      </ListPanel>
+      {game.pileCount > 0 && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('ranking.unownedPile', { count: game.pileCount })}
+        </Text>
+      )}
+      {isNarrowForText && setupButton}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { overflow: 'hidden', paddingHorizontal: 0 },
+});

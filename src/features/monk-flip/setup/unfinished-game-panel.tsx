@@ -1,0 +1,49 @@
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { MonkFlipGame } from '../../../domain/monk-flip/game';
+import { Decoration } from '../../../ui/art/decoration';
+import { Button } from '../../../ui/controls/button';
+import { Columns } from '../../../ui/layout/columns';
+import { Panel } from '../../../ui/surfaces/panel';
+import { Text } from '../../../ui/text/text';
+import { spacing } from '../../../ui/theme';
+import { createPlayerProfile } from '../player-profiles';
+
+export function UnfinishedGamePanel({
+  game,
+  onResume,
+}: {
+  game: MonkFlipGame;
+  onResume: () => void;
+}) {
+  const { t } = useTranslation('monkFlip');
+  const names = game.players.map(
+    (player, playerIndex) => createPlayerProfile(player, playerIndex, t).name,
+  );
+  const summary = (
+    <View style={styles.summary}>
+      <Decoration name="tile-monk-flip" width={68} height={52} />
+      <View accessible style={styles.texts}>
+        <Text variant="bodyBold">{t('setup.unfinished')}</Text>
+        <Text isUserText variant="caption" color="textSecondary">
+          {[t('play.deckCount', { deckCount: game.deck.length }), ...names].join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+  return (
+    <Panel>
+      <Columns
+        start={summary}
+        end={<Button label={t('setup.resume')} icon={PlayIcon} isIconFilled onPress={onResume} />}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
+});
