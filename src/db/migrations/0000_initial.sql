@@ -45,6 +45,18 @@ CREATE TABLE `lesson_sessions` (
 	`earned_title_ids` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `monk_flip_games` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`players` text NOT NULL,
+	`pile_count` integer NOT NULL,
+	`deck` text NOT NULL,
+	`current_player_index` integer NOT NULL,
+	`monk_rule` integer NOT NULL,
+	`emperor_rule` integer NOT NULL,
+	`state` text NOT NULL,
+	`last_flip` text
+);
+--> statement-breakpoint
 CREATE TABLE `reciter_sessions` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`start_date` text,
