@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xxs,
     borderRadius: radii.round,
     borderWidth: 1,
