@@ -1,0 +1,45 @@
+import { ALL_POEM_NUMBERS } from '../poem';
+import { formatKanjiNumeral } from '../poem-text/kanji-numerals';
+import { normalizeText, splitWords, toSearchKey } from './search-key';
+
+/** Longer than any poem or translation together with its number and author. */
+export const MAX_QUERY_LENGTH = 250;
+
+const NUMBER_PREFIX = /(?:\b(?:no|number|poem)\W*|第\s*)([\d一二三四五六七八九十百])/g;
+/** Normalization has turned ばん into はん. */
+const NUMBER_SUFFIX = /([\d一二三四五六七八九十百])\s*(?:[番首][目歌]?|はん)/g;
+/** Kana and the Latin letters after them, or full-width Latin letters. */
+const COMPOSITION_ENDING = /(?:[ぁ-ん][a-z]*|[\uff41-\uff5a])$/;
+
+export interface SearchTerm {
+  /** Normalized words, separated by a space. */
+  text: string;
+  key: string;
+  poemNumber: number | undefined;
+}
+
+function parseNumeral(text: string): number | undefined {
+  if (/^\d+$/.test(text)) return Number(text);
+  return ALL_POEM_NUMBERS.find((poemNumber) => formatKanjiNumeral(poemNumber) === text);
+}
+
+/** Ignores the characters of `query` after `MAX_QUERY_LENGTH`. */
+export function parseQuery(query: string): SearchTerm[] {
+  const text = normalizeText(query.slice(0, MAX_QUERY_LENGTH))
+    .replace(NUMBER_PREFIX, ' $1')
+    .replace(NUMBER_SUFFIX, '$1 ');
+  return splitWords(text)
+    .map((word) => ({ text: word, key: toSearchKey(word), poemNumber: parseNumeral(word) }))
+    .filter(({ key }) => key !== '');
+}
+
+/** Returns the term that matches where `terms` follow one another. */
+export function joinTerms(terms: readonly SearchTerm[]): SearchTerm {
+  const text = terms.map((term) => term.text).join(' ');
+  return { text, key: terms.map(({ key }) => key).join(''), poemNumber: parseNumeral(text) };
+}
+
+/** React Native does not report IME composition, so this judges by the end of `query`. */
+export function isPossiblyComposing(query: string): boolean {
+  return COMPOSITION_ENDING.test(query);
+}
