@@ -1,5 +1,10 @@
 import { getPoem, POEMS } from '../content/poems';
-import { findSameOpeningCards, findSimilarTakingCards, type SimilarCard } from './similar-cards';
+import {
+  findSameOpeningCards,
+  findSimilarTakingCards,
+  splitOpening,
+  type SimilarCard,
+} from './similar-cards';
 
 /** Returns `[poemNumber, differenceIndex]` pairs. */
 function toPairs(cards: SimilarCard[]): number[][] {
@@ -37,6 +42,14 @@ describe('cards with the same opening', () => {
     const cards = POEMS.flatMap((poem) => findSameOpeningCards(poem, POEMS));
     expect(cards.filter((card) => card.differenceIndex >= card.poem.decidingLength)).toEqual([]);
   });
+});
+
+test.each([
+  [64, 5, { prefix: 'あさぼらけ ', differingKana: 'う', suffix: 'じのかわぎり' }],
+  [83, 4, { prefix: 'よのなか', differingKana: 'よ', suffix: '' }],
+  [39, 2, { prefix: 'あさ', differingKana: 'じ', suffix: 'うの' }],
+])('splits the opening of poem %i at index %i', (poemNumber, differenceIndex, expected) => {
+  expect(splitOpening({ poem: getPoem(poemNumber), differenceIndex })).toEqual(expected);
 });
 
 describe('similar taking cards', () => {

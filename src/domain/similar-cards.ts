@@ -1,5 +1,5 @@
 import type { Poem } from './poem';
-import { calculateDecidingLength } from './poem-text/deciding-syllables';
+import { calculateDecidingLength, splitUpperKana } from './poem-text/deciding-syllables';
 import { getPhrases } from './poem-text/phrases';
 import { findFirstDifferingKanaIndex } from './poem-text/taking-card-text';
 
@@ -35,6 +35,16 @@ export function findSameOpeningCards(poem: Poem, poems: readonly Poem[]): Simila
     poems,
     (otherPoem) => calculateDecidingLength(poem, [otherPoem]) - 1,
   ).filter(({ differenceIndex }) => differenceIndex >= minPrefixLength);
+}
+
+/** Splits the modern reading around the differing sound, up to the end of that sound's phrase. */
+export function splitOpening({ poem, differenceIndex }: SimilarCard) {
+  const { deciding, rest } = splitUpperKana(poem, differenceIndex + 1);
+  return {
+    prefix: deciding.slice(0, -1),
+    differingKana: deciding.slice(-1),
+    suffix: rest.slice(0, rest.indexOf(' ')),
+  };
 }
 
 function getLastPhrase(poem: Poem) {

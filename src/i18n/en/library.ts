@@ -1,1 +1,21 @@
-export const library = {} as const;
+export const library = {
+  searchLabel: 'Search by text, author or number',
+  shortSearchLabel: 'Text, author or number',
+  clearSearch: 'Clear the search',
+  season: 'Season',
+  allSeasons: 'All',
+  level: 'Level',
+  allLevels: 'All levels',
+  numberSuffix: '',
+  rowLabel: 'No. {{poemNumber}}, {{author}}, {{reading}}, {{studyState}}',
+  resultCount_one: '{{count}} poem found',
+  resultCount_other: '{{count}} poems found',
+  noResult: {
+    title: 'No poems found',
+    queryHint: 'Try fewer words, an author or a number from 1 to 100.',
+    filterHint_one: 'The filters hide {{count}} poem.',
+    filterHint_other: 'The filters hide {{count}} poems.',
+    showAll: 'Show all poems',
+    clearFilters: 'Clear the filters',
+  },
+} as const;

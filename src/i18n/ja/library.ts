@@ -1,4 +1,22 @@
 import type { library as english } from '../en/library';
 import type { Japanese } from '../japanese';
 
-export const library: Japanese<typeof english> = {};
+export const library: Japanese<typeof english> = {
+  searchLabel: 'ことば・作者・番号でさがす',
+  shortSearchLabel: 'ことば・作者・番号',
+  clearSearch: '入力をけす',
+  season: '季節',
+  allSeasons: 'すべて',
+  level: 'おぼえ度',
+  allLevels: 'すべてのおぼえ度',
+  numberSuffix: '番',
+  rowLabel: '{{poemNumber}}番、{{author}}、{{reading}}、{{studyState}}',
+  resultCount_other: '{{count}}首 見つかりました',
+  noResult: {
+    title: '歌が 見つかりません',
+    queryHint: 'みじかいことばや、作者、1〜100の番号で さがしてみましょう。',
+    filterHint_other: 'しぼりこみを やめると、{{count}}首あります。',
+    showAll: 'すべての歌を見る',
+    clearFilters: 'しぼりこみを やめる',
+  },
+};

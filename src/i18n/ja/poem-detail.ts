@@ -1,4 +1,55 @@
 import type { poemDetail as english } from '../en/poem-detail';
 import type { Japanese } from '../japanese';
 
-export const poemDetail: Japanese<typeof english> = {};
+export const poemDetail: Japanese<typeof english> = {
+  title: '{{numeral}}番',
+  previous: 'まえの歌',
+  next: 'つぎの歌',
+  play: '読み上げをきく',
+  shortPlay: 'きく',
+  stop: 'とめる',
+  playbackFailed: '読み上げを 再生できませんでした。もういちど おためしください。',
+  volumeZero: '音量を上げると、読み上げが きこえます。',
+  upperVerse: '上',
+  lowerVerse: '下',
+  source: '出典',
+  sourceValue: '{{anthology}}・{{section}}',
+  sections: { translation: '現代語訳', commentary: '解説', glosses: 'ことば', author: '作者' },
+  record: { title: 'おぼえ度', nextReview: 'つぎの復習', notStudied: 'まだ 学習していません' },
+  sameOpening: {
+    title: '友札（はじめの音が同じ歌）',
+    hint: 'かこんだ音で 聞きわけます。',
+    empty: 'この音ではじまる歌は、ほかにありません。',
+    rowLabel: '{{poemNumber}}番、{{reading}}、ちがう音は {{kana}}',
+  },
+  similarTakingCards: {
+    title: 'にている取り札',
+    hint: 'まるをつけた字で 見わけます。',
+    empty: 'はじめや おわりが同じ札は、ありません。',
+    cardLabel: '{{poemNumber}}番の取り札、{{reading}}、ちがう字は {{kana}}',
+  },
+  thisPoem: 'この歌',
+  anthologies: {
+    古今集: '古今集',
+    後撰集: '後撰集',
+    拾遺集: '拾遺集',
+    後拾遺集: '後拾遺集',
+    金葉集: '金葉集',
+    詞花集: '詞花集',
+    千載集: '千載集',
+    新古今集: '新古今集',
+    新勅撰集: '新勅撰集',
+    続後撰集: '続後撰集',
+  },
+  anthologySections: {
+    春: '春',
+    夏: '夏',
+    秋: '秋',
+    冬: '冬',
+    恋: '恋',
+    羇旅: '羇旅',
+    離別: '離別',
+    雑: '雑',
+    雑秋: '雑秋',
+  },
+};

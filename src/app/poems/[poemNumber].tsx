@@ -1,0 +1,1 @@
+export { PoemDetailScreen as default } from '../../features/library/poem-detail-screen';

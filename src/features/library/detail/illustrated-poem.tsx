@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Playback } from '../../../domain/playback';
+import type { Poem } from '../../../domain/poem';
+import { getDecidingLengths } from '../../../domain/poem-text/deciding-syllables';
+import { useActivePhraseIndex } from '../../../hooks/use-active-phrase-index';
+import { Decoration } from '../../../ui/art/decoration';
+import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
+import { PoetPortrait } from '../../../ui/poem/poet-portrait';
+import { VerticalAuthorName } from '../../../ui/poem/vertical-author-name';
+import { VerticalPoem } from '../../../ui/poem/vertical-poem';
+import { spacing } from '../../../ui/theme';
+import { getPoemClips } from './use-poem-recitation';
+
+/** From this width on, the portrait stands beside the poem instead of below it. */
+const MIN_LANDSCAPE_WIDTH = 520;
+const PORTRAIT_WIDTH_RATIO = 0.44;
+const POEM_FONT_SIZE = 28;
+const MAX_NAME_HEIGHT = 220;
+const NAME_COLUMN_WIDTH = 30;
+const MAX_KANA_PER_NAME_COLUMN = 18;
+const SCATTERED_MOTIFS = [
+  { width: 30, right: 74, bottom: 46, rotation: '-18deg' },
+  { width: 22, right: 26, bottom: 72, rotation: '16deg' },
+  { width: 18, right: 122, bottom: 20, rotation: '8deg' },
+];
+
+interface IllustratedPoemProps {
+  poem: Poem;
+  width: number;
+  playback: Playback | null;
+}
+
+/** Only this component renders again when the recitation reaches the next phrase. */
+function RecitedPoem({ poem, width, playback }: IllustratedPoemProps) {
+  const activePhraseIndex = useActivePhraseIndex(playback, getPoemClips(poem.number));
+  return (
+    <VerticalPoem
+      poem={poem}
+      fontSize={POEM_FONT_SIZE}
+      maxWidth={width}
+      activePhraseIndex={activePhraseIndex ?? undefined}
+      {...getDecidingLengths(poem)}
+    />
+  );
+}
+
+export function IllustratedPoem({ poem, width, playback }: IllustratedPoemProps) {
+  const innerWidth = width - 2 * POEM_PANEL_INSET;
+  const isLandscape = width >= MIN_LANDSCAPE_WIDTH;
+  const portraitWidth = innerWidth * PORTRAIT_WIDTH_RATIO;
+  const nameWidth =
+    NAME_COLUMN_WIDTH * Math.ceil(poem.authorKana.length / MAX_KANA_PER_NAME_COLUMN);
+  const poemWidth = innerWidth - (isLandscape ? portraitWidth : 0) - nameWidth - spacing.sm;
+  const [season] = poem.seasons;
+
+  return (
+    <PoemPanel style={isLandscape ? styles.landscapePanel : styles.panel}>
+      {season &&
+        !isLandscape &&
+        SCATTERED_MOTIFS.map(({ width: motifWidth, rotation, ...offsets }) => (
+          <Decoration
+            key={rotation}
+            name={`motif-${season}`}
+            width={motifWidth}
+            style={{ position: 'absolute', transform: [{ rotate: rotation }], ...offsets }}
+          />
+        ))}
+      <View style={styles.texts}>
+        <RecitedPoem poem={poem} width={poemWidth} playback={playback} />
+        <View style={styles.name}>
+          <VerticalAuthorName poem={poem} maxWidth={nameWidth} maxHeight={MAX_NAME_HEIGHT} />
+        </View>
+      </View>
+      <PoetPortrait poem={poem} width={portraitWidth} />
+    </PoemPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xxs, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  landscapePanel: {
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    paddingVertical: spacing.xl,
+  },
+  texts: { flexGrow: 1, flexDirection: 'row-reverse', justifyContent: 'space-around' },
+  name: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,120 @@
+import { memo, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Playback } from '../../../domain/playback';
+import type { Poem } from '../../../domain/poem';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { FeedbackRows } from '../../../ui/screen/feedback-links';
+import { ListPanel } from '../../../ui/surfaces/panel';
+import { spacing } from '../../../ui/theme';
+import { IllustratedPoem } from './illustrated-poem';
+import { PoemSummary } from './poem-summary';
+import { ReferenceSection, REFERENCE_SECTION_NAMES } from './reference-section';
+import { ReferenceTabs } from './reference-tabs';
+import { SameOpeningPanel } from './same-opening-panel';
+import { SimilarTakingCardsPanel } from './similar-taking-cards-panel';
+import { StudyRecordPanel } from './study-record-panel';
+
+const MAX_CONTENT_WIDTH = 1032;
+const COLUMN_GAP = spacing.xl;
+
+interface PoemDetailProps {
+  poem: Poem;
+  /** Includes the margins. */
+  width: number;
+  layout: 'singleColumn' | 'poemBesideText' | 'poemAboveColumns';
+  playback: Playback | null;
+  onOpenPoem: (poemNumber: number) => void;
+}
+
+/** The scrolling content that the screen and the tablet's pane share. */
+export const PoemDetail = memo(function PoemDetail({
+  poem,
+  width,
+  layout,
+  playback,
+  onOpenPoem,
+}: PoemDetailProps) {
+  const { isWide, isNarrowForText } = useLayout();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [poem]);
+
+  const contentWidth = Math.min(MAX_CONTENT_WIDTH, width - 2 * (isWide ? spacing.xl : spacing.md));
+  const poemWidth = layout === 'poemBesideText' ? (contentWidth - COLUMN_GAP) / 2 : contentWidth;
+
+  const overview = (
+    <View style={styles.overview}>
+      <IllustratedPoem poem={poem} width={poemWidth} playback={playback} />
+      <PoemSummary poem={poem} />
+    </View>
+  );
+  const sections = REFERENCE_SECTION_NAMES.map((name) => (
+    <ReferenceSection key={name} name={name} poem={poem} />
+  ));
+  const [translation, commentary, glosses, author] = sections;
+  const record = <StudyRecordPanel poemNumber={poem.number} />;
+  const sameOpening = <SameOpeningPanel poem={poem} onOpenPoem={onOpenPoem} />;
+  const similarCards = <SimilarTakingCardsPanel poem={poem} onOpenPoem={onOpenPoem} />;
+  const feedback = (
+    <ListPanel>
+      <FeedbackRows poemNumber={poem.number} />
+    </ListPanel>
+  );
+
+  return (
+    <ScrollView ref={scrollRef}>
+      <View style={[styles.content, { width: contentWidth }]}>
+        {layout !== 'poemBesideText' && overview}
+        {layout === 'singleColumn' && (
+          <>
+            {isNarrowForText ? sections : <ReferenceTabs poem={poem} />}
+            {record}
+            {sameOpening}
+            {similarCards}
+          </>
+        )}
+        {layout === 'poemBesideText' && (
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              {overview}
+              {record}
+              {sameOpening}
+            </View>
+            <View style={styles.column}>
+              {sections}
+              {similarCards}
+            </View>
+          </View>
+        )}
+        {layout === 'poemAboveColumns' && (
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              {translation}
+              {glosses}
+              {record}
+              {sameOpening}
+            </View>
+            <View style={styles.column}>
+              {commentary}
+              {author}
+              {similarCards}
+            </View>
+          </View>
+        )}
+        {feedback}
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.md,
+  },
+  overview: { gap: spacing.sm },
+  columns: { flexDirection: 'row', gap: COLUMN_GAP },
+  column: { flex: 1, gap: spacing.md },
+});

@@ -1,0 +1,90 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Poem } from '../../../domain/poem';
+import { getPhrases } from '../../../domain/poem-text/phrases';
+import { useLanguage } from '../../../i18n/use-language';
+import { DecidingText } from '../../../ui/poem/deciding-text';
+import { getReadingAccessibilityProps } from '../../../ui/poem/reading-accessibility';
+import { Text, TextSpan } from '../../../ui/text/text';
+import { spacing } from '../../../ui/theme';
+
+const VERSES = ['upper', 'lower'] as const;
+
+function SourceText({ poem }: { poem: Poem }) {
+  const { t } = useTranslation('poemDetail');
+  const anthologies: Record<string, string> = t('anthologies', { returnObjects: true });
+  const sections: Record<string, string> = t('anthologySections', { returnObjects: true });
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.wrappingItem}>
+      <TextSpan color="accentText">{t('source')}</TextSpan>{' '}
+      {t('sourceValue', {
+        anthology: anthologies[poem.source] ?? poem.source,
+        section: sections[poem.sourceSection] ?? poem.sourceSection,
+      })}
+    </Text>
+  );
+}
+
+/** The deciding syllables, the source and the readings. */
+export const PoemSummary = memo(function PoemSummary({ poem }: { poem: Poem }) {
+  const { t } = useTranslation(['poemDetail', 'poem']);
+  const isEnglish = useLanguage() === 'en';
+
+  return (
+    <View style={styles.summary}>
+      <View style={[styles.row, styles.facts]}>
+        <View accessible style={[styles.row, styles.wrappingItem]}>
+          <Text variant="label" size={13} color="accentText">
+            {t('poem:decidingSyllables')}
+          </Text>
+          <View style={[styles.row, styles.wrappingItem]}>
+            {VERSES.map((verse) => (
+              <View key={verse} style={styles.decidingItem}>
+                <Text variant="micro" color="textSecondary">
+                  {t(`${verse}Verse`)}
+                </Text>
+                <DecidingText
+                  deciding={verse === 'upper' ? poem.decidingUpper : poem.decidingLower}
+                  fontSize={17}
+                />
+              </View>
+            ))}
+          </View>
+        </View>
+        <SourceText poem={poem} />
+      </View>
+      <View {...getReadingAccessibilityProps(poem.modernReading)}>
+        {VERSES.map((verse) => (
+          <View key={verse} style={styles.row}>
+            {getPhrases(poem, 'modern', verse).map((phrase, index) => (
+              <Text key={index} size={14} color="textSecondary">
+                {phrase}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </View>
+      {isEnglish && (
+        <Text variant="caption" size={14} color="textSecondary">
+          {poem.romanization}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { gap: 6, paddingHorizontal: spacing.xxs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: 2,
+  },
+  facts: { justifyContent: 'space-between', rowGap: 6 },
+  wrappingItem: { maxWidth: '100%' },
+  decidingItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+});

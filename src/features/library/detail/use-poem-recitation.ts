@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+import type { PoemClip } from '../../../domain/clip';
+import { useRecitation } from '../../../hooks/use-recitation';
+
+export type PoemRecitation = ReturnType<typeof usePoemRecitation>;
+
+export function getPoemClips(poemNumber: number): PoemClip[] {
+  return [
+    { kind: 'upper', poemNumber },
+    { kind: 'lower', poemNumber },
+  ];
+}
+
+/** Plays both verses on request, and stops when `poemNumber` changes. */
+export function usePoemRecitation(poemNumber: number) {
+  const { playback, isPlaying, hasFailed, playClips, stopClips } = useRecitation();
+  const [playedPoemNumber, setPlayedPoemNumber] = useState(poemNumber);
+  const isStale = playedPoemNumber !== poemNumber;
+
+  useEffect(() => {
+    if (isStale) stopClips();
+  }, [isStale, stopClips]);
+
+  function playPoem() {
+    setPlayedPoemNumber(poemNumber);
+    playClips(getPoemClips(poemNumber));
+  }
+
+  if (isStale)
+    return { playback: null, isPlaying: false, hasFailed: false, togglePlayback: playPoem };
+  return { playback, isPlaying, hasFailed, togglePlayback: isPlaying ? stopClips : playPoem };
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../../ui/controls/button';
+import { EmptyState } from '../../../ui/surfaces/empty-state';
+import { Notice } from '../../../ui/surfaces/notice';
+import { spacing } from '../../../ui/theme';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+export interface NoResultsActions {
+  onClearFilters: () => void;
+  onShowAllPoems: () => void;
+}
+
+interface NoResultsProps extends NoResultsActions {
+  /** The number of poems that match the query but not the filters. */
+  excludedPoemCount: number;
+}
+
+export function NoResults({ excludedPoemCount, onClearFilters, onShowAllPoems }: NoResultsProps) {
+  const { t } = useTranslation('library', { keyPrefix: 'noResult' });
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isCausedByFilters = excludedPoemCount > 0;
+  const message = isCausedByFilters
+    ? t('filterHint', { count: excludedPoemCount })
+    : t('queryHint');
+  const action = (
+    <Button
+      variant="secondary"
+      label={t(isCausedByFilters ? 'clearFilters' : 'showAll')}
+      onPress={isCausedByFilters ? onClearFilters : onShowAllPoems}
+    />
+  );
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {/* The illustration would push the message behind the keyboard. */}
+      {isKeyboardVisible ? (
+        <>
+          <Notice title={t('title')} message={message} />
+          {action}
+        </>
+      ) : (
+        <EmptyState title={t('title')} message={message}>
+          {action}
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.xs },
+});

@@ -1,0 +1,132 @@
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { getPoemReference } from '../../../content/references';
+import type { Poem, Season, Theme } from '../../../domain/poem';
+import { MAX_LEVEL, type PoemProgress } from '../../../domain/study/progress';
+import { useLanguage } from '../../../i18n/use-language';
+import { Decoration } from '../../../ui/art/decoration';
+import { Icon } from '../../../ui/controls/icon';
+import { Touchable } from '../../../ui/controls/touchable';
+import { LevelDots } from '../../../ui/indicators/level-dots';
+import { PoemLines } from '../../../ui/poem/poem-lines';
+import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { Text } from '../../../ui/text/text';
+import { colors, spacing } from '../../../ui/theme';
+
+const MotifLabel = memo(function MotifLabel({ motif }: { motif: Season | Theme }) {
+  const { t } = useTranslation('poem');
+  return (
+    <View style={styles.iconLabel}>
+      <Decoration name={`motif-${motif}`} width={16} />
+      <Text variant="micro" color="textSecondary">
+        {t(`themes.${motif}`)}
+      </Text>
+    </View>
+  );
+});
+
+const LevelIndicator = memo(function LevelIndicator({ level }: { level: number }) {
+  const { t } = useTranslation('poem');
+  if (level < MAX_LEVEL) return <LevelDots level={level} />;
+  return (
+    <>
+      <Icon glyph={SealCheckIcon} color="success" size={18} isFilled />
+      <Text variant="label" size={13} color="success">
+        {t('statuses.memorized')}
+      </Text>
+    </>
+  );
+});
+
+interface PoemRowProps {
+  poem: Poem;
+  progress: PoemProgress | undefined;
+  showsTranslation: boolean;
+  isSelected: boolean;
+  onOpenPoem: (poemNumber: number) => void;
+}
+
+/** Has no state and no keys that depend on the poem, so that recycling only updates its views. */
+export const PoemRow = memo(function PoemRow({
+  poem,
+  progress,
+  showsTranslation,
+  isSelected,
+  onOpenPoem,
+}: PoemRowProps) {
+  const { t } = useTranslation(['library', 'poem']);
+  const isEnglish = useLanguage() === 'en';
+  const motif = poem.seasons[0] ?? poem.themes[0];
+  const label = t('rowLabel', {
+    poemNumber: poem.number,
+    author: isEnglish ? poem.authorEnglish : poem.authorKana,
+    reading: isEnglish ? poem.romanization : poem.modernReading,
+    studyState: progress ? t('poem:level', { level: progress.level }) : t('poem:statuses.new'),
+  });
+
+  return (
+    <Touchable
+      label={label}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => {
+        Keyboard.dismiss();
+        onOpenPoem(poem.number);
+      }}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <View style={styles.header}>
+        <PoetAvatar poem={poem} size={40} />
+        <View style={styles.headerTexts}>
+          <Text variant="heading" size={19} color="secondary">
+            {poem.number}
+            <Text variant="heading" size={12} color="secondary">
+              {t('numberSuffix')}
+            </Text>
+          </Text>
+          <Text variant="label" color="textSecondary" style={styles.author}>
+            {isEnglish ? poem.authorEnglish : poem.author}
+          </Text>
+          {motif && <MotifLabel motif={motif} />}
+          <View aria-hidden style={[styles.iconLabel, styles.level]}>
+            <LevelIndicator level={progress?.level ?? 0} />
+          </View>
+        </View>
+      </View>
+      <PoemLines poem={poem} />
+      {isEnglish && (
+        <Text variant="caption" color="textSecondary">
+          {showsTranslation ? getPoemReference(poem.number, 'en').translation : poem.romanization}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedRow: {
+    backgroundColor: colors.secondaryMuted,
+    boxShadow: `inset 4px 0 0 ${colors.secondary}`,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  headerTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
+  author: { maxWidth: '100%' },
+  iconLabel: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  level: { flexGrow: 1, justifyContent: 'flex-end' },
+});

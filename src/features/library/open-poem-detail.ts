@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openPoemDetail(poemNumber: number): void {
+  router.navigate(`/poems/${poemNumber}`);
+}
