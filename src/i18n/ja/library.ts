@@ -14,8 +14,8 @@ export const library: Japanese<typeof english> = {
   resultCount_other: '{{count}}首 見つかりました',
   noResult: {
     title: '歌が 見つかりません',
-    queryHint: 'みじかいことばや、作者、1〜100の番号で さがしてみましょう。',
-    filterHint_other: 'しぼりこみを やめると、{{count}}首あります。',
+    queryHint: 'みじかいことばや 作者、\n1〜100の番号でも さがせます。',
+    filterHint_other: 'しぼりこみを やめると、\n{{count}}首あります。',
     showAll: 'すべての歌を見る',
     clearFilters: 'しぼりこみを やめる',
   },

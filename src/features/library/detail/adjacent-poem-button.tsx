@@ -1,9 +1,12 @@
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ALL_POEM_NUMBERS } from '../../../domain/poem';
-import { IconButton } from '../../../ui/controls/icon-button';
+import { Icon } from '../../../ui/controls/icon';
+import { Touchable } from '../../../ui/controls/touchable';
+import { colors, radii } from '../../../ui/theme';
 
 const DIRECTIONS = {
   previous: { offset: -1, icon: CaretLeftIcon },
@@ -21,14 +24,29 @@ export function AdjacentPoemButton({ direction, poemNumber, onOpenPoem }: Adjace
   const { t } = useTranslation('poemDetail');
   const { offset, icon } = DIRECTIONS[direction];
   const adjacentPoemNumber = poemNumber + offset;
+  const isDisabled = !ALL_POEM_NUMBERS.includes(adjacentPoemNumber);
   return (
-    <IconButton
-      variant="outlined"
-      size={48}
+    <Touchable
       label={t(direction)}
-      icon={icon}
-      isDisabled={!ALL_POEM_NUMBERS.includes(adjacentPoemNumber)}
+      disabled={isDisabled}
       onPress={() => onOpenPoem(adjacentPoemNumber)}
-    />
+      style={[styles.button, isDisabled && styles.disabledButton]}
+    >
+      <Icon glyph={icon} color="secondary" />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    width: 54,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
+    backgroundColor: colors.surface,
+  },
+  disabledButton: { opacity: 0.35 },
+});

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import type { Playback } from '../../../domain/playback';
@@ -5,6 +6,7 @@ import type { Poem } from '../../../domain/poem';
 import { getDecidingLengths } from '../../../domain/poem-text/deciding-syllables';
 import { useActivePhraseIndex } from '../../../hooks/use-active-phrase-index';
 import { Decoration } from '../../../ui/art/decoration';
+import { getCardTint } from '../../../ui/cards/card-styles';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
 import { PoetPortrait } from '../../../ui/poem/poet-portrait';
 import { VerticalAuthorName } from '../../../ui/poem/vertical-author-name';
@@ -14,7 +16,7 @@ import { getPoemClips } from './use-poem-recitation';
 
 /** From this width on, the portrait stands beside the poem instead of below it. */
 const MIN_LANDSCAPE_WIDTH = 520;
-const PORTRAIT_WIDTH_RATIO = 0.44;
+const PORTRAIT_WIDTH_RATIO = 0.47;
 const POEM_FONT_SIZE = 28;
 const MAX_NAME_HEIGHT = 220;
 const NAME_COLUMN_WIDTH = 30;
@@ -52,10 +54,12 @@ export function IllustratedPoem({ poem, width, playback }: IllustratedPoemProps)
   const nameWidth =
     NAME_COLUMN_WIDTH * Math.ceil(poem.authorKana.length / MAX_KANA_PER_NAME_COLUMN);
   const poemWidth = innerWidth - (isLandscape ? portraitWidth : 0) - nameWidth - spacing.sm;
+  const tint = getCardTint(poem);
   const [season] = poem.seasons;
 
   return (
     <PoemPanel style={isLandscape ? styles.landscapePanel : styles.panel}>
+      <LinearGradient colors={[`${tint}00`, `${tint}CC`]} style={styles.tint} />
       {season &&
         !isLandscape &&
         SCATTERED_MOTIFS.map(({ width: motifWidth, rotation, ...offsets }) => (
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     paddingVertical: spacing.xl,
   },
+  tint: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 170 },
   texts: { flexGrow: 1, flexDirection: 'row-reverse', justifyContent: 'space-around' },
   name: { alignSelf: 'flex-end' },
 });
