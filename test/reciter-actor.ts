@@ -9,7 +9,9 @@ import {
   reciterMachine,
   toStoredSession,
 } from '../src/domain/reciter/reciter-machine';
-import { createReciterSession } from '../src/domain/reciter/session';
+import { createReciterSession, getReadCards } from '../src/domain/reciter/session';
+
+const CLIP_TIMEOUT_MS = 300_000;
 
 export const MANUAL_OPTIONS: ReciterOptions = {
   readingOrder: 'standard',
@@ -17,6 +19,20 @@ export const MANUAL_OPTIONS: ReciterOptions = {
   readsLowerTwice: false,
   autoAdvanceSeconds: 0,
 };
+
+export function getStartedClipNames(audio: FakeAudioService): string[] {
+  return audio.getStartedClips().map(getClipName);
+}
+
+export function playUntilClip(audio: FakeAudioService, clipName: string): void {
+  const deadlineMs = Date.now() + CLIP_TIMEOUT_MS;
+  while (getStartedClipNames(audio).at(-1) !== clipName) {
+    if (jest.getTimerCount() === 0 || Date.now() > deadlineMs) {
+      throw new Error(`clipName ${clipName} did not start within ${CLIP_TIMEOUT_MS} ms`);
+    }
+    jest.advanceTimersToNextTimer();
+  }
+}
 
 /** Starts a reading on fake timers. The default `random` keeps the order of `poemNumbers`. */
 export function startReciter(
@@ -38,27 +54,29 @@ export function startReciter(
   actor.send({ type: 'play' });
 
   const getStatus = () => getReciterStatus(actor.getSnapshot());
-  const getClipNames = () => audio.getStartedClips().map(getClipName);
+  const getSession = () => toStoredSession(actor.getSnapshot());
 
   /** Returns the names of the clips that start before the reading stops. */
   function playUntilStop(): string[] {
-    const previousCount = getClipNames().length;
+    const previousCount = getStartedClipNames(audio).length;
     jest.runAllTimers();
-    return getClipNames().slice(previousCount);
+    return getStartedClipNames(audio).slice(previousCount);
   }
 
   return {
     audio,
     actor,
     getStatus,
-    getSession: () => toStoredSession(actor.getSnapshot()),
+    getSession,
+    /** Like `getStartedPoemNumbers`, it leaves out the prefatory poem. */
+    getReadPoemNumbers: () =>
+      getReadCards(getSession()).flatMap(({ poemNumber }) => (poemNumber > 0 ? poemNumber : [])),
+    getStartedPoemNumbers: (verse: 'upper' | 'lower') =>
+      audio
+        .getStartedClips()
+        .flatMap((clip) => (clip.kind === verse && clip.poemNumber > 0 ? clip.poemNumber : [])),
     playUntilStop,
-    playUntilClip(clipName: string): void {
-      while (getClipNames().at(-1) !== clipName) {
-        if (jest.getTimerCount() === 0) throw new Error(`clipName ${clipName} never started`);
-        jest.advanceTimersToNextTimer();
-      }
-    },
+    playUntilClip: (clipName: string) => playUntilClip(audio, clipName),
     /** Sends `next` at each stop, and returns the clip names between the stops. */
     playUntilFinished(): string[][] {
       const steps = [playUntilStop()];

@@ -1,12 +1,11 @@
 import type { Clip, PoemClip, SilenceClip } from '../clip';
-import { PREFACE_POEM_NUMBER } from '../poem';
 import type { ReciterOptions } from './options';
-import { PREFACE_CARD_INDEX } from './session';
+import { getCards, PREFACE_CARD_INDEX, type ReciterCard, type ReciterSession } from './session';
 
 /** Bluetooth speakers drop the first sound after idle time. */
 const LEAD_IN: SilenceClip = { kind: 'silence', durationMs: 500 };
 /** With the silence at the edges of the two verse clips, this is 1 s. */
-const VERSE_GAP: SilenceClip = { kind: 'silence', durationMs: 850 };
+export const VERSE_GAP: SilenceClip = { kind: 'silence', durationMs: 850 };
 const CARD_GAPS = {
   0: null,
   5: { kind: 'silence', durationMs: 5000 },
@@ -28,9 +27,7 @@ export interface CuePosition {
   phase: 'pending' | 'started' | 'ended';
 }
 
-type Card = Pick<Cue, 'cardIndex' | 'poemNumber'>;
-
-function buildStandardCues(card: Card, options: ReciterOptions): Cue[] {
+function buildStandardCues(card: ReciterCard, options: ReciterOptions): Cue[] {
   const cardGap = CARD_GAPS[options.autoAdvanceSeconds];
   const upper: Cue = { ...card, kind: 'upper', gapAfter: VERSE_GAP };
   if (!options.readsLowerTwice) return [upper, { ...card, kind: 'lower', gapAfter: cardGap }];
@@ -41,7 +38,7 @@ function buildStandardCues(card: Card, options: ReciterOptions): Cue[] {
   ];
 }
 
-function buildCompetitionCues(card: Card, options: ReciterOptions): Cue[] {
+function buildCompetitionCues(card: ReciterCard, options: ReciterOptions): Cue[] {
   const nextCardOpening: Cue = {
     ...card,
     cardIndex: card.cardIndex + 1,
@@ -60,14 +57,11 @@ function buildCompetitionCues(card: Card, options: ReciterOptions): Cue[] {
 }
 
 /** Returns every verse of a session, in order. */
-export function buildCues(poemNumbers: readonly number[], options: ReciterOptions): Cue[] {
-  const cards = poemNumbers.map((poemNumber, cardIndex) => ({ cardIndex, poemNumber }));
-  if (options.readsPreface) {
-    cards.unshift({ cardIndex: PREFACE_CARD_INDEX, poemNumber: PREFACE_POEM_NUMBER });
-  }
+export function buildCues(session: ReciterSession): Cue[] {
+  const { options } = session;
   const buildCardCues =
     options.readingOrder === 'competition' ? buildCompetitionCues : buildStandardCues;
-  return cards.flatMap((card) => buildCardCues(card, options));
+  return getCards(session).flatMap((card) => buildCardCues(card, options));
 }
 
 export function getCueClip({ kind, poemNumber }: Cue) {

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import { startReciter } from '../../../test/reciter-actor';
 import { AUTO_ADVANCE_SECONDS, READING_ORDERS } from './options';
-import { getReadPoemNumbers } from './session';
 
 const optionsArbitrary = fc.record({
   readingOrder: fc.constantFrom(...READING_ORDERS),
@@ -30,16 +29,14 @@ const stepArbitrary = fc.record({
 test('the read cards equal the cards that sounded, for any commands and no track event', () => {
   fc.assert(
     fc.property(optionsArbitrary, fc.array(stepArbitrary, { minLength: 10 }), (options, steps) => {
-      const { actor, audio, getSession } = startReciter(options, [17, 5, 99, 1, 42, 60, 8, 73]);
+      const { actor, audio, ...reciter } = startReciter(options, [17, 5, 99, 1, 42, 60, 8, 73]);
       audio.setEventsSuppressed(true);
       for (const { event, backgroundMs } of steps) {
         actor.send(event);
         jest.advanceTimersByTime(backgroundMs);
         actor.send({ type: 'synchronize' });
-        const soundedPoemNumbers = audio
-          .getStartedClips()
-          .flatMap((clip) => (clip.kind === 'upper' && clip.poemNumber > 0 ? clip.poemNumber : []));
-        expect(getReadPoemNumbers(getSession())).toEqual([...new Set(soundedPoemNumbers)]);
+        const soundedPoemNumbers = reciter.getStartedPoemNumbers('upper');
+        expect(reciter.getReadPoemNumbers()).toEqual([...new Set(soundedPoemNumbers)]);
       }
       actor.stop();
     }),

@@ -2,7 +2,7 @@ import { createSeededRandom } from '../../../dev/seeded-random';
 import { MANUAL_OPTIONS, startReciter } from '../../../test/reciter-actor';
 import { ALL_POEM_NUMBERS } from '../poem';
 import { AUTO_ADVANCE_SECONDS, READING_ORDERS } from './options';
-import { createReciterSession, getReadPoemNumbers } from './session';
+import { createReciterSession } from './session';
 
 const sortNumbers = (numbers: number[]) => [...numbers].sort((first, second) => first - second);
 
@@ -67,17 +67,13 @@ const OPTION_COMBINATIONS = READING_ORDERS.flatMap((readingOrder) =>
 test.each(OPTION_COMBINATIONS)('reads each of the 100 poems exactly once with %j', (options) => {
   const reciter = startReciter(options, ALL_POEM_NUMBERS, createSeededRandom(7));
   reciter.playUntilFinished();
-  const getStartedPoemNumbers = (verse: 'upper' | 'lower') =>
-    reciter.audio
-      .getStartedClips()
-      .flatMap((clip) => (clip.kind === verse && clip.poemNumber > 0 ? [clip.poemNumber] : []));
-  const readPoemNumbers = getReadPoemNumbers(reciter.getSession());
+  const readPoemNumbers = reciter.getReadPoemNumbers();
   const repeatsLower = options.readsLowerTwice && options.readingOrder === 'standard';
 
   expect(reciter.getStatus()).toBe('finished');
   expect(sortNumbers(readPoemNumbers)).toEqual(ALL_POEM_NUMBERS);
-  expect(getStartedPoemNumbers('upper')).toEqual(readPoemNumbers);
-  expect(getStartedPoemNumbers('lower')).toEqual(
+  expect(reciter.getStartedPoemNumbers('upper')).toEqual(readPoemNumbers);
+  expect(reciter.getStartedPoemNumbers('lower')).toEqual(
     readPoemNumbers.flatMap((poemNumber) => (repeatsLower ? [poemNumber, poemNumber] : poemNumber)),
   );
 });

@@ -1,5 +1,6 @@
 import { getItemAt } from '../arrays';
-import { buildCues, type Cue, type CuePosition } from './cues';
+import { PREFACE_POEM_NUMBER } from '../poem';
+import { buildCues, VERSE_GAP, type Cue, type CuePosition } from './cues';
 import type { ReciterOptions } from './options';
 import { getCardNumber, isPoemUnread, PREFACE_CARD_INDEX, type ReciterSession } from './session';
 
@@ -37,8 +38,7 @@ export function moveToCard(reading: Omit<Reading, 'position'>, cardIndex: number
 }
 
 export function openReading(session: ReciterSession): Reading {
-  const cues = buildCues(session.poemNumbers, session.options);
-  return moveToCard({ session, cues }, session.cardIndex);
+  return moveToCard({ session, cues: buildCues(session) }, session.cardIndex);
 }
 
 /** Moves to the start of the first verse that has not been read to its end. */
@@ -50,8 +50,9 @@ export function moveToResumePosition(reading: Reading): Reading {
   });
 }
 
-export function hasCardEnded({ session, cues, position }: Reading): boolean {
-  return position.phase === 'ended' && cues[position.cueIndex + 1]?.cardIndex !== session.cardIndex;
+/** True during the auto-advance gap, and at the stop that replaces it. */
+export function isAwaitingNextCard(reading: Reading): boolean {
+  return reading.position.phase === 'ended' && getCurrentCue(reading).gapAfter !== VERSE_GAP;
 }
 
 export function isLastCard({ session, cues }: Reading): boolean {
@@ -69,6 +70,11 @@ export function getVisiblePoemNumber(reading: Reading): number | null {
   return isPoemUnread(reading.session, poemNumber) ? null : poemNumber;
 }
 
+export function getReportablePoemNumber(reading: Reading): number | null {
+  const poemNumber = getVisiblePoemNumber(reading);
+  return poemNumber === PREFACE_POEM_NUMBER ? null : poemNumber;
+}
+
 /** Restarts the current card under the new options, unless it has ended in the same order. */
 export function applyOptions(reading: Reading, changes: Partial<ReciterOptions>): Reading {
   const { session } = reading;
@@ -77,7 +83,7 @@ export function applyOptions(reading: Reading, changes: Partial<ReciterOptions>)
   if (changes.readsPreface && session.cardIndex === 0) {
     return moveToCard(changed, PREFACE_CARD_INDEX);
   }
-  if (!hasCardEnded(reading) || options.readingOrder !== session.options.readingOrder) {
+  if (!isAwaitingNextCard(reading) || options.readingOrder !== session.options.readingOrder) {
     return changed;
   }
   const nextCard = moveToCard(changed, session.cardIndex + 1);

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar-date';
+import { PREFACE_POEM_NUMBER } from '../poem';
 import { shuffleItems, type RandomSource } from '../random';
 import type { ReciterOptions } from './options';
 
@@ -22,6 +23,11 @@ export interface ReciterSession {
 }
 
 export type NewReciterSession = Omit<ReciterSession, 'id'>;
+
+export interface ReciterCard {
+  cardIndex: number;
+  poemNumber: number;
+}
 
 export function createReciterSession(
   poemNumbers: readonly number[],
@@ -50,8 +56,15 @@ export function getCardNumber({ cardIndex, poemNumbers }: ReciterSession): numbe
   return Math.min(cardIndex + 1, poemNumbers.length);
 }
 
-export function getReadPoemNumbers({ poemNumbers, readCount }: ReciterSession): number[] {
-  return poemNumbers.slice(0, readCount);
+/** Returns the cards in reading order, with the prefatory poem first when it is read. */
+export function getCards({ poemNumbers, options }: ReciterSession): ReciterCard[] {
+  const cards = poemNumbers.map((poemNumber, cardIndex) => ({ cardIndex, poemNumber }));
+  if (!options.readsPreface) return cards;
+  return [{ cardIndex: PREFACE_CARD_INDEX, poemNumber: PREFACE_POEM_NUMBER }, ...cards];
+}
+
+export function getReadCards(session: ReciterSession): ReciterCard[] {
+  return getCards(session).filter(({ cardIndex }) => cardIndex < session.readCount);
 }
 
 export function isPoemUnread({ poemNumbers, readCount }: ReciterSession, poemNumber: number) {

@@ -1,0 +1,33 @@
+import { basename } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { getButton, getVisibleText } from './app';
+
+/** From Reciter Setup in English, starts without the prefatory poem and waits until card 1 sounds. */
+export async function startReading(page: Page): Promise<void> {
+  await page.getByRole('switch', { name: 'Prefatory poem first' }).uncheck();
+  await getButton(page, 'Start reading').click();
+  await getVisibleText(page, '1 card').waitFor();
+}
+
+/** Plays every later clip at 8 times its speed. Returns a getter for the names of those clips. */
+export async function accelerateAudio(page: Page): Promise<() => Promise<string[]>> {
+  const sourcesHandle = await page.evaluateHandle(() => {
+    const sourcesByElement = new Map<HTMLMediaElement, string>();
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      this.playbackRate = 8;
+      this.addEventListener('playing', () => sourcesByElement.set(this, this.src), { once: true });
+      return play.call(this);
+    };
+    return sourcesByElement;
+  });
+
+  return async () => {
+    const sources = await sourcesHandle.evaluate((sourcesByElement) => [
+      ...sourcesByElement.values(),
+    ]);
+    return sources.map((source) => basename(source).replace(/\..*/, ''));
+  };
+}

@@ -1,0 +1,1 @@
+export { ReciterSetupScreen as default } from '../../features/reciter/reciter-setup-screen';

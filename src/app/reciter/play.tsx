@@ -1,0 +1,1 @@
+export { ReciterPlayScreen as default } from '../../features/reciter/reciter-play-screen';

@@ -1,0 +1,1 @@
+export { ReadListScreen as default } from '../../features/reciter/read-list-screen';

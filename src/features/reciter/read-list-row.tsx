@@ -1,0 +1,93 @@
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoemText } from '../../content/poems';
+import { PREFACE_POEM_NUMBER } from '../../domain/poem';
+import type { ReciterCard } from '../../domain/reciter/session';
+import { useRecitation } from '../../hooks/use-recitation';
+import { useLanguage } from '../../i18n/use-language';
+import { IconButton } from '../../ui/controls/icon-button';
+import { Tag } from '../../ui/indicators/tag';
+import { PoemLines } from '../../ui/poem/poem-lines';
+import { getReadingAccessibilityProps } from '../../ui/poem/reading-accessibility';
+import { Notice } from '../../ui/surfaces/notice';
+import { Panel } from '../../ui/surfaces/panel';
+import { Text } from '../../ui/text/text';
+import { colors, spacing } from '../../ui/theme';
+
+interface ReadListRowProps extends ReciterCard {
+  isCurrent: boolean;
+}
+
+export const ReadListRow = memo(function ReadListRow({
+  poemNumber,
+  cardIndex,
+  isCurrent,
+}: ReadListRowProps) {
+  const { t } = useTranslation(['reciter', 'poem']);
+  const isEnglish = useLanguage() === 'en';
+  const { isPlaying, hasFailed, playClips, stopClips } = useRecitation();
+  const poem = getPoemText(poemNumber);
+  const isPreface = poemNumber === PREFACE_POEM_NUMBER;
+  const name = isPreface ? t('preface') : t('readList.cardNumber', { cardNumber: cardIndex + 1 });
+
+  function playPoem() {
+    playClips([
+      { kind: 'upper', poemNumber },
+      { kind: 'lower', poemNumber },
+    ]);
+  }
+
+  return (
+    <Panel style={[styles.panel, isCurrent && styles.currentPanel]}>
+      <View style={styles.header}>
+        <View style={styles.labels}>
+          <Tag label={name} tone={isCurrent ? 'accent' : 'neutral'} />
+          <Text variant="label" color="textSecondary">
+            {isPreface ? t('readList.notCounted') : t('poem:number', { poemNumber })}
+          </Text>
+          {!isPreface && (
+            <Text variant="label" color="textSecondary" style={styles.author}>
+              {isEnglish ? poem.authorEnglish : poem.author}
+            </Text>
+          )}
+          {isCurrent && <Tag label={t('readList.current')} tone="accent" />}
+        </View>
+        <IconButton
+          icon={isPlaying ? StopIcon : SpeakerHighIcon}
+          isIconFilled={isPlaying}
+          label={t(isPlaying ? 'readList.stop' : 'readList.listen', { name })}
+          onPress={isPlaying ? stopClips : playPoem}
+        />
+      </View>
+      <View {...getReadingAccessibilityProps(poem.modernReading)}>
+        <PoemLines poem={poem} />
+      </View>
+      {isEnglish && (
+        <Text variant="caption" color="textSecondary">
+          {poem.romanization}
+        </Text>
+      )}
+      {hasFailed && <Notice isAlert title={t('play.failedTitle')} />}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, gap: 2, paddingTop: spacing.xxs, paddingBottom: spacing.sm },
+  currentPanel: { borderColor: colors.secondary, backgroundColor: colors.secondaryMuted },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.xs },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: 2,
+    paddingVertical: spacing.xxs,
+  },
+  author: { flexShrink: 1 },
+});

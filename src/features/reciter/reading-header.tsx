@@ -1,0 +1,79 @@
+import { useSelector } from '@xstate/react';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getReportablePoemNumber } from '../../domain/reciter/reading';
+import type { ReciterActor } from '../../domain/reciter/reciter-machine';
+import { getCardNumber } from '../../domain/reciter/session';
+import { ProgressBar } from '../../ui/indicators/progress-bar';
+import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
+import { CloseButton, Header, HeaderButton } from '../../ui/screen/header';
+import { Text } from '../../ui/text/text';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
+
+function CardCounter({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
+  const { t } = useTranslation('reciter');
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={t('cardPosition', { cardNumber, cardCount })}
+      style={styles.counter}
+    >
+      <Text variant="score" size={32} maxScale={1} color="onInverse">
+        {cardNumber}
+      </Text>
+      <Text variant="bodyBold" maxScale={1} color="onInverseMuted">
+        {t('cardTotal', { cardCount })}
+      </Text>
+    </View>
+  );
+}
+
+interface ReadingHeaderProps {
+  actor: ReciterActor;
+  onOpenOptions: () => void;
+}
+
+export function ReadingHeader({ actor, onOpenOptions }: ReadingHeaderProps) {
+  const { t } = useTranslation('reciter');
+  const cardNumber = useSelector(actor, ({ context }) => getCardNumber(context.session));
+  const cardCount = useSelector(actor, ({ context }) => context.session.poemNumbers.length);
+  const poemNumber = useSelector(actor, ({ context }) => getReportablePoemNumber(context));
+  const isPreface = cardNumber === 0;
+  return (
+    <Header
+      title={isPreface ? t('preface') : undefined}
+      center={!isPreface && <CardCounter cardNumber={cardNumber} cardCount={cardCount} />}
+      leading={
+        <View style={styles.leading}>
+          <CloseButton />
+        </View>
+      }
+      trailing={
+        <>
+          <FeedbackHeaderButton poemNumber={poemNumber} />
+          <HeaderButton
+            icon={SlidersHorizontalIcon}
+            label={t('options.title')}
+            onPress={onOpenOptions}
+          />
+        </>
+      }
+    >
+      <ProgressBar fraction={cardNumber / cardCount} />
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As wide as the two trailing buttons, which centers the counter.
+  leading: { width: 2 * MIN_TOUCH_SIZE },
+  counter: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.xxs,
+    marginHorizontal: -spacing.xs,
+  },
+});
