@@ -22,6 +22,9 @@ export type CardSet = { id: string; poemNumbers: readonly number[] } & (
   | { kind: 'custom'; customId: number; name: string }
 );
 
+export type NumberedCourse = Extract<CardSet, { kind: 'numbered' }>;
+export type CustomCourse = Extract<CardSet, { kind: 'custom' }>;
+
 export interface CustomCardSet {
   id: number;
   name: string;
@@ -37,7 +40,8 @@ export const CARD_SET_SELECTION = {
   }),
 };
 
-export type CardSetActivity = keyof z.infer<typeof CARD_SET_SELECTION.schema>;
+export const cardSetActivitySchema = CARD_SET_SELECTION.schema.keyof();
+export type CardSetActivity = z.infer<typeof cardSetActivitySchema>;
 
 /** Builds the card sets whose poems never change. */
 export function buildPresetCardSets(poems: readonly Poem[]): CardSet[] {
@@ -99,4 +103,11 @@ export function filterCardSetsByKind<Kind extends CardSet['kind']>(
   return cardSets.filter(
     (cardSet): cardSet is Extract<CardSet, { kind: Kind }> => cardSet.kind === kind,
   );
+}
+
+export function getCourseBounds({ courseNumber }: NumberedCourse) {
+  return {
+    first: (courseNumber - 1) * POEMS_PER_COURSE + 1,
+    last: courseNumber * POEMS_PER_COURSE,
+  };
 }

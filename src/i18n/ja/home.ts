@@ -1,4 +1,76 @@
 import type { home as english } from '../en/home';
 import type { Japanese } from '../japanese';
 
-export const home: Japanese<typeof english> = {};
+export const home: Japanese<typeof english> = {
+  date: '{{monthName}}　{{month}}月{{day}}日（{{shortWeekday}}）',
+  months: {
+    jan: '睦月',
+    feb: '如月',
+    mar: '弥生',
+    apr: '卯月',
+    may: '皐月',
+    jun: '水無月',
+    jul: '文月',
+    aug: '葉月',
+    sep: '長月',
+    oct: '神無月',
+    nov: '霜月',
+    dec: '師走',
+  },
+  weekdays: {
+    sun: '日曜日',
+    mon: '月曜日',
+    tue: '火曜日',
+    wed: '水曜日',
+    thu: '木曜日',
+    fri: '金曜日',
+    sat: '土曜日',
+  },
+  shortWeekdays: { sun: '日', mon: '月', tue: '火', wed: '水', thu: '木', fri: '金', sat: '土' },
+  newYearDecoration: 'お正月のかざり',
+  greetings: {
+    welcome: 'ようこそ！',
+    newYear: 'あけまして おめでとう！',
+    morning: 'おはようございます',
+    daytime: 'こんにちは',
+    evening: 'こんばんは',
+  },
+  suggestions: {
+    review_other: 'まずは*{{count}}首*の 復習から はじめましょう。',
+    continueLesson_other: 'レッスンの つづきが あと*{{count}}問* あります。',
+    startCourse: 'コース{{courseNumber}}の *{{count}}首*から はじめましょう。',
+    continueCourse_other: 'コース{{courseNumber}}の つぎの*{{count}}首*を おぼえましょう。',
+    play: 'よくできました。*かるた*は いかが？',
+    playOrPractice: '*かるた*や *練習*で 力を ためしましょう。',
+  },
+  actions: {
+    review: '復習をはじめる',
+    continueLesson: 'レッスンをつづける',
+    startCourse: 'コース{{courseNumber}}をはじめる',
+    continueCourse: 'つぎの歌をおぼえる',
+    play: 'かるたであそぶ',
+    playOrPractice: 'かるたをする',
+    practice: '練習する',
+  },
+  goal: {
+    title: 'きょうの目標',
+    label: 'きょうの目標：{{dailyGoal}}問中 {{answerCount}}問',
+    total: 'あと{{remainingCount}}問',
+    remaining: 'あと{{remainingCount}}問',
+    met: '達成！',
+  },
+  streak: {
+    title: 'れんぞく',
+    label_other: 'れんぞく {{count}}日',
+    unit_other: '日',
+    today: 'きょう',
+    dayMet: '{{dayName}}：目標を達成',
+    dayUnmet: '{{dayName}}：目標は未達成',
+  },
+  tiles: {
+    learn: { title: 'おぼえる', subtitle: '5首ずつ すこしずつ' },
+    karuta: { title: 'かるた', subtitle: 'ひとりで・対戦・特訓' },
+    group: { title: 'みんなで', subtitle: '坊主めくり・読み上げ' },
+    library: { title: '歌の一覧', subtitle: '意味と作者を しらべる' },
+  },
+};

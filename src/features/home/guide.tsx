@@ -1,0 +1,123 @@
+import type { TFunction } from 'i18next';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
+
+import { getGreeting } from '../../domain/home/greeting';
+import type { SceneName } from '../../domain/home/scene';
+import type { Suggestion } from '../../domain/home/suggestion';
+import { subscribeToAppState } from '../../hooks/use-is-screen-active';
+import { useLanguage } from '../../i18n/use-language';
+import { useServices } from '../../services/services';
+import { Character, CHARACTER_ASPECT_RATIO } from '../../ui/art/character';
+import { useLayout } from '../../ui/layout/use-layout';
+import { SpeechBubble } from '../../ui/surfaces/speech-bubble';
+import { Text, TextSpan } from '../../ui/text/text';
+import { useTextScale } from '../../ui/text/text-scale';
+import { spacing } from '../../ui/theme';
+import { preventMidPhraseBreaks } from './phrase-wrapping';
+import { useHomeLayout } from './use-home-layout';
+
+/** In the SVG units of the scene. It keeps the ornaments on the ground visible. */
+const BUBBLE_GROUND_CLEARANCE = 72;
+/** The share of the rabbit's image that lies below its feet. */
+const RABBIT_FOOT_RATIO = 0.028;
+const EMPHASIS_DELIMITER = '*';
+const NO_BREAK_SPACE = '\u00A0';
+const MAX_RABBIT_REDUCTION = 1.6;
+
+interface GuideProps {
+  suggestion: Suggestion;
+  sceneName: SceneName;
+  hasStudied: boolean;
+  isGoalMet: boolean;
+}
+
+function formatSuggestion(suggestion: Suggestion, t: TFunction<'home'>): string {
+  switch (suggestion.kind) {
+    case 'review':
+    case 'continueLesson':
+      return t(`suggestions.${suggestion.kind}`, { count: suggestion.count });
+    case 'startCourse':
+    case 'continueCourse':
+      return t(`suggestions.${suggestion.kind}`, {
+        count: suggestion.count,
+        courseNumber: suggestion.course.courseNumber,
+      });
+    case 'play':
+    case 'playOrPractice':
+      return t(`suggestions.${suggestion.kind}`);
+  }
+}
+
+function useGuideLayout() {
+  const { isWide } = useLayout();
+  const textScale = useTextScale();
+  const { sceneFormat, sceneScale } = useHomeLayout();
+  // On a phone, the rabbit shrinks to widen the bubble for large text.
+  const rabbitScale = isWide ? sceneScale : sceneScale / clamp(textScale, 1, MAX_RABBIT_REDUCTION);
+  const rabbitHeight = sceneFormat.rabbitHeight * rabbitScale;
+
+  return {
+    rabbitHeight,
+    rabbitPosition: {
+      left: sceneFormat.rabbitCenterX * rabbitScale - (rabbitHeight * CHARACTER_ASPECT_RATIO) / 2,
+      bottom: -rabbitHeight * RABBIT_FOOT_RATIO,
+    },
+    bubbleStyle: [
+      isWide && styles.wideBubble,
+      {
+        marginLeft: sceneFormat.bubbleLeft * rabbitScale,
+        marginRight: (sceneFormat.width - sceneFormat.bubbleRight) * sceneScale,
+        marginBottom: BUBBLE_GROUND_CLEARANCE * sceneScale,
+      },
+    ],
+    fontMultiplier: isWide ? sceneScale * 1.15 : Math.max(sceneScale, 0.94),
+  };
+}
+
+/** The rabbit poet, who says what to do today. */
+export function Guide({ suggestion, sceneName, hasStudied, isGoalMet }: GuideProps) {
+  const { t } = useTranslation('home');
+  const language = useLanguage();
+  const { clock } = useServices();
+  const { rabbitHeight, rabbitPosition, bubbleStyle, fontMultiplier } = useGuideLayout();
+  const greeting = useSyncExternalStore(subscribeToAppState, () =>
+    getGreeting(clock.getCurrentTime(), sceneName, hasStudied),
+  );
+
+  return (
+    <View style={[styles.guide, { minHeight: rabbitHeight }]}>
+      <Character
+        name={isGoalMet || sceneName === 'new-year' ? 'rabbit-cheering' : 'rabbit-greeting'}
+        height={rabbitHeight}
+        style={[styles.rabbit, rabbitPosition]}
+      />
+      <SpeechBubble accessible style={bubbleStyle}>
+        <Text variant="label" size={13 * fontMultiplier} color="accentText">
+          {preventMidPhraseBreaks(t(`greetings.${greeting}`), language)}
+        </Text>
+        <Text variant="bodyBold" size={16 * fontMultiplier}>
+          {preventMidPhraseBreaks(formatSuggestion(suggestion, t), language)
+            .split(EMPHASIS_DELIMITER)
+            .map((part, index) =>
+              index % 2 === 0 ? (
+                part
+              ) : (
+                <TextSpan key={index} color="primary">
+                  {part.replaceAll(' ', NO_BREAK_SPACE)}
+                </TextSpan>
+              ),
+            )}
+        </Text>
+      </SpeechBubble>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { justifyContent: 'flex-end', paddingTop: spacing.xs },
+  rabbit: { position: 'absolute' },
+  wideBubble: { gap: spacing.xxs, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+});

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { parseCalendarDate, type CalendarDate } from '../../domain/calendar-date';
+import { useLanguage } from '../../i18n/use-language';
+import { IconButton } from '../../ui/controls/icon-button';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Text } from '../../ui/text/text';
+import { spacing } from '../../ui/theme';
+import { getMonthKey, getWeekdayKey } from './date-keys';
+import { useHomeLayout } from './use-home-layout';
+
+/** The name scales with the scene, so that it ends before the branch. */
+const APP_NAME_STYLES = {
+  ja: { size: 27, letterSpacing: 2 },
+  en: { size: 24, letterSpacing: 0 },
+};
+const MAX_APP_NAME_SCALE = 1.3;
+
+export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarDate }) {
+  const { t } = useTranslation(['home', 'common']);
+  const { isWide } = useLayout();
+  const { sceneScale } = useHomeLayout();
+  const { size, letterSpacing } = APP_NAME_STYLES[useLanguage()];
+  const date = parseCalendarDate(today);
+
+  return (
+    <View style={[styles.header, isWide && styles.wideHeader]}>
+      <View style={styles.texts}>
+        <Text
+          role="heading"
+          variant="title"
+          size={size * Math.min(sceneScale, MAX_APP_NAME_SCALE)}
+          maxScale={1}
+          style={{ letterSpacing }}
+        >
+          {t('common:appName')}
+        </Text>
+        <Text variant="label" size={isWide ? 15 : 13} color="textSecondary">
+          {t('date', {
+            weekday: t(`weekdays.${getWeekdayKey(today)}`),
+            shortWeekday: t(`shortWeekdays.${getWeekdayKey(today)}`),
+            monthName: t(`months.${getMonthKey(today)}`),
+            month: date.getMonth() + 1,
+            day: date.getDate(),
+          })}
+        </Text>
+      </View>
+      {!isWide && (
+        <IconButton
+          label={t('common:tabs.settings')}
+          icon={GearSixIcon}
+          variant="surface"
+          onPress={() => router.navigate('/settings')}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingTop: spacing.xxs,
+    paddingRight: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  wideHeader: { paddingTop: spacing.xs, paddingLeft: spacing.xl },
+  texts: { flexShrink: 1 },
+});

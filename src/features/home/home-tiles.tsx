@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DECORATIONS } from '../../content/images';
+import { useLanguage } from '../../i18n/use-language';
+import { Illustration } from '../../ui/art/illustration';
+import { Touchable } from '../../ui/controls/touchable';
+import { useLayout } from '../../ui/layout/use-layout';
+import { panelSurface } from '../../ui/surfaces/panel';
+import { Text } from '../../ui/text/text';
+import { artTints, radii, spacing } from '../../ui/theme';
+import { preventMidPhraseBreaks } from './phrase-wrapping';
+
+const ART_ASPECT_RATIO = 110 / 84;
+const TILE_TINTS = {
+  learn: artTints.blue,
+  karuta: artTints.green,
+  group: artTints.pink,
+  library: artTints.gold,
+};
+
+function HomeTile({ name, route }: { name: keyof typeof TILE_TINTS; route: string }) {
+  const { t } = useTranslation('home');
+  const language = useLanguage();
+  const { isNarrowForText, isTablet } = useLayout();
+  const title = t(`tiles.${name}.title`);
+  const subtitle = t(`tiles.${name}.subtitle`);
+
+  return (
+    <Touchable
+      label={title}
+      accessibilityHint={subtitle}
+      onPress={() => router.navigate(route)}
+      style={[styles.tile, isNarrowForText && styles.rowTile]}
+    >
+      <View style={isNarrowForText ? styles.rowArtArea : styles.artArea}>
+        <View style={[styles.disc, { backgroundColor: TILE_TINTS[name] }]} />
+        <Illustration source={DECORATIONS[`tile-${name}`]} style={styles.art} />
+      </View>
+      <View style={[styles.texts, isNarrowForText && styles.rowTexts]}>
+        <Text variant="heading" size={isTablet ? 22 : 19}>
+          {title}
+        </Text>
+        <Text variant="caption" size={isTablet ? 15 : 13} color="textSecondary">
+          {preventMidPhraseBreaks(subtitle, language)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** `nextCourseId` is undefined when no numbered course has a poem left to learn. */
+export const HomeTiles = memo(function HomeTiles({ nextCourseId }: { nextCourseId?: string }) {
+  return (
+    <View style={styles.tiles}>
+      <HomeTile name="learn" route={nextCourseId ? `/learn/${nextCourseId}` : '/courses'} />
+      <HomeTile name="karuta" route="/karuta" />
+      <HomeTile name="group" route="/group" />
+      <HomeTile name="library" route="/library" />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: spacing.sm,
+  },
+  tile: {
+    ...panelSurface,
+    flexGrow: 1,
+    width: '40%',
+    overflow: 'hidden',
+  },
+  rowTile: { width: '100%', flexDirection: 'row-reverse' },
+  artArea: { flexGrow: 1, minHeight: 66 },
+  rowArtArea: { width: 88, height: 66 },
+  disc: {
+    position: 'absolute',
+    top: '-50%',
+    right: -8,
+    height: '156%',
+    aspectRatio: 1,
+    borderRadius: radii.round,
+  },
+  art: { position: 'absolute', top: 1, right: 3, height: '104%', aspectRatio: ART_ASPECT_RATIO },
+  texts: { paddingLeft: 14, paddingRight: spacing.xxs, paddingBottom: 9 },
+  rowTexts: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DailyLog } from '../../domain/study/daily-log';
+import { PlumBlossom } from '../../ui/art/plum-blossom';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Quantity } from '../../ui/text/quantity';
+import { Text } from '../../ui/text/text';
+import { useTextScale } from '../../ui/text/text-scale';
+import { colors, spacing } from '../../ui/theme';
+import { getWeekdayKey } from './date-keys';
+
+/** The window width at which the blossom fits beside the goal, at text scale 1. */
+const MIN_BLOSSOM_WINDOW_WIDTH = 370;
+
+function StreakBlossom({ isFilled, size }: { isFilled: boolean; size: number }) {
+  return (
+    <PlumBlossom
+      size={size}
+      color={isFilled ? 'primary' : 'border'}
+      centerColor={isFilled ? 'onInverseAccent' : 'surface'}
+    />
+  );
+}
+
+function StreakCount({ dayCount, isInline = false }: { dayCount: number; isInline?: boolean }) {
+  const { t } = useTranslation('home');
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('streak.label', { count: dayCount })}
+      style={isInline && styles.inlineCount}
+    >
+      <Text variant="label" size={13} color="textSecondary">
+        {t('streak.title')}
+      </Text>
+      <Quantity value={dayCount} unit={t('streak.unit', { count: dayCount })} />
+    </View>
+  );
+}
+
+export function CompactStreak({ dayCount }: { dayCount: number }) {
+  const hasBlossom = useLayout().width / useTextScale() >= MIN_BLOSSOM_WINDOW_WIDTH;
+  return (
+    <View style={styles.compact}>
+      {hasBlossom && <StreakBlossom isFilled={dayCount > 0} size={34} />}
+      <StreakCount dayCount={dayCount} />
+    </View>
+  );
+}
+
+interface WeeklyStreakProps {
+  dayCount: number;
+  /** The last one is today's. */
+  recentLogs: DailyLog[];
+}
+
+export function WeeklyStreak({ dayCount, recentLogs }: WeeklyStreakProps) {
+  const { t } = useTranslation('home');
+  return (
+    <View style={styles.weekly}>
+      <StreakCount dayCount={dayCount} isInline />
+      <View style={styles.days}>
+        {recentLogs.map(({ date, goalMet }, index) => {
+          const isToday = index === recentLogs.length - 1;
+          const weekdayKey = getWeekdayKey(date);
+          return (
+            <View
+              key={date}
+              accessible
+              role="img"
+              aria-label={t(goalMet ? 'streak.dayMet' : 'streak.dayUnmet', {
+                dayName: isToday ? t('streak.today') : t(`weekdays.${weekdayKey}`),
+              })}
+              style={styles.day}
+            >
+              <StreakBlossom isFilled={goalMet} size={27} />
+              <Text
+                variant={isToday ? 'label' : 'micro'}
+                size={12}
+                maxScale={1.3}
+                color={isToday ? 'text' : 'textSecondary'}
+              >
+                {isToday ? t('streak.today') : t(`shortWeekdays.${weekdayKey}`)}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inlineCount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  compact: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+  weekly: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxs },
+  days: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,49 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../ui/layout/use-layout';
+import { SIDE_RAIL_WIDTH } from '../../ui/theme';
+
+/** Positions in the SVG units of `art/scenes`. */
+const SCENE_FORMATS = {
+  regular: {
+    imageSuffix: '',
+    width: 390,
+    rabbitCenterX: 93,
+    rabbitHeight: 190,
+    bubbleLeft: 174,
+    bubbleRight: 374,
+  },
+  wide: {
+    imageSuffix: '-wide',
+    width: 720,
+    rabbitCenterX: 188,
+    rabbitHeight: 216,
+    bubbleLeft: 322,
+    bubbleRight: 584,
+  },
+} as const;
+export const SCENE_HEIGHT = 340;
+/** The rabbit stands here, on the top edge of the panels. */
+export const SCENE_GROUND_Y = 301;
+
+const MIN_TWO_PANE_WIDTH = 760;
+
+export function useHomeLayout() {
+  const { width, height, isWide } = useLayout();
+  const insets = useSafeAreaInsets();
+  const contentLeft = insets.left + (isWide ? SIDE_RAIL_WIDTH : 0);
+  const contentWidth = width - contentLeft - insets.right;
+
+  const regularSceneHeight = (SCENE_GROUND_Y * contentWidth) / SCENE_FORMATS.regular.width;
+  const sceneFormat =
+    isWide && regularSceneHeight > height / 2 ? SCENE_FORMATS.wide : SCENE_FORMATS.regular;
+
+  return {
+    sceneFormat,
+    /** The dp per SVG unit of the scene. */
+    sceneScale: contentWidth / sceneFormat.width,
+    hasTwoPanes: width >= MIN_TWO_PANE_WIDTH && width > height,
+    /** The distance from the left edge of the content to the middle of the display. */
+    foldOffset: width / 2 - contentLeft,
+  };
+}
