@@ -1,0 +1,1 @@
+export { CardSetEditorScreen as default } from '../../features/card-sets/card-set-editor-screen';

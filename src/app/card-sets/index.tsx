@@ -1,0 +1,1 @@
+export { CardSetPickerScreen as default } from '../../features/card-sets/card-set-picker-screen';

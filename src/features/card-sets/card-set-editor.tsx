@@ -1,0 +1,139 @@
+import { router, usePreventRemove } from 'expo-router';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { deleteCustomCardSet, writeCustomCardSet } from '../../db/card-sets';
+import { createCardSetDraft, parseCardSetDraft } from '../../domain/card-set-draft';
+import type { CardSetActivity, CustomCardSet } from '../../domain/card-sets';
+import { FREE_POEM_COUNT, isPoemLocked } from '../../domain/locks';
+import { useEntitlement } from '../../hooks/use-entitlement';
+import { useTransaction } from '../../hooks/use-transaction';
+import { Button } from '../../ui/controls/button';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Header, HeaderButton } from '../../ui/screen/header';
+import { LockNotice } from '../../ui/surfaces/notice';
+import { CardSetScreenLayout } from './card-set-screen-layout';
+import { ConfirmationSheet, type DestructiveAction } from './confirmation-sheet';
+import { DraftFields } from './draft-fields';
+import { PoemSelector } from './poem-selector';
+import { useCloseScreen } from './use-close-screen';
+
+interface CardSetEditorProps {
+  /** Undefined for a new set. */
+  cardSet: CustomCardSet | undefined;
+  defaultName: string;
+  /** The activity for which saving also selects the set. */
+  activity: CardSetActivity | undefined;
+}
+
+export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorProps) {
+  const { t } = useTranslation('cardSets');
+  const runTransaction = useTransaction();
+  const { isUnlocked } = useEntitlement();
+  const { isWide, isShort, isNarrowForText } = useLayout();
+  const { isClosing, closeScreen } = useCloseScreen();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  const initialDraft = createCardSetDraft(cardSet);
+  const [name, setName] = useState(initialDraft.name);
+  const [rangesText, setRangesText] = useState(initialDraft.rangesText);
+  const [showsRangesError, setShowsRangesError] = useState(false);
+  const [pendingAction, setPendingAction] = useState<DestructiveAction | null>(null);
+
+  const draft = { name, rangesText };
+  const parsedDraft = parseCardSetDraft(draft, defaultName);
+  const { poemNumbers } = parsedDraft;
+  const hasChanges = name !== initialDraft.name || rangesText !== initialDraft.rangesText;
+
+  function requestConfirmation(action: DestructiveAction) {
+    Keyboard.dismiss();
+    setPendingAction(action);
+  }
+  usePreventRemove(hasChanges && !isClosing, () => requestConfirmation('discard'));
+
+  function saveCardSet() {
+    if (isClosing) return;
+    if (!parsedDraft.isValid) {
+      setShowsRangesError(true);
+      scrollViewRef.current?.scrollTo({ y: 0 });
+      return;
+    }
+    const values = { id: cardSet?.id, name: parsedDraft.name, poemNumbers };
+    runTransaction(
+      (database) => writeCustomCardSet(database, values, activity ? [activity] : []),
+      closeScreen,
+    );
+  }
+
+  function confirmPendingAction() {
+    setPendingAction(null);
+    if (pendingAction === 'delete' && cardSet) {
+      runTransaction((database) => deleteCustomCardSet(database, cardSet.id), closeScreen);
+    } else {
+      closeScreen();
+    }
+  }
+
+  const deleteButton = cardSet && (
+    <HeaderButton
+      label={t('editor.delete')}
+      icon={TrashIcon}
+      onPress={() => requestConfirmation('delete')}
+    />
+  );
+  // Above the keyboard of a small screen, a notice in the bar would cover the fields.
+  const hasRoomInBar = isWide || !(isShort || isNarrowForText);
+  const lockNotice = poemNumbers.some((poemNumber) => isPoemLocked(poemNumber, isUnlocked)) && (
+    <LockNotice
+      message={t('editor.partlyLocked', { freeCount: FREE_POEM_COUNT })}
+      onPress={() => router.navigate('/unlock')}
+    />
+  );
+
+  return (
+    <CardSetScreenLayout
+      header={
+        <Header
+          title={t(cardSet ? 'editor.editTitle' : 'editor.newTitle')}
+          trailing={deleteButton}
+        />
+      }
+      scrollViewRef={scrollViewRef}
+      countLabel={t('editor.selected')}
+      poemCount={poemNumbers.length}
+      notice={hasRoomInBar && lockNotice}
+      button={<Button label={t('editor.save')} onPress={saveCardSet} />}
+    >
+      <PoemSelector
+        fields={
+          <DraftFields
+            draft={draft}
+            parsedDraft={parsedDraft}
+            defaultName={defaultName}
+            showsRangesError={showsRangesError}
+            onChangeName={setName}
+            onChangeRanges={(text) => {
+              setRangesText(text);
+              setShowsRangesError(false);
+            }}
+            onBlurRanges={() => setShowsRangesError(rangesText !== '')}
+          />
+        }
+        rangesText={rangesText}
+        poemNumbers={poemNumbers}
+        isUnlocked={isUnlocked}
+        onChangeRanges={setRangesText}
+      />
+      {!hasRoomInBar && lockNotice}
+      {pendingAction && (
+        <ConfirmationSheet
+          action={pendingAction}
+          onConfirm={confirmPendingAction}
+          onCancel={() => setPendingAction(null)}
+        />
+      )}
+    </CardSetScreenLayout>
+  );
+}

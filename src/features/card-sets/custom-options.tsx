@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useTranslation } from 'react-i18next';
+
+import { filterCardSetsByKind, type CardSetActivity } from '../../domain/card-sets';
+import { CustomCardSetRow } from '../../ui/card-sets/custom-card-set-row';
+import { Button } from '../../ui/controls/button';
+import { LockBadge } from '../../ui/indicators/lock-badge';
+import { Columns } from '../../ui/layout/columns';
+import { EmptyState } from '../../ui/surfaces/empty-state';
+import { ListPanel } from '../../ui/surfaces/panel';
+import { Text } from '../../ui/text/text';
+import type { PickerListProps } from './picker-option';
+import { SelectionMark } from './selection-mark';
+
+interface CustomOptionsProps extends PickerListProps {
+  activity: CardSetActivity;
+}
+
+export function CustomOptions({ activity, cardSets, getOption }: CustomOptionsProps) {
+  const { t } = useTranslation('cardSets');
+  const customSets = filterCardSetsByKind(cardSets, 'custom');
+  const createButton = (
+    <Button
+      variant="secondary"
+      icon={PlusIcon}
+      label={t('create')}
+      onPress={() => router.navigate(`/card-sets/edit?activity=${activity}`)}
+    />
+  );
+
+  if (customSets.length === 0) {
+    return (
+      <EmptyState pose="reading" title={t('picker.noCustomSets')} message={t('picker.customHint')}>
+        {createButton}
+      </EmptyState>
+    );
+  }
+
+  const rows = customSets.map((cardSet) => {
+    const { label, countText, isSelected, isLocked, onPress } = getOption(cardSet);
+    return (
+      <CustomCardSetRow
+        key={cardSet.id}
+        role="radio"
+        aria-checked={isSelected}
+        label={label}
+        cardSet={cardSet}
+        subtitle={countText}
+        leading={isLocked ? <LockBadge /> : <SelectionMark isSelected={isSelected} />}
+        onPress={onPress}
+      />
+    );
+  });
+  return (
+    <Columns
+      start={<ListPanel>{rows}</ListPanel>}
+      end={
+        <>
+          {createButton}
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('picker.customHint')}
+          </Text>
+        </>
+      }
+    />
+  );
+}
