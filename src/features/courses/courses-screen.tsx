@@ -1,9 +1,83 @@
+import { router } from 'expo-router';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { POEMS } from '../../content/poems';
+import { readProgressByPoem } from '../../db/poem-progress';
+import { getItemAt } from '../../domain/arrays';
+import { filterCardSetsByKind, type CardSet } from '../../domain/card-sets';
+import { findNextCourse } from '../../domain/home/next-course';
+import { FREE_POEM_COUNT } from '../../domain/locks';
+import { useCardSets } from '../../hooks/use-card-sets';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useEntitlement } from '../../hooks/use-entitlement';
+import { useToday } from '../../hooks/use-today';
+import { useServices } from '../../services/services';
+import { CardSetGrid } from '../../ui/card-sets/card-set-grid';
+import { Columns } from '../../ui/layout/columns';
 import { Screen } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/tab-header';
+import { LockNotice } from '../../ui/surfaces/notice';
+import { SectionHeader } from '../../ui/text/section-header';
+import { CourseTile } from './course-tile';
+import { CurrentCoursePanel } from './current-course-panel';
+import { PersonalCoursesPanel } from './personal-courses-panel';
+
+const MIN_BOOK_TILE_WIDTH = 64;
+const SECTIONS = [
+  { kind: 'syllable', minTileWidth: 70 },
+  { kind: 'theme', minTileWidth: 66 },
+  { kind: 'color', minTileWidth: 56 },
+] as const;
 
 export function CoursesScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.courses')} />}>{null}</Screen>;
+  const { t } = useTranslation(['courses', 'common']);
+  const cardSets = useCardSets();
+  const context = {
+    poems: POEMS,
+    progressByPoem: useDatabaseQuery(readProgressByPoem),
+    isUnlocked: useEntitlement().isUnlocked,
+    today: useToday(),
+    random: useServices().random,
+  };
+  const numberedCourses = filterCardSetsByKind(cardSets, 'numbered');
+  const currentCourse = findNextCourse(cardSets, context) ?? getItemAt(numberedCourses, 0);
+  const renderTile = (course: CardSet) => <CourseTile course={course} context={context} />;
+
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.courses')} />}>
+      <Columns
+        start={
+          <>
+            <CurrentCoursePanel course={currentCourse} context={context} />
+            <CardSetGrid
+              cardSets={numberedCourses.filter((course) => course !== currentCourse)}
+              minTileWidth={MIN_BOOK_TILE_WIDTH}
+              renderTile={renderTile}
+            />
+            <PersonalCoursesPanel
+              customCourses={filterCardSetsByKind(cardSets, 'custom')}
+              context={context}
+            />
+          </>
+        }
+        end={SECTIONS.map(({ kind, minTileWidth }) => (
+          <Fragment key={kind}>
+            <SectionHeader title={t(`sections.${kind}.title`)} note={t(`sections.${kind}.note`)} />
+            <CardSetGrid
+              cardSets={filterCardSetsByKind(cardSets, kind)}
+              minTileWidth={minTileWidth}
+              renderTile={renderTile}
+            />
+            {kind === 'color' && !context.isUnlocked && (
+              <LockNotice
+                message={t('colorLimit', { freeCount: FREE_POEM_COUNT })}
+                onPress={() => router.navigate('/unlock')}
+              />
+            )}
+          </Fragment>
+        ))}
+      />
+    </Screen>
+  );
 }

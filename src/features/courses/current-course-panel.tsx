@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCourseBounds, type NumberedCourse } from '../../domain/card-sets';
+import { selectNewPoemNumbers } from '../../domain/lesson/lesson-plans';
+import type { StudyContext } from '../../domain/lesson/questions';
+import { filterByStudyStatus } from '../../domain/study/progress';
+import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
+import { Button } from '../../ui/controls/button';
+import { useLayout } from '../../ui/layout/use-layout';
+import { Panel } from '../../ui/surfaces/panel';
+import { Text, TextSpan } from '../../ui/text/text';
+import { levelColors, spacing } from '../../ui/theme';
+import { useCourseLink } from './use-course-link';
+
+interface CurrentCoursePanelProps {
+  course: NumberedCourse;
+  context: StudyContext;
+}
+
+export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps) {
+  const { t } = useTranslation(['courses', 'poem']);
+  const { isNarrowForText } = useLayout();
+  const { counts, label, openCourse } = useCourseLink(course, context);
+  const { progressByPoem } = context;
+  const newCount = selectNewPoemNumbers(course, context).length;
+  const learningCount = filterByStudyStatus(course.poemNumbers, progressByPoem, 'learning').length;
+
+  return (
+    <Panel>
+      <View accessible role="group" aria-label={label} style={styles.summary}>
+        <CardSetIcon cardSet={course} size={isNarrowForText ? 72 : 100} />
+        <View style={styles.details}>
+          <View style={styles.line}>
+            <Text variant="heading" size={21}>
+              {t('poem:cardSets.numbered', { courseNumber: course.courseNumber })}
+            </Text>
+            <Text variant="label" size={13} color="textSecondary">
+              {t('range', getCourseBounds(course))}
+            </Text>
+          </View>
+          <View style={styles.levels}>
+            {course.poemNumbers.map((poemNumber) => {
+              const backgroundColor = levelColors[progressByPoem.get(poemNumber)?.level ?? 0];
+              return <View key={poemNumber} style={[styles.level, { backgroundColor }]} />;
+            })}
+          </View>
+          <View style={styles.line}>
+            <Text variant="caption" style={styles.count}>
+              {t('poem:statuses.memorized')} <TextSpan>{t('fraction', counts)}</TextSpan>
+            </Text>
+            <Text variant="caption" style={styles.count}>
+              {t('poem:statuses.learning')}{' '}
+              <TextSpan>{t('learningCount', { learningCount })}</TextSpan>
+            </Text>
+          </View>
+        </View>
+      </View>
+      <Button
+        label={newCount > 0 ? t('learnNext', { count: newCount }) : t('practice')}
+        trailingIcon={CaretRightIcon}
+        onPress={newCount > 0 ? openCourse : () => router.navigate(`/practice/${course.id}`)}
+      />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  details: { flex: 1, gap: spacing.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  count: { flexShrink: 1 },
+  levels: { flexDirection: 'row', gap: 2 },
+  level: { flex: 1, height: 14, borderRadius: 3 },
+});
