@@ -1,6 +1,7 @@
 import { RootStack } from '../features/navigation/root-stack';
 import { ReminderScheduler } from '../features/reminder/reminder-scheduler';
 import { AppProviders } from '../features/startup/app-providers';
+import { PurchaseListener } from '../features/unlock/purchase-listener';
 
 export { CrashScreen as ErrorBoundary } from '../features/startup/crash-screen';
 
@@ -10,6 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppProviders>
+      <PurchaseListener />
       <RootStack />
       <ReminderScheduler />
     </AppProviders>

@@ -1,0 +1,62 @@
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../ui/controls/button';
+import { TextButton } from '../../ui/controls/text-button';
+import { Sheet } from '../../ui/screen/sheet';
+import { useAnnouncement } from '../../ui/text/use-announcement';
+import type { FeedbackFlow } from './use-feedback-flow';
+
+function SheetActions({ flow }: { flow: FeedbackFlow }) {
+  const { t } = useTranslation('feedback');
+  const { step, isDelivering, deliverDraft, closeForm, resumeEditing } = flow;
+
+  if (step === 'confirmingDiscard') {
+    return (
+      <>
+        <Button label={t('keepWriting')} onPress={resumeEditing} />
+        <TextButton label={t('discard')} onPress={closeForm} />
+      </>
+    );
+  }
+  return (
+    <>
+      {step === 'opened' ? (
+        <Button label={t('done')} onPress={closeForm} />
+      ) : (
+        <Button
+          label={t('sendFromApp')}
+          icon={PaperPlaneTiltIcon}
+          isBusy={isDelivering}
+          onPress={() => deliverDraft('send')}
+        />
+      )}
+      <TextButton label={t('backToMessage')} isDisabled={isDelivering} onPress={resumeEditing} />
+    </>
+  );
+}
+
+/** The outcome of a delivery, or the question before a draft is discarded. */
+export function FeedbackSheet({ flow }: { flow: FeedbackFlow }) {
+  const { t } = useTranslation('feedback');
+  const { step, isDelivering, resumeEditing } = flow;
+  const isOpen = step !== 'editing' && step !== 'closing' && step !== 'sent';
+  useAnnouncement(isOpen && !isDelivering ? t(`steps.${step}.title`) : null);
+  if (!isOpen) return null;
+
+  // Text typed during a send would be lost when the send succeeds.
+  function closeSheet() {
+    if (!isDelivering) resumeEditing();
+  }
+
+  return (
+    <Sheet
+      pose={step === 'copied' || step === 'opened' ? 'reading' : 'thinking'}
+      title={t(`steps.${step}.title`)}
+      message={t(`steps.${step}.message`)}
+      onClose={closeSheet}
+    >
+      <SheetActions flow={flow} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FEEDBACK_TOPICS, type FeedbackTopic } from '../../domain/api-schemas';
+import { Chip } from '../../ui/controls/chip';
+import { SectionHeader } from '../../ui/text/section-header';
+import { spacing } from '../../ui/theme';
+
+interface TopicPickerProps {
+  topics: FeedbackTopic[];
+  onChange: (topics: FeedbackTopic[]) => void;
+}
+
+export const TopicPicker = memo(function TopicPicker({ topics, onChange }: TopicPickerProps) {
+  const { t } = useTranslation('feedback');
+
+  function toggleTopic(topic: FeedbackTopic) {
+    const otherTopics = topics.filter((selectedTopic) => selectedTopic !== topic);
+    onChange(topics.includes(topic) ? otherTopics : [...topics, topic]);
+  }
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('topicsTitle')} note={t('optional')} />
+      <View style={styles.grid}>
+        {FEEDBACK_TOPICS.map((topic) => (
+          <View key={topic} style={styles.cell}>
+            <Chip
+              role="checkbox"
+              label={t(`topics.${topic}`)}
+              isSelected={topics.includes(topic)}
+              trailingIcon={topics.includes(topic) ? CheckIcon : undefined}
+              onPress={() => toggleTopic(topic)}
+            />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xxs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+});

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoem } from '../../content/poems';
+import { Decoration } from '../../ui/art/decoration';
+import { Mist } from '../../ui/art/mist';
+import { ReadingCard } from '../../ui/cards/reading-card';
+
+// Every length in this file is a multiple of the width of the middle card.
+const FAN = { width: 2.5, height: 1.72 };
+const MOON_SIZE = 1.72;
+/** A monk, a nobleman and a princess, from back to front. */
+const CARDS = [
+  { poemNumber: 86, width: 0.78, offsetX: -0.76, bottom: 0.11, rotation: '-8deg' },
+  { poemNumber: 33, width: 0.78, offsetX: 0.76, bottom: 0.11, rotation: '8deg' },
+  { poemNumber: 57, width: 1, offsetX: 0, bottom: 0, rotation: '0deg' },
+];
+
+export const CARD_FAN_ASPECT_RATIO = FAN.width / FAN.height;
+
+/** Three reading cards in front of the full moon. */
+export const CardFan = memo(function CardFan({ height }: { height: number }) {
+  const unit = height / FAN.height;
+  return (
+    <View aria-hidden style={[styles.fan, { width: FAN.width * unit, height }]}>
+      <Decoration name="gold-flecks" width={1.3 * unit} style={[styles.layer, { right: '68%' }]} />
+      <Decoration name="gold-flecks" width={1.1 * unit} style={[styles.layer, { left: '70%' }]} />
+      <View style={[styles.moonClip, { height: 1.3 * unit }]}>
+        <Decoration name="full-moon" width={MOON_SIZE * unit} />
+      </View>
+      <Mist width={0.85 * unit} style={{ top: '22%', right: '84%' }} />
+      <Mist width={0.85 * unit} style={{ top: '12%', left: '81%' }} />
+      {CARDS.map(({ poemNumber, width, offsetX, bottom, rotation }) => (
+        <View
+          key={poemNumber}
+          style={[
+            styles.layer,
+            {
+              bottom: bottom * unit,
+              transform: [{ translateX: offsetX * unit }, { rotate: rotation }],
+            },
+          ]}
+        >
+          <ReadingCard poem={getPoem(poemNumber)} width={Math.round(width * unit)} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fan: { alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
+  layer: { position: 'absolute' },
+  moonClip: { overflow: 'hidden' },
+});

@@ -1,0 +1,29 @@
+import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useWebLink } from '../../hooks/use-web-link';
+import { useServices } from '../../services/services';
+import { TextButton } from '../../ui/controls/text-button';
+import { Notice } from '../../ui/surfaces/notice';
+
+/** Opens the seller's notice under Japan's Act on Specified Commercial Transactions. */
+export function LegalNoticeLink() {
+  const { t } = useTranslation('unlock');
+  const { openUrl, failureMessage } = useWebLink(useServices().appInfo.legalNoticeUrl);
+  return (
+    <View style={failureMessage !== null && styles.withNotice}>
+      <TextButton
+        variant="subtle"
+        icon={ArrowSquareOutIcon}
+        label={t('legalNotice')}
+        onPress={openUrl}
+      />
+      {failureMessage !== null && <Notice isAlert message={failureMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  withNotice: { width: '100%' },
+});
