@@ -26,6 +26,12 @@ export function selectNewPoemNumbers(course: CardSet, context: StudyContext): nu
   );
 }
 
+export function selectSeenPoemNumbers(course: CardSet, context: StudyContext): number[] {
+  return getAvailablePoemNumbers(course, context).filter((poemNumber) =>
+    context.progressByPoem.has(poemNumber),
+  );
+}
+
 /** Returns the due poems of every course, oldest first. */
 export function selectDuePoemNumbers({
   progressByPoem,
@@ -35,12 +41,19 @@ export function selectDuePoemNumbers({
   return getDuePoemNumbers(removeLockedPoems(ALL_POEM_NUMBERS, isUnlocked), progressByPoem, today);
 }
 
+/** Returns the earliest due date and the number of poems due on it, or null before any answer. */
+export function findNextReview(context: StudyContext) {
+  const [date] = [...context.progressByPoem.values()].map((progress) => progress.dueDate).sort();
+  if (date === undefined) return null;
+  return { date, poemCount: selectDuePoemNumbers({ ...context, today: date }).length };
+}
+
 /** Poems not answered today come first, then the lowest level, with ties at random. */
 function sortForPractice(course: CardSet, context: StudyContext): number[] {
   const { progressByPoem, today, random } = context;
   const getLevel = (poemNumber: number) => progressByPoem.get(poemNumber)?.level ?? 0;
   const isSeenToday = (poemNumber: number) => progressByPoem.get(poemNumber)?.lastSeen === today;
-  return shuffleItems(getAvailablePoemNumbers(course, context), random).sort(
+  return shuffleItems(selectSeenPoemNumbers(course, context), random).sort(
     (first, second) =>
       Number(isSeenToday(first)) - Number(isSeenToday(second)) ||
       getLevel(first) - getLevel(second),

@@ -1,1 +1,21 @@
-export const learn = {} as const;
+export const learn = {
+  step: 'Poem {{stepNumber}} of {{stepCount}}',
+  cardNumber: 'No. {{numeral}}',
+  upperReading: 'Upper verse, by {{author}}',
+  decidingTip: 'Take the card as soon as you hear “{{syllables}}”.',
+  meaning: 'Meaning',
+  flipHint: 'Flips the card',
+  flip: 'Flip card',
+  previous: 'Previous',
+  next: 'Next poem',
+  startLesson: 'Start lesson',
+  openCourses: 'Choose a course',
+  allSeen: {
+    title: 'No new poems here',
+    message: 'Practice the ones you know, starting with the weakest.',
+  },
+  lockedPoems_one: '{{count}} more poem of this set opens with the purchase.',
+  lockedPoems_other: '{{count}} more poems of this set open with the purchase.',
+  emptySet: 'This set has no poems',
+  deletedSet: 'This set was deleted',
+} as const;

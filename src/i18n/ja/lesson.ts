@@ -1,4 +1,66 @@
 import type { lesson as english } from '../en/lesson';
 import type { Japanese } from '../japanese';
 
-export const lesson: Japanese<typeof english> = {};
+export const lesson: Japanese<typeof english> = {
+  step: '{{stepCount}}問中 {{stepNumber}}問目',
+  instructions: {
+    lowerVerse: 'つづく下の句は どれ？',
+    deciding: 'この決まり字の札は どれ？',
+    listening: '聞こえた歌の下の句は どれ？',
+    upperVerse: 'この歌の上の句は どれ？',
+    author: 'この歌の作者は だれ？',
+    meaning: 'この意味の歌は どれ？',
+  },
+  choices: 'こたえの札',
+  audio: {
+    listen: 'きく',
+    listenAgain: 'もういちど きく',
+    stop: 'とめる',
+    muted: '音が出ない設定です。音量を上げるか、設定で声をオンにしてください。',
+    failed: '音声を再生できませんでした。文字で つづけられます。',
+  },
+  marks: { correct: '正解', selected: 'えらんだ札' },
+  feedback: {
+    correct: '正解です！',
+    wrong: 'たしかめましょう',
+    similar: 'おしい！ よく似た札です',
+    versePair: '「{{upperText}}」と聞いたら\n「{{lowerText}}」ですね。',
+    poemAuthor: '{{poemNumber}}番、{{author}}の歌です。',
+    answer: '正解は「{{answer}}」です。',
+    reviewTomorrow: 'あした、また復習しましょう。',
+  },
+  next: 'つぎへ',
+  showResults: '結果を見る',
+  noLesson: 'とちゅうのレッスンは\nありません',
+  practice: { title: '練習', ready: '練習の用意ができました', start: '練習をはじめる' },
+  review: {
+    title: '復習',
+    ready: '復習の用意ができました',
+    start: '復習をはじめる',
+    empty: 'きょうの復習は ありません',
+    firstUse: 'おぼえた歌を、ここで復習できます。',
+    nextDate: '{{dueDate}}・{{poemCount}}',
+    learnNew: 'あたらしい歌をおぼえる',
+  },
+  nextReview: 'つぎの復習',
+  results: {
+    perfect: '全問正解です',
+    good: 'よくできました',
+    finished: 'がんばりました',
+    score: '{{questionCount}}問中 {{correctCount}}問 正解',
+    scorePrefix: '{{questionCount}}問中',
+    scoreUnit: '問',
+    scoreSuffix: '正解',
+    goalMet: 'きょうの目標 達成！',
+    goalRemaining_other: 'きょうの目標まで あと{{count}}問',
+    streakUnit: '日れんぞく',
+    newTitle: 'あたらしい称号です！',
+    levelChanges: 'おぼえ度の変化',
+    memorized: 'おぼえた！',
+    levelUp: '{{levelCount}} 上がりました',
+    levelDown: '{{levelCount}} 下がりました',
+    levelUnchanged: 'かわりません',
+    levelChange:
+      '{{poemNumber}}番、{{phrase}}。おぼえ度 {{level}}、{{change}}。つぎの復習は {{dueDate}}',
+  },
+};

@@ -1,0 +1,119 @@
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Playback } from '../../../domain/playback';
+import type { Poem } from '../../../domain/poem';
+import { getModernReading } from '../../../domain/poem-text/phrases';
+import { useSettings } from '../../../hooks/use-settings';
+import { useLanguage } from '../../../i18n/use-language';
+import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { FlipCard } from '../../../ui/cards/flip-card';
+import { TakingCard } from '../../../ui/cards/taking-card';
+import { TextButton } from '../../../ui/controls/text-button';
+import { Touchable } from '../../../ui/controls/touchable';
+import { ContentColumn } from '../../../ui/layout/content-column';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { ReportCardButton } from '../../../ui/screen/feedback-links';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { spacing } from '../../../ui/theme';
+import { useContentSize } from '../use-content-size';
+import { CardFront } from './card-front';
+import { LowerVersePanel, UpperVersePanel } from './verse-panels';
+
+const FOOTER_AND_MARGINS_HEIGHT = 96;
+const MAX_CARD_WIDTH = 420;
+const MIN_CARD_WIDTHS = { front: 220, back: 150 };
+/** The typical height of the panel and the links under each face, at text scale 1. */
+const DETAILS_HEIGHTS = { ja: { front: 178, back: 276 }, en: { front: 232, back: 330 } };
+
+function useCardWidth(face: 'front' | 'back'): number {
+  const { isWide } = useLayout();
+  const { width, height } = useContentSize();
+  const detailsHeight = DETAILS_HEIGHTS[useLanguage()][face] * useTextScale();
+  const maxHeight = height - FOOTER_AND_MARGINS_HEIGHT - (isWide ? spacing.md : detailsHeight);
+  const fittedWidth = Math.max(MIN_CARD_WIDTHS[face], maxHeight / getCardHeight(1));
+  return Math.floor(
+    Math.min(MAX_CARD_WIDTH, isWide ? (width - spacing.xl) / 2 : width, fittedWidth),
+  );
+}
+
+interface LearnPageProps {
+  poem: Poem;
+  isFlipped: boolean;
+  playback: Playback | null;
+  onFlip: () => void;
+  /** Undefined on the first card. */
+  onPrevious?: () => void;
+}
+
+export function LearnPage({ poem, isFlipped, playback, onFlip, onPrevious }: LearnPageProps) {
+  const { t } = useTranslation('learn');
+  const { isWide } = useLayout();
+  const [{ noVoicingMarks }] = useSettings();
+  const frontWidth = useCardWidth('front');
+  const backWidth = useCardWidth('back');
+  const cardLabel = isFlipped
+    ? getModernReading(poem, 'lower')
+    : `${getModernReading(poem, 'upper')}、${poem.authorKana}`;
+
+  return (
+    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ContentColumn style={[styles.page, isWide && styles.widePage]}>
+        <View style={[styles.cardArea, isWide && styles.half]}>
+          <Touchable
+            label={cardLabel}
+            accessibilityLanguage="ja-JP"
+            accessibilityHint={t('flipHint')}
+            onPress={onFlip}
+          >
+            <FlipCard
+              isFlipped={isFlipped}
+              front={
+                <CardFront poem={poem} width={frontWidth} playback={isFlipped ? null : playback} />
+              }
+              back={
+                <TakingCard
+                  poem={poem}
+                  width={backWidth}
+                  noVoicingMarks={noVoicingMarks}
+                  accessible={false}
+                />
+              }
+            />
+          </Touchable>
+        </View>
+        <View style={isWide && [styles.half, styles.wideDetails]}>
+          {(isWide || !isFlipped) && <UpperVersePanel poem={poem} />}
+          {isFlipped && <LowerVersePanel poem={poem} />}
+          <View style={styles.links}>
+            {onPrevious && (
+              <TextButton
+                variant="subtle"
+                icon={CaretLeftIcon}
+                label={t('previous')}
+                onPress={onPrevious}
+              />
+            )}
+            <ReportCardButton poemNumber={poem.number} />
+          </View>
+        </View>
+      </ContentColumn>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  page: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
+  widePage: { flexDirection: 'row', gap: spacing.xl },
+  cardArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  half: { flexGrow: 1, flexBasis: 0 },
+  wideDetails: { justifyContent: 'center', gap: spacing.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+});

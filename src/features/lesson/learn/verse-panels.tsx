@@ -1,0 +1,75 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Poem } from '../../../domain/poem';
+import { splitLowerText, splitUpperKana } from '../../../domain/poem-text/deciding-syllables';
+import { getModernReading } from '../../../domain/poem-text/phrases';
+import { useLanguage } from '../../../i18n/use-language';
+import { Character } from '../../../ui/art/character';
+import { DecidingText } from '../../../ui/poem/deciding-text';
+import { Divider, Panel } from '../../../ui/surfaces/panel';
+import { Text } from '../../../ui/text/text';
+import { colors, radii, spacing } from '../../../ui/theme';
+import { formatDecidingSyllables } from '../poem-labels';
+import { PoemMeaning } from '../poem-meaning';
+import { Romanization } from '../romanization';
+
+export const UpperVersePanel = memo(function UpperVersePanel({ poem }: { poem: Poem }) {
+  const { t } = useTranslation('learn');
+  const syllables = formatDecidingSyllables(poem, useLanguage());
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.verse}>
+        <Text variant="label" size={13} color="accentText">
+          {t('upperReading', { author: poem.authorEnglish })}
+        </Text>
+        <DecidingText {...splitUpperKana(poem)} fontSize={16} />
+        <Romanization poem={poem} verse="upper" />
+      </View>
+      <View style={styles.tip}>
+        <View style={styles.rabbitFace}>
+          <Character name="rabbit-greeting" height={64} />
+        </View>
+        <Text variant="caption" size={15} style={styles.tipText}>
+          {t('decidingTip', { syllables })}
+        </Text>
+      </View>
+    </Panel>
+  );
+});
+
+export function LowerVersePanel({ poem }: { poem: Poem }) {
+  const { t } = useTranslation('poem');
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.verse}>
+        <Text variant="label" size={13} color="accentText">
+          {t('lowerVerse')}
+        </Text>
+        <DecidingText {...splitLowerText(poem)} fontSize={19} />
+        <Text variant="caption" size={14} color="textSecondary">
+          {getModernReading(poem, 'lower')}
+        </Text>
+        <Romanization poem={poem} verse="lower" />
+      </View>
+      <Divider />
+      <PoemMeaning poemNumber={poem.number} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs, paddingVertical: spacing.sm },
+  verse: { gap: 2 },
+  tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rabbitFace: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: colors.secondaryMuted,
+  },
+  tipText: { flex: 1 },
+});

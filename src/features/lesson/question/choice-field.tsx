@@ -1,0 +1,67 @@
+import type { ComponentRef, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoem } from '../../../content/poems';
+import { createRange } from '../../../domain/arrays';
+import { CHOICE_COUNT, type Question } from '../../../domain/lesson/lesson';
+import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { DoubleTapGuard } from '../double-tap-guard';
+import { getAnswer } from './answer-feedback';
+import { Choice } from './choice';
+import { QUESTION_FORMATS } from './question-formats';
+import { FIELD_PADDING, useChoiceGrid } from './use-question-layout';
+
+interface ChoiceFieldProps {
+  question: Question;
+  correctChoiceRef: Ref<ComponentRef<typeof View>>;
+  onSelect: (poemNumber: number) => void;
+}
+
+export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFieldProps) {
+  const { t } = useTranslation('lesson');
+  const { choiceContent } = QUESTION_FORMATS[question.type];
+  const answer = getAnswer(question);
+  const { columnCount, columnWidth, cardWidth, gap } = useChoiceGrid(
+    choiceContent,
+    answer !== null,
+  );
+  const rows = createRange(CHOICE_COUNT / columnCount).map((rowIndex) =>
+    question.choices.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+
+  return (
+    <Tatami style={styles.mat}>
+      <TatamiEdge />
+      <DoubleTapGuard role="group" aria-label={t('choices')} style={[styles.grid, { gap }]}>
+        {rows.map((poemNumbers, rowIndex) => (
+          <View key={rowIndex} style={[styles.row, { gap }]}>
+            {poemNumbers.map((poemNumber) => (
+              <View
+                key={poemNumber}
+                ref={poemNumber === question.poemNumber ? correctChoiceRef : null}
+                collapsable={false}
+                style={{ width: columnWidth }}
+              >
+                <Choice
+                  poem={getPoem(poemNumber)}
+                  content={choiceContent}
+                  answer={answer}
+                  cardWidth={cardWidth}
+                  onPress={() => onSelect(poemNumber)}
+                />
+              </View>
+            ))}
+          </View>
+        ))}
+      </DoubleTapGuard>
+      <TatamiEdge />
+    </Tatami>
+  );
+}
+
+const styles = StyleSheet.create({
+  mat: { flexGrow: 1, justifyContent: 'space-between' },
+  grid: { paddingVertical: FIELD_PADDING },
+  row: { flexDirection: 'row', justifyContent: 'center' },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Language } from '../../../domain/language';
+import type { Poem } from '../../../domain/poem';
+import { getModernReading } from '../../../domain/poem-text/phrases';
+import { useLanguage } from '../../../i18n/use-language';
+import { Touchable } from '../../../ui/controls/touchable';
+import { AnswerMark } from '../../../ui/indicators/answer-mark';
+import { AnimatedView } from '../../../ui/motion/animated-view';
+import { SHAKE, useAnimation } from '../../../ui/motion/use-animation';
+import { Romanization } from '../romanization';
+import type { Answer } from './answer-feedback';
+import { AuthorTile, LowerVerseCard, PoemTile, UpperVerseCard } from './choice-faces';
+import { isSingleVerse, type ChoiceContent } from './question-formats';
+
+function getSpokenLabel(poem: Poem, content: ChoiceContent, language: Language) {
+  if (content === 'author' && language === 'en') return { label: poem.authorEnglish };
+  const label = content === 'author' ? poem.authorKana : getModernReading(poem, content);
+  return { label, accessibilityLanguage: 'ja-JP' };
+}
+
+interface ChoiceProps {
+  poem: Poem;
+  content: ChoiceContent;
+  answer: Answer | null;
+  cardWidth: number;
+  onPress: () => void;
+}
+
+export function Choice({ poem, content, answer, cardWidth, onPress }: ChoiceProps) {
+  const { t } = useTranslation('lesson');
+  const shake = useAnimation(SHAKE);
+  const language = useLanguage();
+  const isCorrect = poem === answer?.poem;
+  const isWrong = !isCorrect && poem === answer?.selectedPoem;
+  const markLabel =
+    isCorrect || isWrong ? t(isCorrect ? 'marks.correct' : 'marks.selected') : undefined;
+
+  return (
+    <Touchable
+      {...getSpokenLabel(poem, content, language)}
+      accessibilityHint={markLabel}
+      disabled={answer !== null}
+      onPress={onPress}
+      style={[styles.choice, answer && !markLabel && styles.dimmed]}
+    >
+      <AnimatedView style={[isSingleVerse(content) ? styles.card : styles.tile, isWrong && shake]}>
+        {content === 'lower' && (
+          <LowerVerseCard poem={poem} width={cardWidth} answer={markLabel ? answer : null} />
+        )}
+        {content === 'upper' && (
+          <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isCorrect} />
+        )}
+        {content === 'author' && <AuthorTile poem={poem} />}
+        {content === 'both' && <PoemTile poem={poem} />}
+        {markLabel !== undefined && <AnswerMark isCorrect={isCorrect} label={markLabel} />}
+      </AnimatedView>
+      {isSingleVerse(content) && (
+        <Romanization
+          poem={poem}
+          verse={content}
+          separator={content === 'lower' ? '\n' : ' '}
+          variant="micro"
+          color="text"
+          align="center"
+        />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, gap: 6 },
+  dimmed: { opacity: 0.7 },
+  card: { alignSelf: 'center' },
+  tile: { flexGrow: 1 },
+});

@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../../ui/controls/icon-button';
+import { SoundBars } from '../../../ui/indicators/sound-bars';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
+import { RubyVerse } from '../../../ui/poem/ruby-verse';
+import { VerticalPoem } from '../../../ui/poem/vertical-poem';
+import { Panel } from '../../../ui/surfaces/panel';
+import { Text } from '../../../ui/text/text';
+import { spacing } from '../../../ui/theme';
+import { PoemMeaning } from '../poem-meaning';
+import { Romanization } from '../romanization';
+import { useContentSize } from '../use-content-size';
+import { DecidingSyllables, type PromptProps } from './prompt-parts';
+
+const LISTEN_BUTTON_SIZE = 52;
+const POEM_HEIGHT_FRACTION = 0.29;
+
+function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
+  return (
+    <IconButton {...audio.buttonProps} variant="secondary" size={LISTEN_BUTTON_SIZE} isIconFilled />
+  );
+}
+
+/** After the answer, the verse shows its deciding syllables and makes room for the feedback. */
+function VerseSubject({ poem, type, isCorrect, audio }: PromptProps) {
+  const verse = type === 'upperVerse' ? 'lower' : 'upper';
+  const maxWidth = useContentSize().width - 2 * spacing.xxs;
+  return (
+    <View style={styles.verse}>
+      {isCorrect === null ? (
+        <View style={styles.row}>
+          <RubyVerse
+            poem={poem}
+            verse={verse}
+            maxWidth={maxWidth - LISTEN_BUTTON_SIZE - spacing.xs}
+          />
+          <ListenButton audio={audio} />
+        </View>
+      ) : (
+        <RubyVerse
+          poem={poem}
+          verse={verse}
+          fontSize={20}
+          maxWidth={maxWidth}
+          upperDecidingLength={poem.decidingLength}
+        />
+      )}
+      <Romanization poem={poem} verse={verse} />
+    </View>
+  );
+}
+
+function ListeningSubject({ audio }: Pick<PromptProps, 'audio'>) {
+  const { t } = useTranslation('lesson');
+  const { isNarrowForText } = useLayout();
+  return (
+    <Panel style={[styles.row, styles.audioPanel]}>
+      <SoundBars isPlaying={audio.isPlaying} barCount={isNarrowForText ? 10 : 20} />
+      <Text aria-hidden variant="label" color="secondary" align="right" style={styles.listenLabel}>
+        {t(audio.isPlaying ? 'audio.stop' : 'audio.listenAgain')}
+      </Text>
+      <ListenButton audio={audio} />
+    </Panel>
+  );
+}
+
+function PoemSubject({ poem, audio }: Pick<PromptProps, 'poem' | 'audio'>) {
+  const { width, height } = useContentSize();
+  return (
+    <>
+      <PoemPanel style={styles.poemPanel}>
+        <ListenButton audio={audio} />
+        <View style={styles.poem}>
+          <VerticalPoem
+            poem={poem}
+            maxWidth={width - 2 * POEM_PANEL_INSET - LISTEN_BUTTON_SIZE}
+            maxHeight={height * POEM_HEIGHT_FRACTION}
+          />
+        </View>
+      </PoemPanel>
+      <Romanization poem={poem} verse="both" align="center" />
+    </>
+  );
+}
+
+function Subject(props: PromptProps) {
+  const { poem, type, isCorrect, audio } = props;
+  if (type === 'author') return <PoemSubject poem={poem} audio={audio} />;
+  if (type === 'meaning') {
+    return (
+      <Panel>
+        <PoemMeaning poemNumber={poem.number} />
+      </Panel>
+    );
+  }
+  if (type === 'listening' && isCorrect === null) return <ListeningSubject audio={audio} />;
+  if (type === 'deciding' && isCorrect === null) {
+    return (
+      <Panel style={[styles.row, styles.audioPanel]}>
+        <DecidingSyllables poem={poem} fontSize={32} />
+        <ListenButton audio={audio} />
+      </Panel>
+    );
+  }
+  return <VerseSubject {...props} />;
+}
+
+export function CompactPrompt(props: PromptProps) {
+  const { t } = useTranslation('lesson');
+  return (
+    <>
+      <Text role="heading" variant="bodyBold" color="secondary" style={styles.instruction}>
+        {t(`instructions.${props.type}`)}
+      </Text>
+      <Subject {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  instruction: { paddingHorizontal: spacing.xxs },
+  verse: { gap: spacing.xxs, paddingHorizontal: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  audioPanel: { paddingVertical: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  listenLabel: { flex: 1 },
+  poemPanel: { flexDirection: 'row', alignItems: 'flex-end' },
+  poem: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,97 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Question } from '../../../domain/lesson/lesson';
+import { useLanguage } from '../../../i18n/use-language';
+import { Character } from '../../../ui/art/character';
+import { Button } from '../../../ui/controls/button';
+import { ContentColumn } from '../../../ui/layout/content-column';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { ReportCardButton } from '../../../ui/screen/feedback-links';
+import { Text } from '../../../ui/text/text';
+import { useAnnouncement } from '../../../ui/text/use-announcement';
+import { colors, spacing } from '../../../ui/theme';
+import { DoubleTapGuard } from '../double-tap-guard';
+import { getAnswer, getFeedbackText, getRabbitName, type Answer } from './answer-feedback';
+
+const RABBIT_HEIGHT = 100;
+const RABBIT_OVERHANG = 26;
+/** The footer does not scroll, so on a short screen its text must leave room for the choices. */
+const SHORT_SCREEN_MAX_TEXT_SCALE = 1.3;
+
+function FeedbackMessage({ answer }: { answer: Answer }) {
+  const { t } = useTranslation('lesson');
+  const { isWide, isShort, isNarrowForText } = useLayout();
+  const { title, message } = getFeedbackText(answer, useLanguage(), t);
+  useAnnouncement(`${title} ${message}`);
+
+  const isCorrect = answer.selectedPoem === answer.poem;
+  const maxScale = isShort ? SHORT_SCREEN_MAX_TEXT_SCALE : undefined;
+  return (
+    <View style={[styles.feedback, isWide && styles.wideFeedback]}>
+      {!isWide && !isShort && !isNarrowForText && (
+        <Character name={getRabbitName(isCorrect)} height={RABBIT_HEIGHT} style={styles.rabbit} />
+      )}
+      <View accessible style={styles.texts}>
+        <Text
+          variant="heading"
+          size={19}
+          maxScale={maxScale}
+          color={isCorrect ? 'primary' : 'secondary'}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" size={isShort ? 13 : 15} maxScale={maxScale}>
+          {message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface QuestionFooterProps {
+  question: Question;
+  isLast: boolean;
+  onNext: () => void;
+}
+
+export function QuestionFooter({ question, isLast, onNext }: QuestionFooterProps) {
+  const { t } = useTranslation('lesson');
+  const { isWide } = useLayout();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const answer = getAnswer(question);
+  const reportButton = <ReportCardButton poemNumber={question.poemNumber} />;
+
+  return (
+    <View style={[{ paddingBottom }, answer && styles.answered]}>
+      <ContentColumn style={isWide ? styles.row : styles.column}>
+        {answer && <FeedbackMessage answer={answer} />}
+        {isWide && <View style={styles.wideReport}>{reportButton}</View>}
+        {answer && (
+          <DoubleTapGuard style={isWide && styles.wideNext}>
+            <Button
+              label={t(isLast ? 'showResults' : 'next')}
+              trailingIcon={CaretRightIcon}
+              onPress={onNext}
+            />
+          </DoubleTapGuard>
+        )}
+        {!isWide && reportButton}
+      </ContentColumn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answered: { backgroundColor: colors.surface },
+  column: { gap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  feedback: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
+  wideFeedback: { flex: 1 },
+  rabbit: { marginTop: -RABBIT_OVERHANG },
+  texts: { flex: 1 },
+  wideReport: { maxWidth: '30%' },
+  wideNext: { minWidth: '22%' },
+});

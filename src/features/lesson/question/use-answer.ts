@@ -1,0 +1,41 @@
+import { useEffect, useRef } from 'react';
+
+import { POEMS } from '../../../content/poems';
+import { writeAnswer } from '../../../db/lessons';
+import { readClock, startClock, stopClock, type PlaybackClock } from '../../../domain/playback';
+import { useIsScreenActive } from '../../../hooks/use-is-screen-active';
+import { useTransaction } from '../../../hooks/use-transaction';
+import { useServices } from '../../../services/services';
+
+/** Returns a getter of the time since mount, without the time in which the screen was inactive. */
+function useResponseTimer(): () => number {
+  const { clock } = useServices();
+  const isScreenActive = useIsScreenActive();
+  const timerRef = useRef<PlaybackClock>({ elapsedMs: 0, runningSinceMs: null });
+  useEffect(() => {
+    const updateClock = isScreenActive ? startClock : stopClock;
+    timerRef.current = updateClock(timerRef.current, clock.getMonotonicMs());
+  }, [clock, isScreenActive]);
+  return () => Math.round(readClock(timerRef.current, clock.getMonotonicMs()));
+}
+
+/** Returns the function that saves the answer to the question about `poemNumber`. */
+export function useAnswer(lessonId: number, questionIndex: number, poemNumber: number) {
+  const { clock, haptics } = useServices();
+  const runTransaction = useTransaction();
+  const getResponseTimeMs = useResponseTimer();
+
+  return function saveAnswer(selectedPoemNumber: number) {
+    const answer = {
+      lessonId,
+      questionIndex,
+      selectedPoemNumber,
+      responseTimeMs: getResponseTimeMs(),
+      answeredAt: clock.getCurrentTime(),
+    };
+    runTransaction(
+      (database) => writeAnswer(database, POEMS, answer),
+      () => haptics.playEffect(selectedPoemNumber === poemNumber ? 'success' : 'warning'),
+    );
+  };
+}

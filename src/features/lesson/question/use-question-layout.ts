@@ -1,0 +1,69 @@
+import { CHOICE_COUNT } from '../../../domain/lesson/lesson';
+import { useLanguage } from '../../../i18n/use-language';
+import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
+import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
+import { useContentSize } from '../use-content-size';
+import { isSingleVerse, type ChoiceContent } from './question-formats';
+
+export const FIELD_PADDING = spacing.md;
+/** Keeps every card clear of the fold. */
+export const FOLD_GAP = 22;
+
+const WIDE_GRID = { columnCount: CHOICE_COUNT, gap: FOLD_GAP };
+const COMPACT_GRIDS = {
+  upper: { columnCount: 2, gap: spacing.lg },
+  lower: { columnCount: 2, gap: spacing.lg },
+  author: { columnCount: 2, gap: spacing.md },
+  both: { columnCount: 1, gap: spacing.md },
+};
+const MIN_CARD_WIDTH = 96;
+const WIDE_PROMPT = { heightFraction: 0.38, minHeight: 150, maxHeight: 340 };
+
+/** Typical heights at text scale 1. The screen scrolls when the content is taller. */
+const ESTIMATED_HEIGHTS = {
+  prompt: 136,
+  answeredPrompt: 84,
+  romanization: 36,
+  feedback: 156,
+  wideFeedback: 52,
+};
+
+/** Returns the height of the prompt's panel on a wide screen. */
+export function useWidePromptHeight(): number {
+  const { heightFraction, minHeight, maxHeight } = WIDE_PROMPT;
+  return Math.min(maxHeight, Math.max(minHeight, useContentSize().height * heightFraction));
+}
+
+/** Returns the height that remains for the choices between the prompt and the footer. */
+function useChoicesHeight(isAnswered: boolean, romanizationHeight: number): number {
+  const { isWide } = useLayout();
+  const textScale = useTextScale();
+  const widePromptHeight = useWidePromptHeight() + spacing.lg;
+  const height =
+    useContentSize().height - MIN_TOUCH_SIZE - 2 * (TATAMI_EDGE_HEIGHT + FIELD_PADDING);
+  const { prompt, answeredPrompt, feedback, wideFeedback } = ESTIMATED_HEIGHTS;
+
+  if (isWide) return height - widePromptHeight - (isAnswered ? wideFeedback * textScale : 0);
+  return (
+    height - romanizationHeight - (isAnswered ? answeredPrompt + feedback : prompt) * textScale
+  );
+}
+
+/** `cardWidth` is the largest at which four verse cards fit without scrolling. */
+export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
+  const { columnCount, gap } = useLayout().isWide ? WIDE_GRID : COMPACT_GRIDS[content];
+  const textScale = useTextScale();
+  const isRomanized = useLanguage() === 'en';
+  const romanizationHeight = isRomanized ? ESTIMATED_HEIGHTS.romanization * textScale : 0;
+  const rowCount = CHOICE_COUNT / columnCount;
+
+  const maxWidth = Math.floor((useContentSize().width + gap) / columnCount - gap);
+  const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + gap) / rowCount - gap;
+  const fittedWidth = Math.floor((rowHeight - romanizationHeight) / getCardHeight(1));
+  const cardWidth = Math.min(maxWidth, Math.max(MIN_CARD_WIDTH, fittedWidth));
+  const columnWidth = isSingleVerse(content) && !isRomanized ? cardWidth : maxWidth;
+  return { columnCount, columnWidth, cardWidth, gap };
+}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { VerseSelection } from '../../../domain/poem-text/phrases';
+import { Character } from '../../../ui/art/character';
+import { Button } from '../../../ui/controls/button';
+import { SoundBars } from '../../../ui/indicators/sound-bars';
+import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
+import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { VerticalPoem } from '../../../ui/poem/vertical-poem';
+import { Panel } from '../../../ui/surfaces/panel';
+import { SpeechBubble } from '../../../ui/surfaces/speech-bubble';
+import { Text } from '../../../ui/text/text';
+import { spacing } from '../../../ui/theme';
+import { PoemMeaning } from '../poem-meaning';
+import { Romanization } from '../romanization';
+import { useContentSize } from '../use-content-size';
+import { getRabbitName } from './answer-feedback';
+import { DecidingSyllables, type PromptProps } from './prompt-parts';
+import { FOLD_GAP, useWidePromptHeight } from './use-question-layout';
+
+/** Fractions of the width of one half of the screen. */
+const RABBIT_HEIGHT_FRACTION = 0.42;
+const AVATAR_SIZE_FRACTION = 0.3;
+
+/** Returns the verse that the prompt prints, or null while its text would reveal the answer. */
+function getPrintedVerse({ type, isCorrect }: PromptProps): VerseSelection | null {
+  if (type === 'meaning') return null;
+  if (type === 'author') return 'both';
+  if (type === 'upperVerse') return 'lower';
+  return type === 'lowerVerse' || isCorrect !== null ? 'upper' : null;
+}
+
+function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
+  const { poem, type, isCorrect, audio } = props;
+  const minHeight = useWidePromptHeight();
+  const verse = getPrintedVerse(props);
+
+  if (type === 'meaning') {
+    return (
+      <Panel style={[styles.meaningPanel, { width, minHeight }]}>
+        <PoemMeaning poemNumber={poem.number} />
+      </Panel>
+    );
+  }
+  if (verse === null) {
+    return (
+      <PoemPanel style={[styles.poemPanel, { width, minHeight }]}>
+        {type === 'deciding' ? (
+          <DecidingSyllables poem={poem} fontSize={44} />
+        ) : (
+          <SoundBars isPlaying={audio.isPlaying} barCount={30} />
+        )}
+      </PoemPanel>
+    );
+  }
+  const avatarSize = type === 'author' ? 0 : width * AVATAR_SIZE_FRACTION;
+  return (
+    <PoemPanel style={[styles.poemPanel, { width, minHeight }]}>
+      {avatarSize > 0 && <PoetAvatar poem={poem} size={avatarSize} />}
+      <VerticalPoem
+        poem={poem}
+        verse={verse}
+        maxWidth={width - avatarSize - 2 * POEM_PANEL_INSET}
+        maxHeight={minHeight - 2 * POEM_PANEL_INSET}
+        upperDecidingLength={isCorrect === null ? 0 : poem.decidingLength}
+      />
+    </PoemPanel>
+  );
+}
+
+/** The rabbit asks on one side of the fold, and the subject lies on the other. */
+export function WidePrompt(props: PromptProps) {
+  const { poem, type, isCorrect, audio } = props;
+  const { t } = useTranslation('lesson');
+  const halfWidth = (useContentSize().width - FOLD_GAP) / 2;
+  const rabbitHeight = Math.min(useWidePromptHeight(), halfWidth * RABBIT_HEIGHT_FRACTION);
+  const verse = getPrintedVerse(props);
+  return (
+    <View style={styles.row}>
+      <View style={styles.guide}>
+        <Character name={getRabbitName(isCorrect)} height={rabbitHeight} />
+        <View style={styles.speech}>
+          <SpeechBubble>
+            <Text role="heading" variant="button" color="secondary">
+              {t(`instructions.${type}`)}
+            </Text>
+            {verse !== null && <Romanization poem={poem} verse={verse} />}
+          </SpeechBubble>
+          {type !== 'meaning' && <Button {...audio.buttonProps} variant="secondary" isIconFilled />}
+        </View>
+      </View>
+      <SubjectPanel {...props} width={halfWidth} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: FOLD_GAP, paddingBottom: spacing.xxs },
+  guide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  speech: { flex: 1, gap: spacing.sm },
+  meaningPanel: { justifyContent: 'center', padding: spacing.xl },
+  poemPanel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,81 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { readDailyLog, readStreakDayCount } from '../../../db/daily-logs';
+import type { Database } from '../../../db/database';
+import type { CalendarDate } from '../../../domain/calendar-date';
+import type { TitleId } from '../../../domain/study/titles';
+import { useDatabaseQuery } from '../../../hooks/use-database-query';
+import { useSettings } from '../../../hooks/use-settings';
+import { Icon } from '../../../ui/controls/icon';
+import { ProgressRing } from '../../../ui/indicators/progress-ring';
+import { TitleSeal } from '../../../ui/results/seal';
+import { Panel } from '../../../ui/surfaces/panel';
+import { Quantity } from '../../../ui/text/quantity';
+import { Text } from '../../../ui/text/text';
+import { colors, spacing } from '../../../ui/theme';
+
+export function TitlePanel({ titleId }: { titleId: TitleId }) {
+  const { t } = useTranslation(['lesson', 'poem']);
+  return (
+    <Panel accessible style={[styles.panel, styles.titlePanel]}>
+      <TitleSeal titleId={titleId} isEarned size={52} />
+      <View style={styles.titleTexts}>
+        <Text variant="label" color="accentText">
+          {t('results.newTitle')}
+        </Text>
+        <Text variant="heading" size={21}>
+          {t(`poem:titles.${titleId}`)}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+export function GoalPanel({ today }: { today: CalendarDate }) {
+  const { t } = useTranslation('lesson');
+  const [{ dailyGoal }] = useSettings();
+  const { answerCount, goalMet, streakDayCount } = useDatabaseQuery(
+    useCallback(
+      (database: Database) => ({
+        ...readDailyLog(database, today),
+        streakDayCount: readStreakDayCount(database, today),
+      }),
+      [today],
+    ),
+  );
+  return (
+    <Panel accessible style={styles.panel}>
+      <ProgressRing fraction={goalMet ? 1 : answerCount / dailyGoal} size={38} strokeWidth={5}>
+        {goalMet && <Icon glyph={CheckIcon} color="success" size={18} />}
+      </ProgressRing>
+      <View style={styles.goalTexts}>
+        <Text variant="bodyBold" style={styles.goalLabel}>
+          {goalMet
+            ? t('results.goalMet')
+            : t('results.goalRemaining', { count: dailyGoal - answerCount })}
+        </Text>
+        {streakDayCount > 0 && (
+          <Quantity value={streakDayCount} unit={t('results.streakUnit')} color="primary" />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  titlePanel: { gap: spacing.md, borderWidth: 2, borderColor: colors.accent },
+  titleTexts: { flex: 1 },
+  goalTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+  goalLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSeenPoems } from '../../dev/scenarios/lesson';
+import { readDailyLog } from '../../src/db/daily-logs';
+import { readProgressByPoem } from '../../src/db/poem-progress';
+import { answerCorrectly, completeLearnCards, pressStudyControl, selectChoice } from '../lesson';
+import { pressControl, renderApp } from '../render-app';
+
+test('acceptance check 3: ten correct answers bring five new poems to level 1, due tomorrow', async () => {
+  const { database } = await renderApp();
+  await pressControl('Start course 1');
+  await completeLearnCards(5);
+  await answerCorrectly(database, 10);
+
+  expect(screen.getByRole('img', { name: '10 of 10 correct' })).toBeOnTheScreen();
+  expect(screen.getAllByLabelText(/level 1, up 1\. Next review: Tomorrow$/)).toHaveLength(5);
+  expect([...readProgressByPoem(database).values()]).toMatchObject(
+    [1, 2, 3, 4, 5].map((poemNumber) => ({ poemNumber, level: 1, dueDate: '2026-11-19' })),
+  );
+  expect(readDailyLog(database, '2026-11-18').answerCount).toBe(10);
+
+  await pressStudyControl('Go to Home');
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('acceptance check 4: a wrong answer lowers level 3 to level 1, due tomorrow', async () => {
+  const { database } = await renderApp({ scenarios: [createSeenPoems([17], { level: 3 })] });
+  await pressControl('Start review');
+  await selectChoice(database, 'wrong');
+  expect(readProgressByPoem(database).get(17)).toMatchObject({ level: 1, dueDate: '2026-11-19' });
+
+  await pressStudyControl('Next');
+  await answerCorrectly(database, 1);
+  expect(
+    screen.getByLabelText('No. 17, chihayaburu: level 1, down 2. Next review: Tomorrow'),
+  ).toBeOnTheScreen();
+});
