@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getVisibleText } from '../support/app';
+import { testScreenStates } from '../support/screen-states';
+
+const path = '/unlock';
+const restorePath = '/unlock?restore=true';
+
+const clickBuy = (page: Page) => getButton(page, /¥600/).click();
+const waitForAlert = (page: Page) => page.getByRole('alert').waitFor();
+
+async function buyUntilAlert(page: Page) {
+  await clickBuy(page);
+  await waitForAlert(page);
+}
+
+testScreenStates([
+  { name: 'unlock', path, prepare: (page) => getButton(page, /¥600/).waitFor() },
+  { name: 'unlock-loading', path, scenarios: ['storeTimeout'] },
+  { name: 'unlock-error', path, scenarios: ['storeUnreachable'], prepare: waitForAlert },
+  { name: 'unlock-unavailable', path, scenarios: ['storeUnavailable'], prepare: waitForAlert },
+  { name: 'unlock-buying', path, scenarios: ['purchaseTimeout'], prepare: clickBuy },
+  { name: 'unlock-pending', path, scenarios: ['purchasePending'], prepare: buyUntilAlert },
+  { name: 'unlock-rejected', path, scenarios: ['purchaseRejected'], prepare: buyUntilAlert },
+  { name: 'unlock-save-failed', path, scenarios: ['failedWrite'], prepare: buyUntilAlert },
+  {
+    name: 'unlock-owned',
+    path,
+    async prepare(page, { unlock }) {
+      await clickBuy(page);
+      await getVisibleText(page, unlock.owned.title).waitFor();
+    },
+  },
+  { name: 'unlock-restoring', path: restorePath, scenarios: ['purchaseTimeout'] },
+  { name: 'unlock-nothing-to-restore', path: restorePath, prepare: waitForAlert },
+  {
+    name: 'unlock-owner-restored',
+    path: restorePath,
+    scenarios: ['unlocked', 'purchaseRestorable'],
+    prepare: waitForAlert,
+  },
+  {
+    name: 'unlock-owner-error',
+    path: restorePath,
+    scenarios: ['unlocked', 'storeUnreachable'],
+    prepare: waitForAlert,
+  },
+]);
