@@ -11,6 +11,8 @@ const FONT_SIZE = 16;
 interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'> {
   label: string;
   errorMessage?: string | null;
+  /** The height of a multiline input. */
+  height?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -18,6 +20,7 @@ interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, 'style'>
 export function TextField({
   label,
   errorMessage = null,
+  height,
   leading,
   trailing,
   onFocus,
@@ -45,7 +48,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, { fontSize }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            { fontSize, height },
+          ]}
           {...inputProps}
         />
         {trailing}
@@ -83,5 +90,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multilineInput: { height: 160, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 160, textAlignVertical: 'top' },
 });
