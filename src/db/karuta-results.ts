@@ -1,13 +1,16 @@
 import { and, eq, lt, max, min, sql } from 'drizzle-orm';
 
+import { getItemAt } from '../domain/arrays';
 import type { OpponentId } from '../domain/karuta/opponent';
 import { isLowerScoreBetter, type KarutaResult } from '../domain/karuta/result';
 import type { GameRules } from '../domain/karuta/rules';
-import { getItemAt } from '../domain/arrays';
 import type { Database } from './database';
 import { karutaResultsTable as results } from './schema/karuta-results';
 
-export interface MatchRecord {
+/** Games are compared only with games that agree in all of these. */
+export type RecordCategory = Pick<GameRules, 'mode' | 'isCompetition' | 'fieldSize' | 'cardCount'>;
+
+interface MatchRecord {
   winCount: number;
   lossCount: number;
   drawCount: number;
@@ -23,23 +26,22 @@ export function readKarutaResult(database: Database, resultId: number): KarutaRe
   return database.select().from(results).where(eq(results.id, resultId)).get() ?? null;
 }
 
-/** Returns the best score of the games that are comparable with a game under `rules`. */
 export function readBestScore(
   database: Database,
-  rules: GameRules,
+  category: RecordCategory,
   beforeResultId?: number,
 ): number | null {
-  const selectBest = isLowerScoreBetter(rules.mode) ? min : max;
+  const selectBest = isLowerScoreBetter(category.mode) ? min : max;
   const rows = database
     .select({ bestScore: selectBest(results.score) })
     .from(results)
     .where(
       and(
         eq(results.isRecordEligible, true),
-        eq(results.mode, rules.mode),
-        eq(results.isCompetition, rules.isCompetition),
-        eq(results.fieldSize, rules.fieldSize),
-        eq(results.cardCount, rules.cardCount),
+        eq(results.mode, category.mode),
+        eq(results.isCompetition, category.isCompetition),
+        eq(results.fieldSize, category.fieldSize),
+        eq(results.cardCount, category.cardCount),
         beforeResultId === undefined ? undefined : lt(results.id, beforeResultId),
       ),
     )

@@ -117,6 +117,7 @@ export const gameMachine = setup({
           },
         },
         reading: {
+          tags: 'audible',
           entry: 'resumeReading',
           invoke: { src: 'readingMonitor', input: ({ context }) => context },
           on: {
@@ -139,6 +140,7 @@ export const gameMachine = setup({
         },
         // Scoring and releasing the audio wait, so that the frame after a touch only marks cards.
         marking: {
+          tags: 'audible',
           after: { marking: { actions: ['stopReading', 'scoreReading'], target: 'feedback' } },
         },
         feedback: { after: { feedback: 'collecting' } },

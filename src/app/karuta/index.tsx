@@ -1,0 +1,1 @@
+export { KarutaHubScreen as default } from '../../features/karuta/hub/hub-screen';

@@ -1,0 +1,1 @@
+export { KarutaPlayScreen as default } from '../../features/karuta/play/play-screen';

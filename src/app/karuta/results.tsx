@@ -1,0 +1,1 @@
+export { KarutaResultsScreen as default } from '../../features/karuta/results/results-screen';

@@ -1,0 +1,1 @@
+export { KarutaSetupScreen as default } from '../../features/karuta/setup/setup-screen';

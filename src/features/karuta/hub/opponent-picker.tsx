@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OPPONENT_IDS } from '../../../domain/karuta/opponent';
+import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { Waves } from '../../../ui/art/waves';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { Text } from '../../../ui/text/text';
+import { spacing } from '../../../ui/theme';
+import { OpponentTile } from './opponent-tile';
+
+const MAX_DISC_SIZE = 150;
+const ROW_DISC_SIZE = 72;
+/** The part of a disc that rises above the mat. */
+const SKY_HEIGHT_RATIO = 0.85;
+
+export function OpponentPicker() {
+  const { t } = useTranslation('karuta');
+  const { width, isWide, isNarrowForText } = useLayout();
+  const gap = isWide ? spacing.xl : spacing.xs;
+  const columnWidth = (width - 2 * spacing.md - 2 * gap) / OPPONENT_IDS.length;
+  const discSize = isNarrowForText ? ROW_DISC_SIZE : Math.min(MAX_DISC_SIZE, columnWidth);
+
+  return (
+    <>
+      <Text
+        role="heading"
+        variant="bodyBold"
+        color="onInverseAccent"
+        align="center"
+        style={styles.prompt}
+      >
+        {t('hub.prompt')}
+      </Text>
+      <View>
+        <View style={StyleSheet.absoluteFill}>
+          <View style={{ height: isNarrowForText ? 0 : discSize * SKY_HEIGHT_RATIO }}>
+            <Waves />
+          </View>
+          <TatamiEdge />
+          <Tatami style={styles.mat} />
+        </View>
+        <View style={[styles.tiles, isNarrowForText ? styles.rows : styles.columns, { gap }]}>
+          {OPPONENT_IDS.map((opponent) => (
+            <OpponentTile
+              key={opponent}
+              opponent={opponent}
+              discSize={discSize}
+              isRow={isNarrowForText}
+            />
+          ))}
+        </View>
+      </View>
+      <TatamiEdge />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+  mat: { flex: 1 },
+  tiles: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  columns: { flexDirection: 'row' },
+  rows: { paddingTop: spacing.xl },
+});

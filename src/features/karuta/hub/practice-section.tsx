@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Database } from '../../../db/database';
+import { readBestFlashcardTimeMs } from '../../../db/flashcard-results';
+import { resolveRules } from '../../../domain/karuta/rules';
+import { useSelectedCardSet } from '../../../hooks/use-card-sets';
+import { useDatabaseQuery } from '../../../hooks/use-database-query';
+import { Decoration } from '../../../ui/art/decoration';
+import { LinkRow } from '../../../ui/controls/list-row';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { ListPanel } from '../../../ui/surfaces/panel';
+import { SectionHeader } from '../../../ui/text/section-header';
+import { Text } from '../../../ui/text/text';
+import { artTints, radii } from '../../../ui/theme';
+import { getGamePath } from '../routes';
+import { formatScoreWithUnit } from '../score-format';
+import { ScoreQuantity } from '../score-quantity';
+import { useGameOptions } from '../use-game-options';
+import { useBestScore } from '../use-records';
+
+const ICON_SIZE = 54;
+const ACTIVITIES = {
+  solo: { image: 'tile-solo', tint: artTints.green, unit: 'points' },
+  drill: { image: 'tile-drill', tint: artTints.pink, unit: 'seconds' },
+  flashcards: { image: 'tile-karuta', tint: artTints.blue, unit: 'seconds' },
+} as const;
+
+interface PracticeRowProps {
+  activity: keyof typeof ACTIVITIES;
+  bestScore: number | null;
+  path: string;
+}
+
+function PracticeRow({ activity, bestScore, path }: PracticeRowProps) {
+  const { t } = useTranslation('karuta');
+  const { isNarrowForText } = useLayout();
+  const { image, tint, unit } = ACTIVITIES[activity];
+  const title = t(`modes.${activity}`);
+  const recordText =
+    bestScore === null ? t('hub.noRecord') : formatScoreWithUnit(bestScore, unit, t);
+  const record =
+    bestScore === null ? (
+      <Text variant="micro" color="textSecondary">
+        {recordText}
+      </Text>
+    ) : (
+      <ScoreQuantity value={bestScore} unit={unit} size={23} color="secondary" />
+    );
+
+  return (
+    <LinkRow
+      title={title}
+      label={`${title}, ${recordText}`}
+      subtitle={isNarrowForText ? recordText : t(`summaries.${activity}`)}
+      leading={
+        <View style={[styles.icon, { backgroundColor: tint }]}>
+          <Decoration name={image} width={ICON_SIZE} />
+        </View>
+      }
+      trailing={!isNarrowForText && record}
+      onPress={() => router.navigate(path)}
+    />
+  );
+}
+
+function GameRow({ mode, poemCount }: { mode: 'solo' | 'drill'; poemCount: number }) {
+  const rules = resolveRules({ mode, opponent: null, ...useGameOptions() }, poemCount);
+  return (
+    <PracticeRow
+      activity={mode}
+      bestScore={useBestScore(rules)}
+      path={getGamePath('setup', rules)}
+    />
+  );
+}
+
+function FlashcardsRow({ poemNumbers }: { poemNumbers: readonly number[] }) {
+  const bestTimeMs = useDatabaseQuery(
+    useCallback(
+      (database: Database) => readBestFlashcardTimeMs(database, poemNumbers),
+      [poemNumbers],
+    ),
+  );
+  return <PracticeRow activity="flashcards" bestScore={bestTimeMs} path="/flashcards" />;
+}
+
+/** Each record is the one that the next game, with the current options, would compete with. */
+export function PracticeSection() {
+  const { t } = useTranslation('karuta');
+  const { availablePoemNumbers } = useSelectedCardSet('karuta');
+  return (
+    <>
+      <SectionHeader title={t('hub.practice')} note={t('best')} />
+      <ListPanel>
+        <GameRow mode="solo" poemCount={availablePoemNumbers.length} />
+        <GameRow mode="drill" poemCount={availablePoemNumbers.length} />
+        <FlashcardsRow poemNumbers={availablePoemNumbers} />
+      </ListPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { borderRadius: radii.round },
+});

@@ -1,0 +1,40 @@
+import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayout } from '../../../ui/layout/use-layout';
+import { Screen } from '../../../ui/screen/screen';
+import { TextScaleProvider, useTextScale } from '../../../ui/text/text-scale';
+import { layOutCompactBoard, layOutWideBoard } from './board-layout';
+import { DrillBoard } from './drill-board';
+import { useGameRules } from './game-actor';
+import { MatchBoard } from './match-board';
+import { SoloBoard } from './solo-board';
+import { WideBoard } from './wide-board';
+
+/** The board cannot scroll, since a touch-down takes a card. That limits how far text can grow. */
+const MAX_TEXT_SCALE = { regular: 1.3, short: 1.1 };
+
+function BoardContent() {
+  const rules = useGameRules();
+  const { width, height, isWide } = useLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const area = { width: width - left - right, height: height - top - bottom, isWide };
+
+  if (isWide) return <WideBoard width={area.width} {...layOutWideBoard(rules, area)} />;
+  const layout = layOutCompactBoard(rules, area);
+  if (rules.opponent) return <MatchBoard layout={layout} opponent={rules.opponent} />;
+  return rules.mode === 'drill' ? <DrillBoard layout={layout} /> : <SoloBoard layout={layout} />;
+}
+
+export const Board = memo(function Board() {
+  const { fontScale } = useWindowDimensions();
+  const maxScale = MAX_TEXT_SCALE[useLayout().isShort ? 'short' : 'regular'];
+  return (
+    <TextScaleProvider textScale={Math.min(useTextScale(), maxScale) / fontScale}>
+      <Screen tone="night" contentWidth="full" coversBottomInset>
+        <BoardContent />
+      </Screen>
+    </TextScaleProvider>
+  );
+});

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { createRange } from '../../../domain/arrays';
+import { CardBack } from '../../../ui/cards/card-back';
+import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { Text } from '../../../ui/text/text';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { colors, type ColorName } from '../../../ui/theme';
+import { ScoreQuantity } from '../score-quantity';
+
+const MIN_CARD_OFFSET = 5;
+const MAX_CARD_OFFSET = 17;
+const SPREAD_DEGREES = 16;
+
+interface CardPileProps {
+  cardCount: number;
+  cardWidth: number;
+  width: number;
+}
+
+/** Taken cards, spread face down. It shows as many as fit in `width`. */
+export function CardPile({ cardCount, cardWidth, width }: CardPileProps) {
+  const height = getCardHeight(cardWidth);
+  const spreadWidth = width - cardWidth;
+  const shownCount = Math.min(cardCount, Math.floor(spreadWidth / MIN_CARD_OFFSET) + 1);
+  const gapCount = Math.max(1, shownCount - 1);
+  const offset = Math.min(MAX_CARD_OFFSET, spreadWidth / gapCount);
+
+  return (
+    <View style={{ width, height }}>
+      {cardCount === 0 && <View style={styles.outline} />}
+      {createRange(shownCount).map((index) => {
+        const rotate = `${SPREAD_DEGREES * (index / gapCount - 0.5)}deg`;
+        return (
+          <View
+            key={index}
+            style={[styles.card, { left: index * offset, transform: [{ rotate }] }]}
+          >
+            <CardBack width={cardWidth} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+interface CardCountProps {
+  label: string;
+  cardCount: number;
+  size: number;
+  color?: ColorName;
+}
+
+export function CardCount({ label, cardCount, size, color }: CardCountProps) {
+  return (
+    <View accessible aria-label={`${label}: ${cardCount}`} role="group" style={styles.count}>
+      <Text variant="label" maxScale={1.15}>
+        {label}
+      </Text>
+      <ScoreQuantity value={cardCount} unit="cards" size={size / useTextScale()} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { position: 'absolute' },
+  outline: {
+    flex: 1,
+    borderRadius: 8,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: `${colors.cardBorder}55`,
+  },
+  count: { alignItems: 'center' },
+});

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Decoration } from '../../../ui/art/decoration';
+import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { Waves } from '../../../ui/art/waves';
+import { Header } from '../../../ui/screen/header';
+import { colors, spacing } from '../../../ui/theme';
+import { PANEL_GAP, type FieldLayout } from './board-layout';
+import { Field } from './field';
+import { CardCounter, GameFeedbackButton, GameProgressBar, PauseButton } from './header-parts';
+
+interface CompactBoardProps {
+  /** Replaces the card counter and the progress bar. */
+  title?: string;
+  skyHeight: number;
+  /** The content of the indigo area, which the mat clips. */
+  sky: ReactNode;
+  /** Absolutely positioned from the top of the sky, in front of the mat. */
+  foreground?: ReactNode;
+  field: FieldLayout;
+  /** The panels on the mat, above the field. */
+  children: ReactNode;
+}
+
+/** The frame that the three modes share on a phone. */
+export function CompactBoard({
+  title,
+  skyHeight,
+  sky,
+  foreground,
+  field,
+  children,
+}: CompactBoardProps) {
+  const insets = useSafeAreaInsets();
+  const showsProgress = title === undefined;
+  return (
+    <>
+      <Header
+        title={title}
+        center={showsProgress && <CardCounter />}
+        leading={<PauseButton />}
+        trailing={<GameFeedbackButton />}
+      />
+      <View style={styles.scene}>
+        <View style={[styles.sky, { height: skyHeight }]}>
+          <Waves />
+          <Decoration name="gold-flecks" width={180} style={styles.leftFlecks} />
+          <Decoration name="gold-flecks" width={200} style={styles.rightFlecks} />
+          {showsProgress && <GameProgressBar />}
+          {sky}
+        </View>
+        <TatamiEdge />
+        {foreground}
+      </View>
+      <Tatami style={styles.mat}>
+        <View style={styles.panels}>{children}</View>
+        <Field layout={field} />
+      </Tatami>
+      <TatamiEdge />
+      <View style={[styles.bottomInset, { height: insets.bottom }]} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { zIndex: 1 },
+  sky: { overflow: 'hidden' },
+  leftFlecks: { position: 'absolute', bottom: 0, left: -40 },
+  rightFlecks: { position: 'absolute', top: 0, right: -110 },
+  mat: { flex: 1, justifyContent: 'flex-end' },
+  panels: { gap: PANEL_GAP, paddingHorizontal: spacing.md },
+  bottomInset: { backgroundColor: colors.background },
+});

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPoem } from '../../../content/poems';
+import { Decoration } from '../../../ui/art/decoration';
+import { Mist } from '../../../ui/art/mist';
+import { Text } from '../../../ui/text/text';
+import { revealPhrases } from '../reading-text';
+import { CountdownNumeral, useCountdownSeconds } from './countdown';
+import { useGameSelector, useScoredOutcome } from './game-actor';
+import { useRevealedMoraCount } from './use-revealed-mora-count';
+
+const COLUMN_PATTERN = /.{1,3}/g;
+
+function DecidingColumns({ fontSize }: { fontSize: number }) {
+  const { t } = useTranslation('karuta');
+  const { poemNumber, decidingLength } = useGameSelector(({ context }) => context.game.reading);
+  const revealedCount = useRevealedMoraCount();
+  const hasEnded = useScoredOutcome() !== null;
+  const { phrases } = revealPhrases(getPoem(poemNumber), hasEnded ? decidingLength : revealedCount);
+  const columns = phrases.join('').match(COLUMN_PATTERN);
+  if (!columns)
+    return (
+      <Text variant="bodyBold" maxScale={1}>
+        {t('play.listen')}
+      </Text>
+    );
+
+  return (
+    <View
+      testID={hasEnded ? undefined : 'revealed-text'}
+      accessible
+      accessibilityLanguage="ja-JP"
+      style={styles.columns}
+    >
+      {columns.map((column, index) => (
+        <Text
+          key={index}
+          variant="score"
+          size={fontSize}
+          maxScale={1}
+          color={hasEnded ? 'cardAuthor' : 'cardText'}
+          style={{ lineHeight: fontSize * 1.12 }}
+        >
+          {[...column].join('\n')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** Shows the countdown, and then the deciding syllables of each reading. */
+export function DrillMoon({ size }: { size: number }) {
+  const countdownSeconds = useCountdownSeconds();
+  return (
+    <View style={styles.area}>
+      <Decoration name="full-moon" width={size} style={styles.moon} />
+      <Mist isNight style={styles.mist} />
+      <View style={styles.face}>
+        {countdownSeconds === null ? (
+          <DecidingColumns fontSize={size * 0.2} />
+        ) : (
+          <CountdownNumeral seconds={countdownSeconds} size={size * 0.4} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 4,
+    bottom: 0,
+    left: 0,
+    width: '58%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  moon: { position: 'absolute' },
+  mist: { bottom: '8%', left: -64 },
+  face: { alignItems: 'center' },
+  columns: { flexDirection: 'row-reverse', gap: 6 },
+});

@@ -1,0 +1,128 @@
+import { memo, useRef, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getPoem } from '../../../content/poems';
+import type { Outcome } from '../../../domain/karuta/reading';
+import { getModernReading } from '../../../domain/poem-text/phrases';
+import { CardBack } from '../../../ui/cards/card-back';
+import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { TakingCard } from '../../../ui/cards/taking-card';
+import { Touchable } from '../../../ui/controls/touchable';
+import { AnswerMark } from '../../../ui/indicators/answer-mark';
+import { AnimatedView } from '../../../ui/motion/animated-view';
+import { CARD_MOTIONS, type CardMotion } from './animations';
+import { useGameActor, useGameRules, useGameSelector, type GameSnapshot } from './game-actor';
+import { getOutcomeLabel } from './outcome-text';
+
+interface SlotProps {
+  slotIndex: number;
+  width: number;
+  noVoicingMarks: boolean;
+}
+
+/** Returns the outcome only if it marks this slot, so that the other slots do not render again. */
+function selectSlotOutcome(
+  { context: { outcome } }: GameSnapshot,
+  slotIndex: number,
+): Outcome | null {
+  return outcome?.touchedSlotIndex === slotIndex || outcome?.reading.slotIndex === slotIndex
+    ? outcome
+    : null;
+}
+
+function selectCardMotion(snapshot: GameSnapshot, slotIndex: number): CardMotion | null {
+  const { game } = snapshot.context;
+  if (snapshot.matches({ running: 'dealing' })) {
+    return game.lastOutcome?.reading.slotIndex === slotIndex ? 'deal' : null;
+  }
+  const outcome = selectSlotOutcome(snapshot, slotIndex);
+  if (!outcome) return null;
+  if (outcome.reading.slotIndex !== slotIndex) return 'shake';
+  if (!snapshot.matches({ running: 'collecting' })) return 'lift';
+  if (outcome.kind === 'take') return 'slideToPlayer';
+  return game.rules.opponent ? 'slideToOpponent' : 'discard';
+}
+
+/**
+ * A finger takes on touch-down. A screen reader or a keyboard sends only a press, which takes
+ * too; the press that ends a touch must not, or a resting finger would answer the next reading.
+ */
+const TouchableCard = memo(function TouchableCard({
+  poemNumber,
+  slotIndex,
+  width,
+  noVoicingMarks,
+}: SlotProps & { poemNumber: number }) {
+  const actor = useGameActor();
+  const { hasHints } = useGameRules();
+  const isTouchPress = useRef(false);
+  const poem = getPoem(poemNumber);
+
+  return (
+    <Touchable
+      label={getModernReading(poem, 'lower')}
+      accessibilityLanguage="ja-JP"
+      accessibilityHint={hasHints ? poem.decidingUpper : undefined}
+      onTouchStart={() => {
+        isTouchPress.current = true;
+        actor.send({ type: 'touch', slotIndex });
+      }}
+      onPress={() => {
+        if (!isTouchPress.current) actor.send({ type: 'touch', slotIndex });
+        isTouchPress.current = false;
+      }}
+    >
+      <TakingCard
+        poem={poem}
+        width={width}
+        noVoicingMarks={noVoicingMarks}
+        hint={hasHints ? poem.decidingUpper : undefined}
+        accessible={false}
+      />
+    </Touchable>
+  );
+});
+
+interface FieldSlotProps extends SlotProps {
+  labelAlignment: ComponentProps<typeof AnswerMark>['align'];
+}
+
+export const FieldSlot = memo(function FieldSlot({ labelAlignment, ...slotProps }: FieldSlotProps) {
+  const { slotIndex, width } = slotProps;
+  const { t } = useTranslation('karuta');
+  const { mode } = useGameRules();
+  const motionVariant = useReducedMotion() ? 'fade' : 'animation';
+  const poemNumber = useGameSelector((snapshot) =>
+    snapshot.matches('finished') ? null : snapshot.context.game.deal.field[slotIndex],
+  );
+  const isCovered = useGameSelector((snapshot) => snapshot.matches('paused'));
+  const outcome = useGameSelector((snapshot) => selectSlotOutcome(snapshot, slotIndex));
+  const motion = useGameSelector((snapshot) => selectCardMotion(snapshot, slotIndex));
+
+  if (!poemNumber) return <View style={{ width, height: getCardHeight(width) }} />;
+  if (isCovered) return <CardBack width={width} />;
+
+  const isMissedAnswer = outcome?.kind === 'fault' && outcome.touchedSlotIndex !== slotIndex;
+  return (
+    <AnimatedView
+      key={poemNumber}
+      testID={outcome ? 'marked-card' : 'field-card'}
+      style={[outcome && styles.marked, motion && CARD_MOTIONS[motion][motionVariant]]}
+    >
+      <TouchableCard poemNumber={poemNumber} {...slotProps} />
+      {outcome && (
+        <AnswerMark
+          isCorrect={outcome.kind === 'take' || isMissedAnswer}
+          label={isMissedAnswer ? t('marks.answer') : getOutcomeLabel(outcome, mode, t)}
+          align={labelAlignment}
+        />
+      )}
+    </AnimatedView>
+  );
+});
+
+const styles = StyleSheet.create({
+  marked: { zIndex: 1 },
+});

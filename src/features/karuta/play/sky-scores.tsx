@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../../ui/text/text';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { colors, spacing } from '../../../ui/theme';
+import type { ScoreUnit } from '../score-format';
+import { ScoreQuantity } from '../score-quantity';
+
+const MIN_HEIGHT_FOR_TWO_SCORES = 150;
+
+interface LabeledScore {
+  label: string;
+  value: number | null;
+}
+
+interface SkyScoresProps {
+  primary: LabeledScore;
+  secondary: LabeledScore;
+  unit: ScoreUnit;
+  boardWidth: number;
+  skyHeight: number;
+}
+
+/** The figures on the right of the sky. A low sky has room for the primary one only. */
+export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: SkyScoresProps) {
+  const width = boardWidth * 0.37;
+  const primarySize = (width * 0.3) / useTextScale();
+  return (
+    <View style={[styles.column, { width }]}>
+      <View accessible>
+        <Text variant="label" color="onInverseMuted">
+          {primary.label}
+        </Text>
+        <ScoreQuantity
+          value={primary.value}
+          unit={unit}
+          size={primarySize}
+          color="onInverseAccent"
+        />
+      </View>
+      {skyHeight >= MIN_HEIGHT_FOR_TWO_SCORES && (
+        <View accessible style={styles.secondary}>
+          <Text variant="label" color="onInverseMuted">
+            {secondary.label}
+          </Text>
+          <ScoreQuantity
+            value={secondary.value}
+            unit={unit}
+            size={primarySize * 0.62}
+            color="onInverse"
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'flex-end', justifyContent: 'center', marginRight: spacing.md },
+  secondary: {
+    marginTop: spacing.xxs,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.inverseBorder,
+  },
+});

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateScore } from '../../../domain/karuta/score';
+import { countPlayerTakes } from '../../../domain/karuta/takes';
+import { useBestScore } from '../use-records';
+import { PANEL_GAP, type CompactLayout } from './board-layout';
+import { CardCount, CardPile } from './card-pile';
+import { CompactBoard } from './compact-board';
+import { useGameRules, useTakes } from './game-actor';
+import { ReadingStrip } from './reading-strip';
+import { layOutScene, SceneCharacter, SceneMoon } from './scene';
+import { SkyScores } from './sky-scores';
+import { TallyBadge } from './tally-badge';
+
+function SoloScores(props: { boardWidth: number; skyHeight: number }) {
+  const { t } = useTranslation('karuta');
+  const score = calculateScore('solo', useTakes());
+  const bestScore = useBestScore(useGameRules());
+  return (
+    <SkyScores
+      {...props}
+      unit="points"
+      primary={{ label: t('play.score'), value: score }}
+      secondary={{ label: t('best'), value: bestScore }}
+    />
+  );
+}
+
+function SoloTally({ layout: { width, tallyHeight } }: { layout: CompactLayout }) {
+  const { t } = useTranslation('karuta');
+  const cardCount = countPlayerTakes(useTakes());
+  return (
+    <View style={[styles.tally, { height: tallyHeight }]}>
+      <CardPile cardCount={cardCount} cardWidth={tallyHeight / 2} width={width * 0.6} />
+      <CardCount
+        label={t('play.taken')}
+        cardCount={cardCount}
+        size={tallyHeight / 2}
+        color="cardAuthor"
+      />
+      <TallyBadge />
+    </View>
+  );
+}
+
+export function SoloBoard({ layout }: { layout: CompactLayout }) {
+  const { width, upperHeight, stripHeight, tallyHeight, isSmallest } = layout;
+  const panelsHeight = stripHeight + PANEL_GAP + (isSmallest ? 0 : tallyHeight);
+  const scene = layOutScene({
+    height: upperHeight - panelsHeight,
+    centerX: width * 0.29,
+    maxCharacterHeight: width * 0.62,
+  });
+
+  return (
+    <CompactBoard
+      field={layout.field}
+      skyHeight={scene.skyHeight}
+      sky={
+        <>
+          <SceneMoon scene={scene} />
+          <SoloScores boardWidth={width} skyHeight={scene.skyHeight} />
+        </>
+      }
+      foreground={<SceneCharacter scene={scene} />}
+    >
+      {!isSmallest && <SoloTally layout={layout} />}
+      <ReadingStrip layout={layout} />
+    </CompactBoard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tally: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+});

@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+
+import type { GameMode } from '../../domain/karuta/rules';
+import { isPlayerTake, type Take } from '../../domain/karuta/takes';
+
+export type ScoreUnit = 'points' | 'seconds' | 'cards';
+
+export const SCORE_UNITS = {
+  solo: 'points',
+  match: 'cards',
+  drill: 'seconds',
+} as const satisfies Record<GameMode, ScoreUnit>;
+
+const THOUSANDS_BOUNDARY = /\B(?=\d{3}$)/;
+
+/** A `value` in seconds is given in ms. It rounds down, as the whole seconds of the score do. */
+export function formatScore(value: number | null, unit: ScoreUnit): string {
+  if (value === null) return '–';
+  if (unit === 'seconds') return (Math.floor(value / 100) / 10).toFixed(1);
+  return String(value).replace(THOUSANDS_BOUNDARY, ',');
+}
+
+export function formatScoreWithUnit(
+  value: number,
+  unit: ScoreUnit,
+  t: TFunction<'karuta'>,
+): string {
+  return t('quantity', { value: formatScore(value, unit), unit: t(`units.${unit}`) });
+}
+
+export function describeTake(take: Take, t: TFunction<'karuta'>): string {
+  if (isPlayerTake(take)) return formatScoreWithUnit(take.responseTimeMs, 'seconds', t);
+  return t(take.fault ? 'fault' : 'results.legend.opponent');
+}

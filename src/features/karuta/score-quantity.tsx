@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Quantity } from '../../ui/text/quantity';
+import type { ColorName } from '../../ui/theme';
+import { formatScore, type ScoreUnit } from './score-format';
+
+interface ScoreQuantityProps {
+  /** Null shows a dash. */
+  value: number | null;
+  unit: ScoreUnit;
+  size: number;
+  color?: ColorName;
+}
+
+export function ScoreQuantity({ value, unit, size, color }: ScoreQuantityProps) {
+  const { t } = useTranslation('karuta');
+  return (
+    <Quantity
+      value={formatScore(value, unit)}
+      unit={t(`units.${unit}`)}
+      size={size}
+      color={color}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { createRange } from '../../../domain/arrays';
+import { FIELD_SIZES, KARUTA_SETTINGS } from '../../../domain/karuta/rules';
+import { useSettingsSection } from '../../../hooks/use-settings';
+import { Icon } from '../../../ui/controls/icon';
+import { Touchable } from '../../../ui/controls/touchable';
+import { useLayout } from '../../../ui/layout/use-layout';
+import { Notice } from '../../../ui/surfaces/notice';
+import { Text } from '../../../ui/text/text';
+import { colors, radii, spacing } from '../../../ui/theme';
+import { countFieldColumns } from '../play/board-layout';
+
+const CARD_WIDTH = 18;
+const CARD_GAP = 4;
+
+function FieldDiagram({ fieldSize }: { fieldSize: number }) {
+  const width = countFieldColumns(fieldSize, useLayout()) * (CARD_WIDTH + CARD_GAP);
+  return (
+    <View style={styles.mat}>
+      <View style={[styles.cards, { width }]}>
+        {createRange(fieldSize).map((index) => (
+          <View key={index} style={styles.card}>
+            <View style={styles.textLines} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface FieldSizePickerProps {
+  selectedSize: number;
+  /** The size that a small card set reduces the field to, or null. */
+  shrunkSize: number | null;
+}
+
+export function FieldSizePicker({ selectedSize, shrunkSize }: FieldSizePickerProps) {
+  const { t } = useTranslation(['karuta', 'poem']);
+  const [, updateSettings] = useSettingsSection(KARUTA_SETTINGS);
+
+  return (
+    <View style={styles.section}>
+      <Text variant="bodyBold">{t('setup.fieldSize')}</Text>
+      <View role="radiogroup" aria-label={t('setup.fieldSize')} style={styles.options}>
+        {FIELD_SIZES.map((fieldSize) => {
+          const isSelected = fieldSize === selectedSize;
+          const label = t('poem:cardCount', { count: fieldSize });
+          return (
+            <Touchable
+              key={fieldSize}
+              role="radio"
+              label={label}
+              aria-checked={isSelected}
+              onPress={() => updateSettings({ fieldSize })}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <FieldDiagram fieldSize={fieldSize} />
+              <Text variant="bodyBold" align="center">
+                {label}
+              </Text>
+              {isSelected && (
+                <View style={styles.check}>
+                  <Icon glyph={CheckIcon} color="onSecondary" size={14} />
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+      </View>
+      {shrunkSize !== null && <Notice message={t('setup.shrunkField', { count: shrunkSize })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10, paddingTop: 10, paddingBottom: spacing.md },
+  options: { flexDirection: 'row', gap: spacing.sm },
+  option: {
+    flex: 1,
+    gap: spacing.xxs,
+    padding: spacing.xs,
+    paddingBottom: spacing.xxs,
+    borderRadius: radii.input,
+    borderWidth: 2,
+    borderColor: colors.border,
+  },
+  selectedOption: { borderColor: colors.secondary, backgroundColor: colors.secondaryMuted },
+  check: {
+    position: 'absolute',
+    top: -8,
+    left: -8,
+    padding: spacing.xxs,
+    borderRadius: 7,
+    backgroundColor: colors.success,
+  },
+  mat: {
+    height: 66,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+    backgroundColor: colors.tatami,
+  },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: CARD_GAP },
+  card: {
+    width: CARD_WIDTH,
+    height: 25,
+    padding: 3,
+    borderRadius: 2,
+    borderWidth: 2,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.cardFace,
+  },
+  textLines: {
+    flex: 1,
+    marginHorizontal: 1,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.textSecondary,
+  },
+});
