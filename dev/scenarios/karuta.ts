@@ -7,7 +7,6 @@ import { createResult } from '../../src/domain/karuta/result';
 import { KARUTA_SETTINGS, type GameOptions } from '../../src/domain/karuta/rules';
 import { createRules, createTakes } from '../sample-karuta';
 import { createSeededRandom } from '../seeded-random';
-import { cardSetScenarios } from './card-set';
 import type { Scenario } from './scenario';
 
 const FAULT_INDEX = 9;
@@ -29,11 +28,8 @@ function writeSampleGame(database: Database, options: Partial<GameOptions>, oppo
 }
 
 function selectPoems(poemNumbers: number[]): Scenario {
-  return (context) =>
-    writeCustomCardSet(context.database, {
-      ...cardSetScenarios.emptyCardSet(context),
-      poemNumbers,
-    });
+  return ({ database }) =>
+    writeCustomCardSet(database, { name: 'My cards', poemNumbers }, ['karuta']);
 }
 
 export const karutaScenarios = {

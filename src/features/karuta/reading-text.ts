@@ -1,19 +1,18 @@
 import { splitMoras } from '../../domain/moras';
 import type { Poem } from '../../domain/poem';
 import { splitUpperKana } from '../../domain/poem-text/deciding-syllables';
-import { getPhrases, type Verse } from '../../domain/poem-text/phrases';
+import { getModernReading, getPhrases } from '../../domain/poem-text/phrases';
 
-/** Returns the verse that the first `moraCount` moras of `poem` reach, as far as they reach. */
-export function revealPhrases(poem: Poem, moraCount: number): { verse: Verse; phrases: string[] } {
-  const upperMoraCount = splitMoras(getPhrases(poem, 'modern', 'upper').join('')).length;
+/** Returns the phrases of the verse that holds mora number `moraCount`, up to that mora. */
+export function revealPhrases(poem: Poem, moraCount: number): string[] {
+  const upperMoraCount = splitMoras(getModernReading(poem, 'upper')).length;
   const verse = moraCount > upperMoraCount ? 'lower' : 'upper';
   let remainingCount = verse === 'lower' ? moraCount - upperMoraCount : moraCount;
-  const phrases = getPhrases(poem, 'modern', verse).map((phrase) => {
+  return getPhrases(poem, 'modern', verse).flatMap((phrase) => {
     const moras = splitMoras(phrase).slice(0, remainingCount);
     remainingCount -= moras.length;
-    return moras.join('');
+    return moras.length > 0 ? moras.join('') : [];
   });
-  return { verse, phrases };
 }
 
 /** Splits the first `minPhraseCount` phrases, or as many as the deciding syllables reach. */
@@ -23,6 +22,7 @@ export function splitOpening(poem: Poem, decidingLength: number, minPhraseCount:
   const joinPhrases = (spelling: 'modern' | 'romanized') =>
     getPhrases(poem, spelling).slice(0, phraseCount).join(' ');
   return {
+    phraseCount,
     deciding,
     rest: joinPhrases('modern').slice(deciding.length),
     romanization: joinPhrases('romanized'),

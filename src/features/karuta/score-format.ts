@@ -13,10 +13,10 @@ export const SCORE_UNITS = {
 
 const THOUSANDS_BOUNDARY = /\B(?=\d{3}$)/;
 
-/** A `value` in seconds is given in ms. It rounds down, as the whole seconds of the score do. */
+/** A `value` in seconds is given in ms. Null has two hyphens, since one dash reads as 一. */
 export function formatScore(value: number | null, unit: ScoreUnit): string {
-  if (value === null) return '–';
-  if (unit === 'seconds') return (Math.floor(value / 100) / 10).toFixed(1);
+  if (value === null) return '--';
+  if (unit === 'seconds') return (value / 1000).toFixed(1);
   return String(value).replace(THOUSANDS_BOUNDARY, ',');
 }
 

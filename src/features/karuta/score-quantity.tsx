@@ -5,7 +5,6 @@ import type { ColorName } from '../../ui/theme';
 import { formatScore, type ScoreUnit } from './score-format';
 
 interface ScoreQuantityProps {
-  /** Null shows a dash. */
   value: number | null;
   unit: ScoreUnit;
   size: number;

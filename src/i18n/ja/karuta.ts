@@ -51,11 +51,11 @@ export const karuta: Japanese<typeof english> = {
     listen: { title: '歌を聞きます', text: '上の句、下の句の順に 読まれます。' },
     take: {
       title: 'その札に さわります',
-      text: '札には 下の句だけが書いてあります。ちがう札は お手つきです。',
+      text: '札にあるのは 下の句だけです。\nちがう札は お手つきです。',
     },
     deciding: {
       title: '決まり字を おぼえます',
-      text: 'はじめの数文字で 札が決まります。ヒントをつけると、札に出ます。',
+      text: 'はじめの数文字で 札が決まります。\nヒントをつけると、札に出ます。',
     },
   },
   cardSet: {
@@ -68,7 +68,7 @@ export const karuta: Japanese<typeof english> = {
     opponentLevel: '相手・{{level}}',
     opponentSpeed: '{{minSeconds}}〜{{maxSeconds}}秒で 札を取ります',
     fieldSize: '場にならべる札',
-    shrunkField_other: '歌が少ないので、場の札は {{count}}枚になります。',
+    shrunkField_other: '歌が少ないので、場の札は {{count}}枚です。',
     start: { solo: '札取りをはじめる', match: '対戦をはじめる', drill: '特訓をはじめる' },
   },
   options: {

@@ -7,7 +7,6 @@ import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
 export const FIELD_PADDING = { top: 28, bottom: 16 };
 export const WIDE_BAR_HEIGHT = 84;
 export const PANEL_GAP = spacing.xs;
-export const TALL_STRIP_HEIGHT = 118;
 
 const COMPACT_BAR_HEIGHT = 52;
 const EDGE_HEIGHT = TEXTURE_SIZES['tatami-edge'].height;
@@ -18,7 +17,7 @@ const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 
 /** The heights of the parts above the field, by the height that the field leaves for them. */
 const COMPACT_TIERS = [
-  { minHeight: 450, stripHeight: TALL_STRIP_HEIGHT, tallyHeight: 84 },
+  { minHeight: 450, stripHeight: 118, tallyHeight: 84 },
   { minHeight: 300, stripHeight: 80, tallyHeight: 76 },
 ];
 const SMALLEST_TIER = { minHeight: 200, stripHeight: 68, tallyHeight: 58 };

@@ -25,17 +25,16 @@ export function CardPile({ cardCount, cardWidth, width }: CardPileProps) {
   const shownCount = Math.min(cardCount, Math.floor(spreadWidth / MIN_CARD_OFFSET) + 1);
   const gapCount = Math.max(1, shownCount - 1);
   const offset = Math.min(MAX_CARD_OFFSET, spreadWidth / gapCount);
+  const middleIndex = (shownCount - 1) / 2;
 
   return (
     <View style={{ width, height }}>
       {cardCount === 0 && <View style={styles.outline} />}
       {createRange(shownCount).map((index) => {
-        const rotate = `${SPREAD_DEGREES * (index / gapCount - 0.5)}deg`;
+        const left = spreadWidth / 2 + (index - middleIndex) * offset;
+        const rotate = `${(SPREAD_DEGREES * (index - middleIndex)) / gapCount}deg`;
         return (
-          <View
-            key={index}
-            style={[styles.card, { left: index * offset, transform: [{ rotate }] }]}
-          >
+          <View key={index} style={[styles.card, { left, transform: [{ rotate }] }]}>
             <CardBack width={cardWidth} />
           </View>
         );

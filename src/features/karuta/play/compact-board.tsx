@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   scene: { zIndex: 1 },
   sky: { overflow: 'hidden' },
   leftFlecks: { position: 'absolute', bottom: 0, left: -40 },
-  rightFlecks: { position: 'absolute', top: 0, right: -110 },
+  rightFlecks: { position: 'absolute', top: -130, right: -30 },
   mat: { flex: 1, justifyContent: 'flex-end' },
   panels: { gap: PANEL_GAP, paddingHorizontal: spacing.md },
   bottomInset: { backgroundColor: colors.background },

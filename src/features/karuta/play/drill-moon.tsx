@@ -17,7 +17,7 @@ function DecidingColumns({ fontSize }: { fontSize: number }) {
   const { poemNumber, decidingLength } = useGameSelector(({ context }) => context.game.reading);
   const revealedCount = useRevealedMoraCount();
   const hasEnded = useScoredOutcome() !== null;
-  const { phrases } = revealPhrases(getPoem(poemNumber), hasEnded ? decidingLength : revealedCount);
+  const phrases = revealPhrases(getPoem(poemNumber), hasEnded ? decidingLength : revealedCount);
   const columns = phrases.join('').match(COLUMN_PATTERN);
   if (!columns)
     return (
@@ -58,7 +58,7 @@ export function DrillMoon({ size }: { size: number }) {
       <Mist isNight style={styles.mist} />
       <View style={styles.face}>
         {countdownSeconds === null ? (
-          <DecidingColumns fontSize={size * 0.2} />
+          <DecidingColumns fontSize={size * 0.22} />
         ) : (
           <CountdownNumeral seconds={countdownSeconds} size={size * 0.4} />
         )}

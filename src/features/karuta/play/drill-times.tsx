@@ -10,7 +10,7 @@ import { describeTake } from '../score-format';
 import { useTakes } from './game-actor';
 
 const HEADING_HEIGHT = 48;
-const MIN_ROW_HEIGHT = 32;
+const MIN_ROW_HEIGHT = 36;
 const MIN_AXIS_MS = 3000;
 
 interface TimeRowProps {

@@ -26,7 +26,7 @@ function SilenceNote() {
 }
 
 function getLabelAlignment(columnIndex: number, { columnCount, cardWidth }: FieldLayout) {
-  if (cardWidth >= MAX_LABEL_WIDTH) return 'center';
+  if (columnCount === 1 || cardWidth >= MAX_LABEL_WIDTH) return 'center';
   if (columnIndex === 0) return 'start';
   return columnIndex === columnCount - 1 ? 'end' : 'center';
 }

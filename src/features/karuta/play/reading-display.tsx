@@ -16,29 +16,35 @@ import { getCompetitionNote } from './outcome-text';
 import { useRevealedMoraCount } from './use-revealed-mora-count';
 
 const INDICATOR_WIDTH = 52;
-/** The longest first two phrases, with their space and the box of the deciding syllables. */
-const MAX_LINE_LENGTH_EM = 15.5;
-const MAX_FONT_SIZE = 22;
-const TALL_FONT_SIZE = 26;
+const MIN_HEIGHT_FOR_THREE_LINES = 100;
 const LINE_HEIGHT_RATIO = 1.3;
+const LINE_INDENT_EM = 0.6;
+const MAX_PHRASE_LENGTH_EM = 9.5;
+const MAX_PHRASE_PAIR_LENGTH_EM = 15.5;
 
 interface ReadingTextProps {
   reading: Reading;
+  lineCount: number;
+  /** For a line of one phrase. */
   fontSize: number;
+  /** For a line of two phrases. */
+  pairFontSize: number;
 }
 
-function AnswerText({ reading, fontSize }: ReadingTextProps) {
+function AnswerText({ reading, lineCount, fontSize, pairFontSize }: ReadingTextProps) {
   const { t } = useTranslation('karuta');
   const isEnglish = useLanguage() === 'en';
-  const { deciding, rest, romanization } = splitOpening(
-    getPoem(reading.poemNumber),
+  const poem = getPoem(reading.poemNumber);
+  const { deciding, rest, romanization, phraseCount } = splitOpening(
+    poem,
     reading.decidingLength,
-    2,
+    lineCount - 1,
   );
+  const unscaledSize = (phraseCount < lineCount ? fontSize : pairFontSize) / useTextScale();
   const note = getCompetitionNote(reading, t);
   return (
     <>
-      <DecidingText deciding={deciding} rest={rest} fontSize={fontSize / useTextScale()} />
+      <DecidingText deciding={deciding} rest={rest} fontSize={unscaledSize} />
       {note !== null && (
         <Text variant="label" size={13} maxScale={1} color="secondary">
           {note}
@@ -53,24 +59,25 @@ function AnswerText({ reading, fontSize }: ReadingTextProps) {
   );
 }
 
-function RevealedText({ reading, fontSize, isTall }: ReadingTextProps & { isTall: boolean }) {
+function RevealedText({ reading, lineCount, fontSize, pairFontSize }: ReadingTextProps) {
   const { t } = useTranslation('karuta');
-  const moraCount = useRevealedMoraCount();
-  if (moraCount === 0) return <Text color="textSecondary">{t('play.listen')}</Text>;
+  const phrases = revealPhrases(getPoem(reading.poemNumber), useRevealedMoraCount());
+  if (phrases.length === 0) return <Text color="textSecondary">{t('play.listen')}</Text>;
 
-  const { verse, phrases } = revealPhrases(getPoem(reading.poemNumber), moraCount);
-  const lines = isTall || verse === 'lower' ? phrases : [phrases.slice(0, 2).join(' '), phrases[2]];
+  const hasLinePerPhrase = phrases.length <= lineCount;
+  const lines = hasLinePerPhrase ? phrases : [phrases.slice(0, 2).join(' '), ...phrases.slice(2)];
+  const size = hasLinePerPhrase ? fontSize : pairFontSize;
   return (
     <View testID="revealed-text" accessible accessibilityLanguage="ja-JP">
-      {lines.filter(Boolean).map((line, index) => (
+      {lines.map((line, index) => (
         <Text
           key={index}
           variant="heading"
-          size={fontSize}
+          size={size}
           maxScale={1}
           style={{
-            marginLeft: index * fontSize * (isTall ? 0.5 : 1),
-            lineHeight: fontSize * LINE_HEIGHT_RATIO,
+            marginLeft: index * size * LINE_INDENT_EM,
+            lineHeight: size * LINE_HEIGHT_RATIO,
           }}
         >
           {line}
@@ -84,20 +91,19 @@ function ReadingIndicator() {
   return <SoundBars isPlaying={useGameSelector((snapshot) => snapshot.hasTag('audible'))} />;
 }
 
-interface ReadingDisplayProps {
-  width: number;
-  /** A tall display has one line for each phrase. */
-  isTall?: boolean;
-}
-
 /** The countdown, then each poem as it is read, then its deciding syllables. */
-export function ReadingDisplay({ width, isTall = false }: ReadingDisplayProps) {
+export function ReadingDisplay({ width, height }: { width: number; height: number }) {
   const { t } = useTranslation('karuta');
   const countdownSeconds = useCountdownSeconds();
   const reading = useGameSelector(({ context }) => context.game.reading);
-  const hasEnded = useScoredOutcome() !== null;
-  const fittingSize = (width - INDICATOR_WIDTH - spacing.xs) / MAX_LINE_LENGTH_EM;
-  const fontSize = isTall ? TALL_FONT_SIZE : Math.min(MAX_FONT_SIZE, Math.floor(fittingSize));
+  const ReadingText = useScoredOutcome() ? AnswerText : RevealedText;
+  const textWidth = width - INDICATOR_WIDTH - spacing.xs;
+  const lineCount = height >= MIN_HEIGHT_FOR_THREE_LINES ? 3 : 2;
+  const fontSize = Math.min(
+    textWidth / MAX_PHRASE_LENGTH_EM,
+    (height - spacing.xxs) / lineCount / LINE_HEIGHT_RATIO,
+  );
+  const pairFontSize = Math.min(fontSize, textWidth / MAX_PHRASE_PAIR_LENGTH_EM);
 
   if (countdownSeconds !== null) {
     return (
@@ -113,11 +119,12 @@ export function ReadingDisplay({ width, isTall = false }: ReadingDisplayProps) {
         <ReadingIndicator />
       </View>
       <View style={styles.texts}>
-        {hasEnded ? (
-          <AnswerText reading={reading} fontSize={fontSize} />
-        ) : (
-          <RevealedText reading={reading} fontSize={fontSize} isTall={isTall} />
-        )}
+        <ReadingText
+          reading={reading}
+          lineCount={lineCount}
+          fontSize={fontSize}
+          pairFontSize={pairFontSize}
+        />
       </View>
     </View>
   );

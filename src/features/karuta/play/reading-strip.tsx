@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, shadows, spacing } from '../../../ui/theme';
-import { TALL_STRIP_HEIGHT, type CompactLayout } from './board-layout';
+import type { CompactLayout } from './board-layout';
 import { ReadingDisplay } from './reading-display';
 
 const FRAME_WIDTH = 6;
@@ -13,7 +13,7 @@ export function ReadingStrip({ layout: { width, stripHeight } }: { layout: Compa
       <View style={styles.innerFrame}>
         <ReadingDisplay
           width={width - 2 * (spacing.md + FRAME_WIDTH)}
-          isTall={stripHeight === TALL_STRIP_HEIGHT}
+          height={stripHeight - 2 * FRAME_WIDTH}
         />
       </View>
     </View>

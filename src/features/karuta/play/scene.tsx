@@ -4,8 +4,8 @@ import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { GameCharacter } from './game-character';
 
 /** The part of the character's height that lies on the mat. */
-const MAT_OVERLAP_RATIO = 0.15;
-const MOON_SIZE_RATIO = 0.94;
+const MAT_OVERLAP_RATIO = 0.17;
+const MOON_SIZE_RATIO = 0.88;
 
 interface SceneArea {
   /** From the top of the sky to the first panel, without the edge of the mat. */
@@ -16,7 +16,7 @@ interface SceneArea {
 
 /** Seats a character on the far edge of the mat, in front of the moon. */
 export function layOutScene({ height, centerX, maxCharacterHeight }: SceneArea) {
-  const characterHeight = Math.min(height, maxCharacterHeight);
+  const characterHeight = Math.min(height + TATAMI_EDGE_HEIGHT, maxCharacterHeight);
   return {
     centerX,
     characterHeight,
@@ -31,12 +31,11 @@ interface SceneProps {
 
 export function SceneMoon({ scene: { centerX, characterHeight, characterTop } }: SceneProps) {
   const size = characterHeight * MOON_SIZE_RATIO;
-  const top = characterTop - TATAMI_EDGE_HEIGHT / 2;
   return (
     <Decoration
       name="full-moon"
       width={size}
-      style={{ position: 'absolute', top, left: centerX - size / 2 }}
+      style={{ position: 'absolute', top: characterTop, left: centerX - size / 2 }}
     />
   );
 }

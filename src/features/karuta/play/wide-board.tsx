@@ -26,6 +26,7 @@ import { ReadingDisplay } from './reading-display';
 import { TallyBadge } from './tally-badge';
 
 const SCORE_SIZE = 30;
+const DISPLAY_HEIGHT = 66;
 const MAX_DISPLAY_WIDTH = 420;
 const MIN_BAR_SIDES_WIDTH = 340;
 const DISPLAY_WIDTH_RATIO = 0.44;
@@ -116,7 +117,10 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
             <CardCounter />
           </View>
           <View style={[styles.display, { width: displayWidth }]}>
-            <ReadingDisplay width={displayWidth - spacing.xs} />
+            <ReadingDisplay
+              width={displayWidth - spacing.xs}
+              height={DISPLAY_HEIGHT - spacing.xxs}
+            />
           </View>
           <View style={[styles.barSide, styles.barEnd]}>
             {opponent ? <MatchScore opponent={opponent} /> : <PracticeScore />}
@@ -145,7 +149,7 @@ const styles = StyleSheet.create({
   barSide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   barEnd: { minWidth: 210, justifyContent: 'flex-end' },
   display: {
-    height: 66,
+    height: DISPLAY_HEIGHT,
     paddingLeft: spacing.xs,
     borderRadius: radii.round,
     backgroundColor: colors.surface,

@@ -18,10 +18,10 @@ const APPEARANCES = {
 function SideScore({ name, score, color }: { name: string; score: number; color: ColorName }) {
   return (
     <View accessible style={styles.side}>
-      <Text variant="label" size={13} maxScale={1.15} color="textSecondary">
+      <Text variant="label" size={13} maxScale={1} color="textSecondary">
         {name}
       </Text>
-      <Text variant="score" size={useSummaryWidth() * 0.14} maxScale={1} color={color}>
+      <Text variant="score" size={useSummaryWidth() * 0.13} maxScale={1} color={color}>
         {score}
       </Text>
     </View>
@@ -30,7 +30,7 @@ function SideScore({ name, score, color }: { name: string; score: number; color:
 
 export function MatchSummary({ result, opponent }: { result: KarutaResult; opponent: OpponentId }) {
   const { t } = useTranslation('karuta');
-  const characterHeight = useSummaryWidth() * 0.37;
+  const characterHeight = useSummaryWidth() * 0.35;
   const recordText = useMatchRecordText(opponent);
   const { pose, expression, playerColor, opponentColor } = APPEARANCES[getMatchOutcome(result)];
 
@@ -65,10 +65,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-evenly',
     paddingTop: spacing.md,
   },
-  side: { alignItems: 'center' },
+  side: { flex: 1, alignItems: 'center' },
   dash: { width: 10, height: 2, marginTop: spacing.xl, backgroundColor: colors.borderStrong },
   record: {
     alignSelf: 'center',

@@ -21,6 +21,8 @@ const AXIS_FRACTIONS = [0, 0.5, 1];
 const AXIS_WIDTH = 32;
 const SLOW_TAKE_COUNT = 3;
 const MIN_BAR_HEIGHT = 3;
+/** Leaves room for the value above the tallest bar. */
+const MAX_BAR_FRACTION = 0.8;
 const LEGEND_SYMBOL_SIZE = 10;
 const SYMBOL_KINDS = ['take', 'slow', 'fault', 'opponent'] as const;
 
@@ -40,8 +42,8 @@ export function TakeChart({ takes }: { takes: readonly Take[] }) {
   const slowTakes = sortedTakes
     .slice(0, SLOW_TAKE_COUNT)
     .filter((take) => take.responseTimeMs > (averageMs ?? 0));
-  const axisMs =
-    AXIS_STEP_MS * (Math.floor((sortedTakes[0]?.responseTimeMs ?? 0) / AXIS_STEP_MS) + 1);
+  const slowestMs = sortedTakes[0]?.responseTimeMs ?? 0;
+  const axisMs = AXIS_STEP_MS * (Math.floor(slowestMs / MAX_BAR_FRACTION / AXIS_STEP_MS) + 1);
 
   function getSymbolKind(take: Take): SymbolKind {
     if (!isPlayerTake(take)) return take.fault ? 'fault' : 'opponent';
