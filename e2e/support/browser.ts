@@ -16,8 +16,27 @@ function findChromiumPath(): string {
   return path;
 }
 
+const DISABLED_FEATURES = [
+  // Each starts a renderer process for every test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  // This list replaces Playwright's own, so it repeats the features that delay input or go online.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromiumPath(),
-  // A phone app needs no gesture before it plays audio.
-  args: ['--autoplay-policy=no-user-gesture-required', '--disable-quic'],
+  args: [
+    // A phone app needs no gesture before it plays audio.
+    '--autoplay-policy=no-user-gesture-required',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    '--disable-gpu',
+    '--disable-quic',
+  ],
 };
