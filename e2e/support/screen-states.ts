@@ -37,6 +37,8 @@ const variants = ALL_VARIANTS.filter(
 
 async function waitUntilRendered(page: Page): Promise<void> {
   await page.waitForFunction(() => {
+    // A lazy image far below the viewport would never complete.
+    for (const image of document.images) image.loading = 'eager';
     const isAnimating = document
       .getAnimations()
       .some(
