@@ -9,7 +9,7 @@ test('reads three cards unattended with the real clips, and resumes after a rest
   const getPlayedClipNames = await accelerateAudio(page);
   await startReading(page);
   await page.getByRole('heading', { name: 'Card 4 of 100' }).waitFor();
-  await getButton(page, 'Read List').click();
+  await getButton(page, /^Read List/).click();
 
   await expect(getVisibleText(page, /^No\. \d+$/)).toHaveText([
     'No. 3',
@@ -38,7 +38,7 @@ test('stops after each upper verse in the competition order', async ({ page }) =
   await page.getByRole('radio', { name: 'Off' }).click();
   await startReading(page);
   await getButton(page, 'Read the next card').click();
-  await getVisibleText(page, '2 cards').waitFor();
+  await getButton(page, 'Read List, 2 cards').waitFor();
   await getVisibleText(page, 'Ready for the next card').waitFor();
 
   expect(await getPlayedClipNames()).toEqual([

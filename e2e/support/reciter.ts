@@ -2,13 +2,13 @@ import { basename } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, getVisibleText } from './app';
+import { getButton } from './app';
 
 /** From Reciter Setup in English, starts without the prefatory poem and waits until card 1 sounds. */
 export async function startReading(page: Page): Promise<void> {
   await page.getByRole('switch', { name: 'Prefatory poem first' }).uncheck();
   await getButton(page, 'Start reading').click();
-  await getVisibleText(page, '1 card').waitFor();
+  await getButton(page, /^Read List, [1-9]/).waitFor();
 }
 
 /** Plays every later clip at 8 times its speed. Returns a getter for the names of those clips. */

@@ -31,7 +31,7 @@ test('acceptance check 6: the lower verse plays twice, and the next card follows
   await pressControl('5 s', 'radio');
   await pressControl('Start reading');
   await advanceToClip(audio, '000-upper');
-  expect(screen.getByRole('heading', { name: 'Prefatory poem' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Preface' })).toBeOnTheScreen();
 
   await advanceToClip(audio, '003-upper');
   await advanceToClip(audio, 'silence-5000');
@@ -45,6 +45,6 @@ test('acceptance check 6: the lower verse plays twice, and the next card follows
     ...['silence-5000', '040-upper'],
   ]);
 
-  await pressControl('Read List');
+  await pressControl(/^Read List/);
   expect(getListedPoemNumbers()).toEqual([3, 40]);
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startReciter } from '../../../test/reciter-actor';
 import { AUTO_ADVANCE_SECONDS, READING_ORDERS } from './options';

@@ -95,18 +95,18 @@ export const reciterMachine = setup({
     open: {
       initial: 'stopped',
       on: {
-        play: '.loaded',
-        repeat: { target: '.loaded', actions: { type: 'moveByCards', params: { offset: 0 } } },
+        play: '.starting',
+        repeat: { target: '.starting', actions: { type: 'moveByCards', params: { offset: 0 } } },
         previous: {
           guard: 'hasPreviousCard',
-          target: '.loaded',
+          target: '.starting',
           actions: { type: 'moveByCards', params: { offset: -1 } },
         },
         next: [
           { guard: and(['canLeaveCard', 'isLastCard']), target: 'finished' },
           {
             guard: 'canLeaveCard',
-            target: '.loaded',
+            target: '.starting',
             actions: { type: 'moveByCards', params: { offset: 1 } },
           },
         ],
@@ -119,9 +119,10 @@ export const reciterMachine = setup({
         stopped: {},
         waiting: { always: { guard: 'isLastCard', target: '#finished' } },
         failed: {},
+        // A playlist has up to 606 tracks and is built synchronously, so the screen updates first.
+        starting: { entry: 'preparePlaylist', after: { 0: 'loaded' }, on: { pause: 'stopped' } },
         // A paused playlist stays loaded, so that the lock screen can resume it.
         loaded: {
-          entry: 'preparePlaylist',
           invoke: { id: 'playlist', src: 'playlistActor', input: ({ context }) => context },
           initial: 'reading',
           states: { reading: { on: { play: {} } }, paused: {} },
@@ -149,6 +150,7 @@ type ReciterSnapshot = SnapshotFrom<typeof reciterMachine>;
 /** `waiting` is the stop after a card while auto-advance is off. */
 export function getReciterStatus(snapshot: ReciterSnapshot) {
   if (snapshot.matches('finished')) return 'finished';
+  if (snapshot.matches({ open: 'starting' })) return 'reading';
   if (snapshot.matches({ open: { loaded: 'reading' } })) return 'reading';
   if (snapshot.matches({ open: 'waiting' })) return 'waiting';
   return snapshot.matches({ open: 'failed' }) ? 'failed' : 'paused';

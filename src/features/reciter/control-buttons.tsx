@@ -45,8 +45,7 @@ export function FlatButton({
   const { isNarrowForText } = useLayout();
   return (
     <Touchable
-      label={label}
-      accessibilityHint={detail}
+      label={detail === undefined ? label : `${label}, ${detail}`}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.flat, isDisabled && styles.disabled]}

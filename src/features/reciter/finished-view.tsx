@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ReciterSession } from '../../domain/reciter/session';
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
-import { CloseButton, Header } from '../../ui/screen/header';
+import { useLayout } from '../../ui/layout/use-layout';
 import { ResultsBackdrop } from '../../ui/results/results-backdrop';
+import { Header } from '../../ui/screen/header';
 import { navigateBack } from '../../ui/screen/navigate-back';
 import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
@@ -15,12 +16,13 @@ import { openReadList } from './navigation';
 
 export function FinishedView({ session }: { session: ReciterSession }) {
   const { t } = useTranslation('reciter');
+  const { isShort } = useLayout();
   const cardCount = session.poemNumbers.length;
   useAnnouncement(t('finished.title'));
   return (
     <Screen
       backdrop={<ResultsBackdrop isCelebration />}
-      header={<Header leading={<CloseButton />} />}
+      header={<Header leading={null} />}
       footer={
         <ButtonRow>
           <Button
@@ -34,13 +36,15 @@ export function FinishedView({ session }: { session: ReciterSession }) {
       }
     >
       <EmptyState pose="cheering" title={t('finished.title')} message={t('finished.message')}>
-        <Quantity
-          value={cardCount}
-          unit={t('cardTotal', { cardCount })}
-          size={48}
-          color="primary"
-          unitColor="textSecondary"
-        />
+        {!isShort && (
+          <Quantity
+            value={cardCount}
+            unit={t('cardTotal', { cardCount })}
+            size={48}
+            color="primary"
+            unitColor="textSecondary"
+          />
+        )}
       </EmptyState>
     </Screen>
   );

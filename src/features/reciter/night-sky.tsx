@@ -4,7 +4,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Decoration } from '../../ui/art/decoration';
 import { Mist } from '../../ui/art/mist';
-import { Waves } from '../../ui/art/waves';
 import { colors } from '../../ui/theme';
 
 export function NightSky() {
@@ -13,9 +12,7 @@ export function NightSky() {
       colors={[colors.inverseSurfaceDeep, colors.inverseSurface]}
       locations={[0, 0.4]}
       style={styles.sky}
-    >
-      <Waves />
-    </LinearGradient>
+    />
   );
 }
 

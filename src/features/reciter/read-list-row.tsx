@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { memo } from 'react';
@@ -10,9 +11,9 @@ import type { ReciterCard } from '../../domain/reciter/session';
 import { useRecitation } from '../../hooks/use-recitation';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
+import { Touchable } from '../../ui/controls/touchable';
 import { Tag } from '../../ui/indicators/tag';
 import { PoemLines } from '../../ui/poem/poem-lines';
-import { getReadingAccessibilityProps } from '../../ui/poem/reading-accessibility';
 import { Notice } from '../../ui/surfaces/notice';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
@@ -63,9 +64,14 @@ export const ReadListRow = memo(function ReadListRow({
           onPress={isPlaying ? stopClips : playPoem}
         />
       </View>
-      <View {...getReadingAccessibilityProps(poem.modernReading)}>
+      <Touchable
+        label={poem.modernReading}
+        accessibilityLanguage="ja-JP"
+        disabled={isPreface}
+        onPress={() => router.navigate(`/poems/${poemNumber}`)}
+      >
         <PoemLines poem={poem} />
-      </View>
+      </Touchable>
       {isEnglish && (
         <Text variant="caption" color="textSecondary">
           {poem.romanization}

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -11,41 +13,53 @@ import {
 } from '../../domain/reciter/session';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Button } from '../../ui/controls/button';
+import { Icon } from '../../ui/controls/icon';
+import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 import { AUTOPLAY_HREF } from './navigation';
 import { ReadListRow } from './read-list-row';
 
-function ReadCount({ session }: { session: ReciterSession }) {
+interface ListProps {
+  session: ReciterSession;
+  isReversed: boolean;
+}
+
+function ListSummary({ session, isReversed, onReverse }: ListProps & { onReverse: () => void }) {
   const { t } = useTranslation('reciter');
+  const orderLabel = t(isReversed ? 'readList.reversedOrder' : 'readList.order');
   return (
-    <View style={styles.count}>
+    <View style={styles.summary}>
       <Quantity
         value={session.readCount}
         unit={t('cardTotal', { cardCount: session.poemNumbers.length })}
         color="onInverse"
       />
-      <Text variant="label" maxScale={1.3} color="onInverse">
-        {t('readList.order')}
-      </Text>
+      <Touchable label={orderLabel} onPress={onReverse} style={styles.orderButton}>
+        <Icon glyph={ArrowsDownUpIcon} color="onInverse" size={18} />
+        <Text variant="label" maxScale={1.15} color="onInverse">
+          {orderLabel}
+        </Text>
+      </Touchable>
     </View>
   );
 }
 
-function ReadCards({ session }: { session: ReciterSession }) {
+function ReadCards({ session, isReversed }: ListProps) {
   const { isWide } = useLayout();
   const columnCount = isWide ? 2 : 1;
+  const cards = getReadCards(session);
   // A row holds the state of its own playback, so the list must not recycle rows.
   return (
     <FlatList
-      key={columnCount}
+      key={`${columnCount}-${isReversed}`}
       numColumns={columnCount}
-      data={getReadCards(session)}
+      data={isReversed ? cards.reverse() : cards}
       keyExtractor={({ poemNumber }) => String(poemNumber)}
       contentContainerStyle={styles.list}
       renderItem={({ item }) => (
@@ -60,23 +74,25 @@ function ReadCards({ session }: { session: ReciterSession }) {
   );
 }
 
+function ContinueButton({ hasSession }: { hasSession: boolean }) {
+  const { t } = useTranslation('reciter');
+  if (!hasSession)
+    return <Button label={t('readList.openSetup')} onPress={() => router.dismissTo('/reciter')} />;
+  return (
+    <Button
+      icon={PlayIcon}
+      isIconFilled
+      label={t('readList.resume')}
+      onPress={() => router.dismissTo(AUTOPLAY_HREF)}
+    />
+  );
+}
+
 export function ReadListScreen() {
   const { t } = useTranslation('reciter');
   const session = useDatabaseQuery(readReciterSession);
+  const [isReversed, setIsReversed] = useState(false);
   const hasReadCards = session !== null && session.readCount > 0;
-
-  const footer = session ? (
-    session.state !== 'finished' && (
-      <Button
-        icon={PlayIcon}
-        isIconFilled
-        label={t('readList.resume')}
-        onPress={() => router.dismissTo(AUTOPLAY_HREF)}
-      />
-    )
-  ) : (
-    <Button label={t('readList.openSetup')} onPress={() => router.dismissTo('/reciter')} />
-  );
 
   return (
     <Screen
@@ -84,13 +100,19 @@ export function ReadListScreen() {
       contentWidth={hasReadCards ? 'full' : 'narrow'}
       header={
         <Header title={t('readList.title')}>
-          {hasReadCards && <ReadCount session={session} />}
+          {hasReadCards && (
+            <ListSummary
+              session={session}
+              isReversed={isReversed}
+              onReverse={() => setIsReversed(!isReversed)}
+            />
+          )}
         </Header>
       }
-      footer={footer}
+      footer={session?.state !== 'finished' && <ContinueButton hasSession={session !== null} />}
     >
       {hasReadCards ? (
-        <ReadCards session={session} />
+        <ReadCards session={session} isReversed={isReversed} />
       ) : (
         <EmptyState
           pose="reading"
@@ -103,12 +125,18 @@ export function ReadListScreen() {
 }
 
 const styles = StyleSheet.create({
-  count: {
+  summary: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.xxs,
+  },
+  orderButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
   },
   list: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.sm },
   cell: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },

@@ -14,6 +14,20 @@ import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 
 function CardCounter({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
   const { t } = useTranslation('reciter');
+  if (cardNumber === 0) {
+    return (
+      <Text
+        role="heading"
+        variant="heading"
+        size={20}
+        maxScale={1}
+        color="onInverse"
+        align="center"
+      >
+        {t('play.prefaceTitle')}
+      </Text>
+    );
+  }
   return (
     <View
       accessible
@@ -41,11 +55,9 @@ export function ReadingHeader({ actor, onOpenOptions }: ReadingHeaderProps) {
   const cardNumber = useSelector(actor, ({ context }) => getCardNumber(context.session));
   const cardCount = useSelector(actor, ({ context }) => context.session.poemNumbers.length);
   const poemNumber = useSelector(actor, ({ context }) => getReportablePoemNumber(context));
-  const isPreface = cardNumber === 0;
   return (
     <Header
-      title={isPreface ? t('preface') : undefined}
-      center={!isPreface && <CardCounter cardNumber={cardNumber} cardCount={cardCount} />}
+      center={<CardCounter cardNumber={cardNumber} cardCount={cardCount} />}
       leading={
         <View style={styles.leading}>
           <CloseButton />

@@ -35,6 +35,7 @@ function WideLayout({ actor }: { actor: ReciterActor }) {
   const { isShort } = useLayout();
   return (
     <View style={[styles.halves, { paddingBottom }]}>
+      <Waves />
       <View style={styles.half}>
         <RecitedPoem actor={actor} />
       </View>

@@ -20,7 +20,7 @@ import { RomanizedVerse } from './romanized-verse';
 
 const POEM_FONT_SIZE = 35;
 const WIDE_POEM_FONT_SIZE = 48;
-const AUTHOR_WIDTH = 44;
+const AUTHOR_WIDTH = 48;
 const MIN_AREA_HEIGHT = 150;
 /** A lower area has no room for stepped columns, or for the moon above the last one. */
 const MIN_STEPPED_HEIGHT = 340;
@@ -29,31 +29,33 @@ const MOON_SIZE_RATIO = 0.19;
 interface PoemAreaProps {
   poem: PoemText | null;
   activePhraseIndex: number | null;
+  showsAuthor: boolean;
 }
 
-function PoemArea({ poem, activePhraseIndex }: PoemAreaProps) {
+function PoemArea({ poem, activePhraseIndex, showsAuthor }: PoemAreaProps) {
   const { width, isWide } = useLayout();
   // The height is what the controls leave, which depends on the text scale and on their notices.
   const [area, setArea] = useState({ width, height: MIN_AREA_HEIGHT });
   const isStepped = area.height >= MIN_STEPPED_HEIGHT;
+  const moonSize = isStepped && !isWide ? MOON_SIZE_RATIO * Math.min(area.height, width) : 0;
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
-      {isStepped && !isWide && (
-        <Moon size={MOON_SIZE_RATIO * Math.min(area.height, width)} style={styles.moon} />
-      )}
+      {moonSize > 0 && <Moon size={moonSize} style={styles.moon} />}
       {poem && (
         <AnimatedView key={poem.number} style={[styles.poemLayer, FADE_IN]}>
           <View style={styles.poem}>
-            <VerticalAuthorName
-              poem={poem}
-              maxWidth={AUTHOR_WIDTH - spacing.xs}
-              maxHeight={isStepped ? area.height / 2 : area.height}
-              isInverse
-            />
+            {showsAuthor && (
+              <VerticalAuthorName
+                poem={poem}
+                maxWidth={AUTHOR_WIDTH - spacing.xs}
+                maxHeight={area.height - moonSize - spacing.lg}
+                isInverse
+              />
+            )}
             <VerticalPoem
               poem={poem}
               fontSize={isWide ? WIDE_POEM_FONT_SIZE : POEM_FONT_SIZE}
-              maxWidth={area.width - AUTHOR_WIDTH}
+              maxWidth={area.width - (showsAuthor ? AUTHOR_WIDTH : 0)}
               maxHeight={area.height}
               stepping={isStepped ? 'continuous' : 'none'}
               activePhraseIndex={activePhraseIndex ?? undefined}
@@ -74,7 +76,7 @@ export function RecitedPoem({ actor }: { actor: ReciterActor }) {
   const poem = poemNumber === null ? null : getPoemText(poemNumber);
   return (
     <>
-      <PoemArea poem={poem} activePhraseIndex={activePhraseIndex} />
+      <PoemArea poem={poem} showsAuthor={language === 'ja'} activePhraseIndex={activePhraseIndex} />
       {language === 'en' && (
         <RomanizedVerse
           poem={poem}

@@ -48,6 +48,7 @@ export const reciter: Japanese<typeof english> = {
   },
   play: {
     lockScreenTitle: '百人一首の読み上げ',
+    prefaceTitle: '序歌',
     pause: '一時停止',
     resume: '再開する',
     readNext: 'つぎの札を読む',
@@ -72,6 +73,7 @@ export const reciter: Japanese<typeof english> = {
   readList: {
     title: '読んだ札',
     order: '読んだ順',
+    reversedOrder: 'あたらしい順',
     cardNumber: '{{cardNumber}}枚め',
     notCounted: '枚数には入りません',
     current: 'いまの札',
