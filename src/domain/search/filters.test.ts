@@ -1,6 +1,6 @@
 import { createProgressByPoem } from '../../../dev/sample-records';
 import { POEMS } from '../../content/poems';
-import { matchesFilters, NO_FILTERS, type PoemFilters } from './filters';
+import { matchesFilters, type PoemFilters } from './filters';
 
 const PROGRESS_BY_POEM = createProgressByPoem([
   { poemNumber: 1, level: 5 },
@@ -10,7 +10,7 @@ const PROGRESS_BY_POEM = createProgressByPoem([
 
 function filterPoemNumbers(filters: Partial<PoemFilters>): number[] {
   return POEMS.filter((poem) =>
-    matchesFilters(poem, { ...NO_FILTERS, ...filters }, PROGRESS_BY_POEM),
+    matchesFilters(poem, { season: null, status: null, ...filters }, PROGRESS_BY_POEM),
   ).map((poem) => poem.number);
 }
 

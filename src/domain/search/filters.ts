@@ -7,8 +7,6 @@ export interface PoemFilters {
   status: StudyStatus | null;
 }
 
-export const NO_FILTERS: PoemFilters = { season: null, status: null };
-
 export function matchesFilters(
   poem: Poem,
   { season, status }: PoemFilters,

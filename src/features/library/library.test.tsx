@@ -70,16 +70,24 @@ describe('Library', () => {
     expect(getListedPoemNumbers()).toEqual([17]);
   });
 
+  test('shows the number, the English name and the romanization in a row', async () => {
+    await renderApp({ url: '/library' });
+    expect(screen.getByRole('button', { name: /^No\. 1, / })).toHaveTextContent(
+      /^No\. 1Emperor Tenji.*露にぬれつつaki no ta no/,
+    );
+  });
+
   test('shows the translation of a poem that matched only there', async () => {
     await renderApp({ url: '/library' });
     await typeQuery('crimson');
     expect(screen.getByText(/a brilliant crimson/)).toBeOnTheScreen();
   });
 
-  test('gives the height of the title to the results while the keyboard is open', async () => {
+  test('hides the title and unused filters above the keyboard of a short screen', async () => {
     await renderApp({ url: '/library', window: { width: 320, height: 568 } });
     await emitKeyboardEvent('keyboardDidShow');
     expect(screen.queryByRole('heading', { name: 'Library' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Autumn' })).toBeNull();
     await emitKeyboardEvent('keyboardDidHide');
     expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
   });

@@ -3,13 +3,12 @@ import type { Japanese } from '../japanese';
 
 export const library: Japanese<typeof english> = {
   searchLabel: 'ことば・作者・番号でさがす',
-  shortSearchLabel: 'ことば・作者・番号',
+  searchPlaceholder: 'ことば・作者・番号',
   clearSearch: '入力をけす',
-  season: '季節',
   allSeasons: 'すべて',
   level: 'おぼえ度',
   allLevels: 'すべてのおぼえ度',
-  numberSuffix: '番',
+  numberAffix: '番',
   rowLabel: '{{poemNumber}}番、{{author}}、{{reading}}、{{studyState}}',
   resultCount_other: '{{count}}首 見つかりました',
   noResult: {

@@ -79,11 +79,9 @@ export const PoemDetail = memo(function PoemDetail({
               {overview}
               {record}
               {sameOpening}
-            </View>
-            <View style={styles.column}>
-              {sections}
               {similarCards}
             </View>
+            <View style={styles.column}>{sections}</View>
           </View>
         )}
         {layout === 'poemAboveColumns' && (

@@ -29,8 +29,8 @@ export function ReferenceText({ name, poem }: ReferenceProps) {
       return <Text>{reference[name]}</Text>;
     case 'glosses':
       return reference.glosses.map(({ word, meaning }) => (
-        <View key={word}>
-          <Text variant="heading" size={16} accessibilityLanguage="ja-JP">
+        <View key={word} style={styles.gloss}>
+          <Text variant="heading" size={16} color="secondary" accessibilityLanguage="ja-JP">
             {word}
           </Text>
           <Text size={15}>{meaning}</Text>
@@ -69,6 +69,7 @@ export const ReferenceSection = memo(function ReferenceSection({ name, poem }: R
 
 const styles = StyleSheet.create({
   section: { gap: 6, paddingHorizontal: spacing.xxs },
+  gloss: { paddingBottom: spacing.xxs },
   author: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   authorNames: { flex: 1 },
 });

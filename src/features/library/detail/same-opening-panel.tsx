@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { POEMS } from '../../../content/poems';
 import type { Poem } from '../../../domain/poem';
-import { getModernReading } from '../../../domain/poem-text/phrases';
+import { getModernReading, getPhrases } from '../../../domain/poem-text/phrases';
 import { findSameOpeningCards, splitOpening } from '../../../domain/similar-cards';
 import type { SimilarCard } from '../../../domain/similar-cards';
 import { Icon } from '../../../ui/controls/icon';
 import { Touchable } from '../../../ui/controls/touchable';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { Panel } from '../../../ui/surfaces/panel';
-import { Text, TextSpan } from '../../../ui/text/text';
+import { Text } from '../../../ui/text/text';
 import { colors, spacing } from '../../../ui/theme';
 import { DetailHeading } from './detail-heading';
 
@@ -28,9 +28,16 @@ function Opening({ card, name }: { card: SimilarCard; name: string }) {
         </Text>
         <DecidingText deciding={differingKana} rest={suffix} fontSize={OPENING_FONT_SIZE} />
       </View>
-      <Text variant="caption" color="textSecondary">
-        <TextSpan color="secondary">{name}</TextSpan> {card.poem.lower}
-      </Text>
+      <View style={styles.captionLine}>
+        <Text variant="label" size={13} color="secondary">
+          {name}
+        </Text>
+        {getPhrases(card.poem, 'kanji', 'lower').map((phrase) => (
+          <Text key={phrase} variant="caption" color="textSecondary">
+            {phrase}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -88,5 +95,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   opening: { flex: 1, gap: 2 },
+  captionLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   kanaLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 1 },
 });

@@ -1,15 +1,17 @@
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { NO_FILTERS } from '../../../domain/search/filters';
+import type { Season } from '../../../domain/poem';
+import type { StudyStatus } from '../../../domain/study/progress';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { TabHeader } from '../../../ui/screen/tab-header';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
-import { FilterBar } from './filter-bar';
+import { ControlBar } from './control-bar';
+import { LevelFilter, SeasonFilter } from './filter-chips';
 import { PoemList } from './poem-list';
 import { SearchField, type SearchFieldHandle } from './search-field';
 import { useIsKeyboardVisible } from './use-is-keyboard-visible';
@@ -29,34 +31,41 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isShort } = useLayout();
-  const isTitleHidden = useIsKeyboardVisible() && isShort;
+  // Above the keyboard of a short screen, the results need the height of the title and filters.
+  const isCompact = useIsKeyboardVisible() && isShort;
   const hasTwoColumns = width / useTextScale() >= MIN_TWO_COLUMN_WIDTH;
 
   const searchFieldRef = useRef<SearchFieldHandle>(null);
   const [query, updateQuery] = useSearchQuery();
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [season, setSeason] = useState<Season | null>(null);
+  const [status, setStatus] = useState<StudyStatus | null>(null);
+  const filters = useMemo(() => ({ season, status }), [season, status]);
+  const showsFilters = !isCompact || season !== null || status !== null;
   // The controls respond in the next frame, and the list follows in an interruptible render.
   const deferredQuery = useDeferredValue(query);
   const deferredFilters = useDeferredValue(filters);
 
-  const clearFilters = useCallback(() => setFilters(NO_FILTERS), []);
+  const clearFilters = useCallback(() => {
+    setSeason(null);
+    setStatus(null);
+  }, []);
   const showAllPoems = useCallback(() => {
     searchFieldRef.current?.clearText();
     clearFilters();
   }, [clearFilters]);
 
   return (
-    <View style={{ width, paddingTop: isTitleHidden ? insets.top : 0 }}>
-      {!isTitleHidden && <TabHeader title={t('tabs.library')} />}
+    <View style={{ width, paddingTop: isCompact ? insets.top : 0 }}>
+      {!isCompact && <TabHeader title={t('tabs.library')} />}
       <ContentColumn style={styles.content}>
-        <View style={hasTwoColumns ? styles.controlRow : styles.controlColumn}>
-          <View style={hasTwoColumns && styles.searchCell}>
-            <SearchField ref={searchFieldRef} onChangeText={updateQuery} />
-          </View>
-          <View style={styles.filterCell}>
-            <FilterBar filters={filters} onChangeFilters={setFilters} />
-          </View>
-        </View>
+        <ControlBar
+          width={width}
+          searchField={<SearchField ref={searchFieldRef} onChangeText={updateQuery} />}
+          seasonFilter={
+            showsFilters && <SeasonFilter selectedValue={season} onSelect={setSeason} />
+          }
+          levelFilter={showsFilters && <LevelFilter selectedValue={status} onSelect={setStatus} />}
+        />
         <PoemList
           query={deferredQuery}
           filters={deferredFilters}
@@ -73,8 +82,4 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs, paddingTop: spacing.xs },
-  controlColumn: { gap: spacing.xs },
-  controlRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchCell: { flexGrow: 1, flexBasis: 250 },
-  filterCell: { flexShrink: 1 },
 });

@@ -60,6 +60,11 @@ export const PoemRow = memo(function PoemRow({
   const { t } = useTranslation(['library', 'poem']);
   const isEnglish = useLanguage() === 'en';
   const motif = poem.seasons[0] ?? poem.themes[0];
+  const numberAffix = (
+    <Text variant="heading" size={12} color="secondary">
+      {t('numberAffix')}
+    </Text>
+  );
   const label = t('rowLabel', {
     poemNumber: poem.number,
     author: isEnglish ? poem.authorEnglish : poem.authorKana,
@@ -81,17 +86,18 @@ export const PoemRow = memo(function PoemRow({
         <PoetAvatar poem={poem} size={40} />
         <View style={styles.headerTexts}>
           <Text variant="heading" size={19} color="secondary">
+            {isEnglish && numberAffix}
             {poem.number}
-            <Text variant="heading" size={12} color="secondary">
-              {t('numberSuffix')}
-            </Text>
+            {!isEnglish && numberAffix}
           </Text>
           <Text variant="label" color="textSecondary" style={styles.author}>
             {isEnglish ? poem.authorEnglish : poem.author}
           </Text>
-          {motif && <MotifLabel motif={motif} />}
-          <View aria-hidden style={[styles.iconLabel, styles.level]}>
-            <LevelIndicator level={progress?.level ?? 0} />
+          <View aria-hidden style={[styles.indicators, isEnglish && styles.fullLine]}>
+            {motif && <MotifLabel motif={motif} />}
+            <View style={[styles.iconLabel, styles.level]}>
+              <LevelIndicator level={progress?.level ?? 0} />
+            </View>
           </View>
         </View>
       </View>
@@ -127,6 +133,14 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   author: { maxWidth: '100%' },
+  indicators: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+  },
+  fullLine: { width: '100%' },
   iconLabel: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  level: { flexGrow: 1, justifyContent: 'flex-end' },
+  level: { flexGrow: 1, minHeight: 18, justifyContent: 'flex-end' },
 });

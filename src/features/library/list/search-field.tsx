@@ -7,7 +7,6 @@ import { MAX_QUERY_LENGTH } from '../../../domain/search/query';
 import { Icon } from '../../../ui/controls/icon';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { TextField } from '../../../ui/controls/text-field';
-import { useTextScale } from '../../../ui/text/text-scale';
 
 const SEARCH_ICON = <Icon glyph={MagnifyingGlassIcon} color="textSecondary" size={20} />;
 
@@ -25,7 +24,6 @@ export const SearchField = memo(function SearchField({ ref, onChangeText }: Sear
   const { t } = useTranslation('library');
   const inputRef = useRef<ComponentRef<typeof TextField>>(null);
   const [hasText, setHasText] = useState(false);
-  const isTextEnlarged = useTextScale() > 1;
 
   function changeText(text: string) {
     setHasText(text !== '');
@@ -44,7 +42,7 @@ export const SearchField = memo(function SearchField({ ref, onChangeText }: Sear
       ref={inputRef}
       role="searchbox"
       label={t('searchLabel')}
-      placeholder={t(isTextEnlarged ? 'shortSearchLabel' : 'searchLabel')}
+      placeholder={t('searchPlaceholder')}
       maxLength={MAX_QUERY_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '../../../i18n/use-language';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { spacing } from '../../../ui/theme';
+
+// Widths of the pane, with its margins, at a text scale of 1.
+const MIN_SINGLE_ROW_WIDTH = 570;
+const MIN_ALL_CHIPS_WIDTHS = { ja: 388, en: 440 };
+const MIN_SHARED_SEARCH_ROW_WIDTH = 340;
+
+interface ControlBarProps {
+  width: number;
+  searchField: ReactNode;
+  seasonFilter: ReactNode;
+  levelFilter: ReactNode;
+}
+
+/** Arranges the controls in as few rows as fit, and keeps `searchField` mounted at any `width`. */
+export function ControlBar({ width, searchField, seasonFilter, levelFilter }: ControlBarProps) {
+  const language = useLanguage();
+  const unscaledWidth = width / useTextScale();
+  const isSingleRow = unscaledWidth >= MIN_SINGLE_ROW_WIDTH;
+  const isLevelBesideSearch =
+    unscaledWidth >= MIN_SHARED_SEARCH_ROW_WIDTH && unscaledWidth < MIN_ALL_CHIPS_WIDTHS[language];
+
+  return (
+    <View style={isSingleRow ? styles.row : styles.column}>
+      <View style={[styles.row, isSingleRow && styles.searchCell]}>
+        <View style={styles.searchField}>{searchField}</View>
+        {isLevelBesideSearch && levelFilter}
+      </View>
+      <View style={[styles.chips, isSingleRow && styles.chipCell]}>
+        {seasonFilter}
+        {!isLevelBesideSearch && levelFilter}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  searchCell: { flexGrow: 1, flexBasis: 250 },
+  searchField: { flex: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
+  chipCell: { flexShrink: 1 },
+});
