@@ -5,35 +5,56 @@ import { StyleSheet, View } from 'react-native';
 import type { Poem } from '../../domain/poem';
 import { useSettings } from '../../hooks/use-settings';
 import { useLanguage } from '../../i18n/use-language';
+import { ReadingCard } from '../../ui/cards/reading-card';
 import { TakingCard } from '../../ui/cards/taking-card';
 import { useLayout } from '../../ui/layout/use-layout';
 import { PoemLines } from '../../ui/poem/poem-lines';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
+import { spacing } from '../../ui/theme';
 
-const CARD_WIDTH = 58;
+const THUMBNAIL_WIDTH = 58;
+const MAX_CARD_WIDTH = 150;
+const CARD_WIDTH_PER_WINDOW_WIDTH = 0.13;
 
 export const CardPreview = memo(function CardPreview({ poem }: { poem: Poem }) {
   const { t } = useTranslation('poem');
   const [{ noVoicingMarks }] = useSettings();
-  const { isNarrowForText } = useLayout();
-  const author = useLanguage() === 'ja' ? poem.author : poem.authorEnglish;
+  const { width, isWide, isShort, isNarrowForText } = useLayout();
+  const isEnglish = useLanguage() === 'en';
+
+  const author = isEnglish ? poem.authorEnglish : poem.author;
+  const showsBothCards = isWide && !isShort;
+  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.round(width * CARD_WIDTH_PER_WINDOW_WIDTH));
+
   return (
-    <Panel style={styles.panel}>
-      {!isNarrowForText && (
-        <TakingCard poem={poem} width={CARD_WIDTH} noVoicingMarks={noVoicingMarks} />
+    <Panel style={!showsBothCards && styles.row}>
+      {showsBothCards && (
+        <View style={styles.cards}>
+          <ReadingCard poem={poem} width={cardWidth} />
+          <TakingCard poem={poem} width={cardWidth} noVoicingMarks={noVoicingMarks} />
+        </View>
+      )}
+      {!showsBothCards && !isNarrowForText && (
+        <TakingCard poem={poem} width={THUMBNAIL_WIDTH} noVoicingMarks={noVoicingMarks} />
       )}
       <View accessible style={styles.texts}>
         <Text variant="caption" color="textSecondary">
           {`${t('number', { poemNumber: poem.number })}  ${author}`}
         </Text>
         <PoemLines poem={poem} fontSize={16} />
+        {isEnglish && (
+          <Text variant="micro" color="textSecondary">
+            {poem.romanization}
+          </Text>
+        )}
       </View>
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1, gap: 2 },
+  cards: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1, gap: 2 },
 });

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FEEDBACK_TOPICS, type FeedbackTopic } from '../../domain/api-schemas';
+import { useLanguage } from '../../i18n/use-language';
 import { Chip } from '../../ui/controls/chip';
 import { SectionHeader } from '../../ui/text/section-header';
+import { useTextScale } from '../../ui/text/text-scale';
 import { spacing } from '../../ui/theme';
+
+/** Fits the longest label and its check mark at a text scale of 1. */
+const MIN_CHIP_WIDTHS = { ja: 114, en: 166 };
 
 interface TopicPickerProps {
   topics: FeedbackTopic[];
@@ -15,6 +20,7 @@ interface TopicPickerProps {
 
 export const TopicPicker = memo(function TopicPicker({ topics, onChange }: TopicPickerProps) {
   const { t } = useTranslation('feedback');
+  const flexBasis = MIN_CHIP_WIDTHS[useLanguage()] * useTextScale();
 
   function toggleTopic(topic: FeedbackTopic) {
     const otherTopics = topics.filter((selectedTopic) => selectedTopic !== topic);
@@ -26,7 +32,7 @@ export const TopicPicker = memo(function TopicPicker({ topics, onChange }: Topic
       <SectionHeader title={t('topicsTitle')} note={t('optional')} />
       <View style={styles.grid}>
         {FEEDBACK_TOPICS.map((topic) => (
-          <View key={topic} style={styles.cell}>
+          <View key={topic} style={[styles.cell, { flexBasis }]}>
             <Chip
               role="checkbox"
               label={t(`topics.${topic}`)}
@@ -44,5 +50,5 @@ export const TopicPicker = memo(function TopicPicker({ topics, onChange }: Topic
 const styles = StyleSheet.create({
   section: { gap: spacing.xxs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
 });

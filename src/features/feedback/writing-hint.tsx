@@ -14,7 +14,7 @@ export function WritingHint({ kind }: { kind: 'bug' | 'request' }) {
     <View style={styles.row}>
       <Character
         name={kind === 'bug' ? 'rabbit-thinking' : 'rabbit-greeting'}
-        height={isShort || isNarrowForText ? 72 : 120}
+        height={isShort || isNarrowForText ? 64 : 120}
       />
       <SpeechBubble style={styles.bubble}>
         <Text size={15}>{t(`hints.${kind}`)}</Text>

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
+import { Character } from '../../ui/art/character';
 import { Decoration } from '../../ui/art/decoration';
 import { Mist } from '../../ui/art/mist';
 import { ReadingCard } from '../../ui/cards/reading-card';
@@ -18,8 +19,13 @@ const CARDS = [
 
 export const CARD_FAN_ASPECT_RATIO = FAN.width / FAN.height;
 
+interface CardFanProps {
+  height: number;
+  hasRabbit: boolean;
+}
+
 /** Three reading cards in front of the full moon. */
-export const CardFan = memo(function CardFan({ height }: { height: number }) {
+export const CardFan = memo(function CardFan({ height, hasRabbit }: CardFanProps) {
   const unit = height / FAN.height;
   return (
     <View aria-hidden style={[styles.fan, { width: FAN.width * unit, height }]}>
@@ -28,8 +34,8 @@ export const CardFan = memo(function CardFan({ height }: { height: number }) {
       <View style={[styles.moonClip, { height: 1.3 * unit }]}>
         <Decoration name="full-moon" width={MOON_SIZE * unit} />
       </View>
-      <Mist width={0.85 * unit} style={{ top: '22%', right: '84%' }} />
-      <Mist width={0.85 * unit} style={{ top: '12%', left: '81%' }} />
+      <Mist width={0.75 * unit} style={{ top: '21%', right: '74%' }} />
+      <Mist width={0.75 * unit} style={{ top: '10%', left: '73%' }} />
       {CARDS.map(({ poemNumber, width, offsetX, bottom, rotation }) => (
         <View
           key={poemNumber}
@@ -44,6 +50,7 @@ export const CardFan = memo(function CardFan({ height }: { height: number }) {
           <ReadingCard poem={getPoem(poemNumber)} width={Math.round(width * unit)} />
         </View>
       ))}
+      {hasRabbit && <Character name="rabbit-cheering" height={0.95 * unit} style={styles.rabbit} />}
     </View>
   );
 });
@@ -51,5 +58,6 @@ export const CardFan = memo(function CardFan({ height }: { height: number }) {
 const styles = StyleSheet.create({
   fan: { alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
   layer: { position: 'absolute' },
+  rabbit: { position: 'absolute', right: '-1%', bottom: '-3%' },
   moonClip: { overflow: 'hidden' },
 });

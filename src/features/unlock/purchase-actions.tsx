@@ -65,7 +65,12 @@ export function PurchaseActions({ flow, children }: PurchaseActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
+  actions: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxs,
+  },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   restore: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

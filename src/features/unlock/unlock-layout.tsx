@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Waves } from '../../ui/art/waves';
 import { useLayout } from '../../ui/layout/use-layout';
-import { FallingPetals } from '../../ui/results/falling-petals';
 import { CloseButton } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { useTextScale } from '../../ui/text/text-scale';
@@ -12,19 +11,19 @@ import { colors, radii, spacing } from '../../ui/theme';
 import { CARD_FAN_ASPECT_RATIO, CardFan } from './card-fan';
 
 // On a phone, the fan gets the height that the offer and its notice leave at a text scale of 1.
-const OFFER_HEIGHT = 504;
+const OFFER_HEIGHT = 508;
 const NOTICE_HEIGHT = 72;
 const MIN_FAN_HEIGHT = 104;
 const PANE_MAX_WIDTH = 520;
 
 interface UnlockLayoutProps {
   hasNotice: boolean;
-  hasPetals: boolean;
+  hasRabbit: boolean;
   children: ReactNode;
 }
 
 /** Sets the art above `children`, or beside them in a wide or landscape window. */
-export function UnlockLayout({ hasNotice, hasPetals, children }: UnlockLayoutProps) {
+export function UnlockLayout({ hasNotice, hasRabbit, children }: UnlockLayoutProps) {
   const { width, height, isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
@@ -35,7 +34,7 @@ export function UnlockLayout({ hasNotice, hasPetals, children }: UnlockLayoutPro
   const offerHeight = (OFFER_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0)) * textScale;
   const artWidth = isSplit ? Math.min(PANE_MAX_WIDTH, safeWidth / 2 - spacing.xl) : safeWidth;
   const artHeight = safeHeight - (isSplit ? 2 * spacing.xxl : offerHeight);
-  const fittedHeight = Math.min(artHeight, (artWidth - spacing.md) / CARD_FAN_ASPECT_RATIO);
+  const fittedHeight = Math.min(artHeight, (artWidth - spacing.xl) / CARD_FAN_ASPECT_RATIO);
 
   return (
     <Screen tone={isSplit ? 'night' : 'indigo'} contentWidth="full" backdrop={isSplit && <Waves />}>
@@ -49,8 +48,7 @@ export function UnlockLayout({ hasNotice, hasPetals, children }: UnlockLayoutPro
               <Waves />
             </View>
           )}
-          <CardFan height={Math.max(MIN_FAN_HEIGHT, fittedHeight)} />
-          <View style={styles.petals}>{hasPetals && <FallingPetals />}</View>
+          <CardFan height={Math.max(MIN_FAN_HEIGHT, fittedHeight)} hasRabbit={hasRabbit} />
         </View>
         <View style={isSplit ? [styles.splitPane, styles.offerPanel] : styles.offer}>
           {children}
@@ -79,8 +77,7 @@ const styles = StyleSheet.create({
     left: 0,
     backgroundColor: colors.inverseSurface,
   },
-  petals: { position: 'absolute', inset: 0, top: -spacing.xxl * 2, overflow: 'hidden' },
-  offer: { flex: 1 },
+  offer: { flex: 1, justifyContent: 'space-between' },
   offerPanel: {
     maxHeight: '100%',
     paddingVertical: spacing.xs,

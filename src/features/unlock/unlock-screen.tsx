@@ -32,8 +32,13 @@ export function UnlockScreen() {
   }
 
   return (
-    <UnlockLayout hasNotice={noticeStatus !== null} hasPetals={isUnlocked}>
-      <ScrollView ref={scrollViewRef} tabIndex={0} contentContainerStyle={styles.content}>
+    <UnlockLayout hasNotice={noticeStatus !== null} hasRabbit={isUnlocked}>
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <View>
           <Text
             role="heading"
@@ -63,5 +68,6 @@ export function UnlockScreen() {
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.md, paddingBottom: spacing.xs },
 });

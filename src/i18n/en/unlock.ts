@@ -1,5 +1,5 @@
 export const unlock = {
-  offer: { title: 'Unlock all 100 poems', subtitle: 'Buy once, and keep them for good' },
+  offer: { title: 'Unlock all 100 poems', subtitle: 'Buy once, keep for good' },
   owned: { title: 'All 100 poems are yours', subtitle: 'Thank you for your purchase' },
   benefits: {
     poems: { title: 'Poems 21–100', subtitle: '80 more poems to study and play' },
@@ -8,7 +8,7 @@ export const unlock = {
       subtitle: 'One syllable, autumn, love and more',
     },
     master: { title: 'Play the master poet', subtitle: 'The toughest opponent' },
-    reciter: { title: 'Unlimited reciter', subtitle: 'No more limit of one reading a day' },
+    reciter: { title: 'Unlimited reciter', subtitle: 'As many readings a day as you like' },
   },
   terms: { oneTime: 'Pay once', noSubscription: 'No subscription', noAdvertising: 'No ads' },
   loadingPrice: 'Checking the price',

@@ -16,8 +16,8 @@ export const feedback: Japanese<typeof english> = {
     author: '作者・絵',
   },
   hints: {
-    bug: 'どの画面で、何がおきましたか？\nわかることを おしえてください。',
-    request: '「こうなるとうれしい」を\nきかせてください。',
+    bug: '何がおきたか、\nおしえてください。',
+    request: 'ほしい機能などを、\nきかせてください。',
   },
   details: 'くわしく',
   counter: '{{characterCount}} / {{maxCount}}',
