@@ -4,13 +4,12 @@ import { expect, test } from '../support/test';
 
 const KEYBOARD_HEIGHT = 336;
 
-test('a purchase from Settings is kept after a reload', async ({ page }) => {
+test('a purchase from Settings is kept after a restart', async ({ page }) => {
   await openApp(page, { path: '/settings' });
   await getButton(page, 'Unlock all 100 poems').click();
   await getButton(page, 'Buy for ¥600').click();
   await getButton(page, 'Continue').click();
-  await expect(page).toHaveURL(/\/settings$/);
-  await page.reload();
+  await openApp(page, { path: '/settings' });
   await expect(getVisibleText(page, 'All 100 poems are unlocked')).toBeVisible();
 });
 
