@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import { getItemAt } from '../domain/arrays';
 import { toCalendarDate } from '../domain/calendar-date';
 import { countAnsweredQuestions } from '../domain/lesson/lesson';
@@ -5,12 +7,13 @@ import type { LessonPlan, LessonSession } from '../domain/lesson/lesson';
 import type { Poem } from '../domain/poem';
 import { GENERAL_SETTINGS } from '../domain/settings';
 import { addAnswerToLog } from '../domain/study/daily-log';
-import { applyAnswer, type ProgressByPoem } from '../domain/study/progress';
+import { applyAnswer, getStudyStatus } from '../domain/study/progress';
 import { getQualifiedTitleIds, type TitleId } from '../domain/study/titles';
 import { readDailyLog, writeDailyLog } from './daily-logs';
 import type { Database } from './database';
 import { readProgressByPoem, writePoemProgress } from './poem-progress';
 import { lessonSessionsTable } from './schema/lessons';
+import { poemProgressTable } from './schema/study';
 import { readSettings } from './settings';
 import { readTitleAwards, writeTitleAwards } from './title-awards';
 
@@ -41,15 +44,10 @@ export function writeNewLesson(database: Database, plan: LessonPlan, startedAt: 
     .run();
 }
 
-/** Stores and returns the titles that `progressByPoem` qualifies for and that were not yet earned. */
-function awardNewTitles(
-  database: Database,
-  poems: readonly Poem[],
-  progressByPoem: ProgressByPoem,
-  earnedAt: Date,
-): TitleId[] {
+/** Stores and returns the titles that the progress qualifies for and that were not yet earned. */
+function awardNewTitles(database: Database, poems: readonly Poem[], earnedAt: Date): TitleId[] {
   const storedTitleIds = readTitleAwards(database).map((award) => award.titleId);
-  const newTitleIds = getQualifiedTitleIds(poems, progressByPoem).filter(
+  const newTitleIds = getQualifiedTitleIds(poems, readProgressByPoem(database)).filter(
     (titleId) => !storedTitleIds.includes(titleId),
   );
   writeTitleAwards(database, newTitleIds, earnedAt);
@@ -74,15 +72,19 @@ export function writeAnswer(
   const isCorrect = selectedPoemNumber === poemNumber;
   const date = toCalendarDate(answeredAt);
 
-  const progressByPoem = new Map(readProgressByPoem(database));
-  const progress = applyAnswer(progressByPoem.get(poemNumber), { poemNumber, isCorrect, date });
-  progressByPoem.set(poemNumber, progress);
+  const previousProgress = database
+    .select()
+    .from(poemProgressTable)
+    .where(eq(poemProgressTable.poemNumber, poemNumber))
+    .get();
+  const progress = applyAnswer(previousProgress, { poemNumber, isCorrect, date });
   writePoemProgress(database, progress);
 
   const { dailyGoal } = readSettings(database, GENERAL_SETTINGS);
   writeDailyLog(database, addAnswerToLog(readDailyLog(database, date), isCorrect, dailyGoal));
 
-  const newTitleIds = awardNewTitles(database, poems, progressByPoem, answeredAt);
+  const isMemorized = getStudyStatus(progress) === 'memorized';
+  const newTitleIds = isMemorized ? awardNewTitles(database, poems, answeredAt) : [];
   const questions = [...lesson.questions];
   questions[questionIndex] = { ...question, selectedPoemNumber, isCorrect, responseTimeMs };
   database

@@ -7,6 +7,8 @@ export function getAuthorName(poem: Poem, language: Language): string {
   return language === 'ja' ? poem.author : poem.authorEnglish;
 }
 
+/** English romanizes the sound, since the conventional spelling keeps は where わ is heard. */
 export function formatDecidingSyllables(poem: Poem, language: Language): string {
-  return language === 'ja' ? poem.decidingUpper : toRomaji(poem.decidingUpper);
+  if (language === 'ja') return poem.decidingUpper;
+  return toRomaji(poem.spokenReading.replaceAll(' ', '').slice(0, poem.decidingLength));
 }

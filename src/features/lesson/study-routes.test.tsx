@@ -63,7 +63,7 @@ describe('card sets', () => {
     const { database, restartApp } = await renderApp({
       url: '/learn/custom-1',
       scenarios: [
-        ({ database }) => writeCustomCardSet(database, { name: 'One', poemNumbers: [17] }),
+        ({ database }) => writeCustomCardSet(database, { name: 'One', poemNumbers: [17] }, []),
       ],
     });
     await completeLearnCards(1);

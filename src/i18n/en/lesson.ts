@@ -46,7 +46,6 @@ export const lesson = {
     finished: 'Good effort!',
     score: '{{correctCount}} of {{questionCount}} correct',
     scorePrefix: 'Out of {{questionCount}}',
-    scoreUnit: '',
     scoreSuffix: 'correct',
     goalMet: 'Today’s goal met!',
     goalRemaining_one: '{{count}} more answer to today’s goal',

@@ -6,7 +6,6 @@ import { findFirstDifferingKanaIndex } from '../../../domain/poem-text/taking-ca
 import { useSettings } from '../../../hooks/use-settings';
 import { useLanguage } from '../../../i18n/use-language';
 import { CardFrame } from '../../../ui/cards/card-frame';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { TakingCard } from '../../../ui/cards/taking-card';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { PoemLines } from '../../../ui/poem/poem-lines';
@@ -17,8 +16,9 @@ import { colors, shadows, spacing } from '../../../ui/theme';
 import { Romanization } from '../romanization';
 import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
-/** A fraction of the card's width. */
-const VERSE_MARGIN_FRACTION = 0.08;
+/** Fractions of the card's width. */
+const UPPER_VERSE = { top: 0.07, width: 0.84, height: 1.21 };
+const AVATAR_SIZES = { compact: 80, wide: 104 };
 
 interface CardProps {
   poem: Poem;
@@ -49,16 +49,18 @@ export function UpperVerseCard({
   width,
   isHighlighted,
 }: CardProps & { isHighlighted: boolean }) {
-  const margins = 2 * VERSE_MARGIN_FRACTION * width;
   return (
     <View aria-hidden>
-      <CardFrame width={width} faceStyle={styles.centered}>
+      <CardFrame
+        width={width}
+        faceStyle={{ alignItems: 'center', paddingTop: UPPER_VERSE.top * width }}
+      >
         <VerticalPoem
           poem={poem}
           verse="upper"
           stepping="none"
-          maxWidth={width - margins}
-          maxHeight={getCardHeight(width) - margins}
+          maxWidth={UPPER_VERSE.width * width}
+          maxHeight={UPPER_VERSE.height * width}
           upperDecidingLength={isHighlighted ? poem.decidingLength : 0}
         />
       </CardFrame>
@@ -70,8 +72,8 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
   const { isWide } = useLayout();
   const isJapanese = useLanguage() === 'ja';
   return (
-    <View style={[styles.tile, styles.centered, styles.authorTile]}>
-      <PoetAvatar poem={poem} size={isWide ? 104 : 76} />
+    <View style={[styles.tile, styles.authorTile, isWide && styles.wideAuthorTile]}>
+      <PoetAvatar poem={poem} size={isWide ? AVATAR_SIZES.wide : AVATAR_SIZES.compact} />
       <View>
         <Text variant="micro" color="textSecondary" align="center">
           {isJapanese ? poem.authorKana : poem.author}
@@ -87,14 +89,13 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
 export const PoemTile = memo(function PoemTile({ poem }: { poem: Poem }) {
   return (
     <View style={[styles.tile, styles.poemTile]}>
-      <PoemLines poem={poem} />
+      <PoemLines poem={poem} fontSize={18} />
       <Romanization poem={poem} verse="both" variant="micro" />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center' },
   tile: {
     flexGrow: 1,
     gap: spacing.xxs,
@@ -105,6 +106,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cardFace,
     boxShadow: shadows.card,
   },
-  authorTile: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.xs },
+  wideAuthorTile: { gap: spacing.sm, paddingVertical: spacing.lg },
+  authorTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xs,
+  },
   poemTile: { padding: spacing.sm },
 });

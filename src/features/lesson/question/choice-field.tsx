@@ -55,13 +55,17 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
           </View>
         ))}
       </DoubleTapGuard>
-      <TatamiEdge />
+      {/* The feedback covers this edge, except at its rounded corners. */}
+      <View style={answer && styles.hidden}>
+        <TatamiEdge />
+      </View>
     </Tatami>
   );
 }
 
 const styles = StyleSheet.create({
   mat: { flexGrow: 1, justifyContent: 'space-between' },
+  hidden: { opacity: 0 },
   grid: { paddingVertical: FIELD_PADDING },
   row: { flexDirection: 'row', justifyContent: 'center' },
 });

@@ -60,7 +60,7 @@ export function Choice({ poem, content, answer, cardWidth, onPress }: ChoiceProp
         <Romanization
           poem={poem}
           verse={content}
-          separator={content === 'lower' ? '\n' : ' '}
+          separator={'\n'}
           variant="micro"
           color="text"
           align="center"

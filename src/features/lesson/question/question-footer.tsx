@@ -6,18 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Question } from '../../../domain/lesson/lesson';
 import { useLanguage } from '../../../i18n/use-language';
 import { Character } from '../../../ui/art/character';
+import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { Button } from '../../../ui/controls/button';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
-import { colors, spacing } from '../../../ui/theme';
+import { colors, radii, spacing } from '../../../ui/theme';
 import { DoubleTapGuard } from '../double-tap-guard';
 import { getAnswer, getFeedbackText, getRabbitName, type Answer } from './answer-feedback';
 
-const RABBIT_HEIGHT = 100;
-const RABBIT_OVERHANG = 26;
+const RABBIT_HEIGHT = 104;
+const RABBIT_OVERHANG = 30;
 /** The footer does not scroll, so on a short screen its text must leave room for the choices. */
 const SHORT_SCREEN_MAX_TEXT_SCALE = 1.3;
 
@@ -85,10 +86,20 @@ export function QuestionFooter({ question, isLast, onNext }: QuestionFooterProps
 }
 
 const styles = StyleSheet.create({
-  answered: { backgroundColor: colors.surface },
+  answered: {
+    marginTop: -TATAMI_EDGE_HEIGHT,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
   column: { gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-  feedback: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },
+  feedback: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   wideFeedback: { flex: 1 },
   rabbit: { marginTop: -RABBIT_OVERHANG },
   texts: { flex: 1 },

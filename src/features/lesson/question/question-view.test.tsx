@@ -43,7 +43,7 @@ function isInPrompt(pattern: RegExp): boolean {
 describe.each([PHONE_WINDOW, UNFOLDED_WINDOW])('at width $width', (window) => {
   test.each([
     ['lowerVerse', /^あきのたの/, /わがころもで|koromode/],
-    ['deciding', /^あきの$/, /かりほ|わがころもで|kariho|koromode/],
+    ['deciding', /^あきの$/, /かりほ|わがころもで|kario|koromode/],
     ['listening', /^Listen\./, /あきの|わがころもで|aki no|koromode/],
     ['upperVerse', /^わがころもでは/, /あきの|aki no/],
     ['author', /^あきのたの.*ぬれつつ$/, /天智|てんじ|Tenji/],
@@ -56,7 +56,7 @@ describe.each([PHONE_WINDOW, UNFOLDED_WINDOW])('at width $width', (window) => {
 
 test.each([
   ['lowerVerse', 'わがころもでは つゆにぬれつつ'],
-  ['upperVerse', 'あきのたの かりおのいおの とまをあらみ'],
+  ['upperVerse', 'あきのたの かりほのいおの とまをあらみ'],
   ['author', 'Emperor Tenji'],
 ] as const)('a %s choice is labeled only with what it shows', async (type, expectedName) => {
   await renderQuestion(type);

@@ -27,8 +27,8 @@ const ESTIMATED_HEIGHTS = {
   prompt: 136,
   answeredPrompt: 84,
   romanization: 36,
-  feedback: 156,
-  wideFeedback: 52,
+  feedback: 146,
+  wideFeedback: 42,
 };
 
 /** Returns the height of the prompt's panel on a wide screen. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { VerseSelection } from '../../../domain/poem-text/phrases';
 import { Character } from '../../../ui/art/character';
+import { CardBack } from '../../../ui/cards/card-back';
 import { Button } from '../../../ui/controls/button';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
@@ -49,7 +50,10 @@ function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
         {type === 'deciding' ? (
           <DecidingSyllables poem={poem} fontSize={44} />
         ) : (
-          <SoundBars isPlaying={audio.isPlaying} barCount={30} />
+          <>
+            <CardBack width={minHeight / 2} />
+            <SoundBars isPlaying={audio.isPlaying} barCount={20} />
+          </>
         )}
       </PoemPanel>
     );

@@ -17,7 +17,8 @@ import { spacing } from '../../../ui/theme';
 
 /** At text scale 1. With less room, the level moves to a line of its own. */
 const MIN_NAME_WIDTH = 104;
-const DUE_DATE_WIDTHS = { ja: 42, en: 62 };
+const DELTA_WIDTH = 24;
+const DUE_DATE_WIDTHS = { ja: 50, en: 64 };
 
 function getTrend(levelDelta: number) {
   if (levelDelta > 0) return { sign: '↑', color: 'success', messageKey: 'levelUp' } as const;
@@ -68,7 +69,12 @@ export function LevelChangeRow({
         </View>
         <View aria-hidden style={styles.level}>
           <LevelDots level={level} />
-          <Text variant="label" color={color}>{`${sign}${levelCount}`}</Text>
+          <Text
+            variant="label"
+            color={color}
+            align="center"
+            style={{ minWidth: DELTA_WIDTH * textScale }}
+          >{`${sign}${levelCount}`}</Text>
           <Text
             variant="caption"
             color="textSecondary"

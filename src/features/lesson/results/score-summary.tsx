@@ -11,6 +11,7 @@ import { useContentSize } from '../use-content-size';
 
 const MAX_CIRCLE_SIZE = 200;
 const RABBIT_HEIGHT_RATIO = 1.1;
+const SCORE_SIZE_RATIO = 0.35;
 
 interface ScoreSummaryProps {
   correctCount: number;
@@ -45,14 +46,15 @@ export function ScoreSummary(props: ScoreSummaryProps) {
           <Text variant="label" color="textSecondary" maxScale={1}>
             {t('results.scorePrefix', { questionCount })}
           </Text>
-          <View style={styles.score}>
-            <Text variant="score" size={circleSize * 0.3} color="primary" maxScale={1}>
-              {correctCount}
-            </Text>
-            <Text variant="heading" size={circleSize * 0.11} color="primary" maxScale={1}>
-              {t('results.scoreUnit')}
-            </Text>
-          </View>
+          <Text
+            variant="score"
+            size={circleSize * SCORE_SIZE_RATIO}
+            color="primary"
+            maxScale={1}
+            style={styles.score}
+          >
+            {correctCount}
+          </Text>
           <Text variant="label" color="textSecondary" maxScale={1}>
             {t('results.scoreSuffix')}
           </Text>
@@ -64,5 +66,5 @@ export function ScoreSummary(props: ScoreSummaryProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
-  score: { flexDirection: 'row', alignItems: 'baseline', gap: 2, marginVertical: -6 },
+  score: { marginTop: -10, marginBottom: -4 },
 });
