@@ -1,4 +1,4 @@
-import { assign, setup } from 'xstate';
+import { assertEvent, assign, setup } from 'xstate';
 
 import { flipCard, type PoemLookup } from './flip';
 import { isComputerTurn, type MonkFlipGame } from './game';
@@ -28,6 +28,10 @@ export const turnMachine = setup({
     isComputerTurn: ({ context }) => isComputerTurn(context.game),
   },
   actions: {
+    assignGame: assign(({ event }) => {
+      assertEvent(event, ['FLIP_SAVED', 'RESUME']);
+      return { game: event.game };
+    }),
     saveFlip({ context, self }) {
       const game = flipCard(context.game, context.getPoem);
       context.saveGame(game, () => self.send({ type: 'FLIP_SAVED', game }));
@@ -41,7 +45,15 @@ export const turnMachine = setup({
     starting: { always: [{ guard: 'isFinished', target: 'ranking' }, { target: 'playing' }] },
     playing: {
       initial: 'selectingTurn',
-      on: { PAUSE: 'paused' },
+      on: {
+        PAUSE: 'paused',
+        // Another actor on the same stored game has flipped cards in the meantime.
+        RESUME: {
+          guard: ({ context, event }) => event.game.deck.length < context.game.deck.length,
+          target: '.selectingTurn',
+          actions: 'assignGame',
+        },
+      },
       states: {
         selectingTurn: {
           always: [
@@ -59,7 +71,7 @@ export const turnMachine = setup({
           on: {
             FLIP_SAVED: {
               target: 'cooldown',
-              actions: assign({ game: ({ event }) => event.game }),
+              actions: 'assignGame',
             },
             FLIP: { actions: 'saveFlip' },
             PAUSE: {},
@@ -73,7 +85,7 @@ export const turnMachine = setup({
       },
     },
     paused: {
-      on: { RESUME: { target: 'playing', actions: assign({ game: ({ event }) => event.game }) } },
+      on: { RESUME: { target: 'playing', actions: 'assignGame' } },
     },
     ranking: {},
   },

@@ -1,6 +1,6 @@
 import { useMachine } from '@xstate/react';
 import { Redirect } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { getPoem } from '../../content/poems';
 import { readMonkFlipGame, updateMonkFlipGame } from '../../db/monk-flip-games';
@@ -36,12 +36,9 @@ function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const isRunning = useIsScreenActive() && !isPauseSheetOpen;
 
-  // Another instance of this screen, higher in the stack, may have advanced the stored game.
-  const resumeGame = useEffectEvent(() => send({ type: 'RESUME', game: storedGame }));
   useEffect(() => {
-    if (isRunning) resumeGame();
-    else send({ type: 'PAUSE' });
-  }, [isRunning, send]);
+    send(isRunning ? { type: 'RESUME', game: storedGame } : { type: 'PAUSE' });
+  }, [isRunning, send, storedGame]);
 
   const { game } = snapshot.context;
   const deckEventType = game.state === 'finished' ? 'SHOW_RANKING' : 'FLIP';

@@ -13,7 +13,7 @@ export const rules: Japanese<typeof english> = {
   openReciter: '読み上げの準備へ',
   cards: {
     title: '札は 2しゅるい',
-    body: '読み札は アプリが読みます。用意するのは 取り札だけです。',
+    body: '読み札は アプリが読みます。\n用意するのは 取り札だけです。',
     readingCard: { title: '読み札', body: '絵と、歌のぜんぶ' },
     takingCard: { title: '取り札', body: '歌の後半（下の句）' },
   },
@@ -43,13 +43,12 @@ export const rules: Japanese<typeof english> = {
       body: 'まるい頭や ずきんの人',
       diagram: '自分の札が 場へ出る図',
     },
-    empressNote:
-      '持統天皇は、姫でも 天皇でもあります。蝉丸ルールがないとき、蝉丸は ふつうの坊主です。',
+    empressNote: '持統天皇は、姫でも 天皇でもあります。\n蝉丸ルールなしなら、蝉丸は 坊主です。',
   },
   scattered: {
     arrange: {
       title: '取り札を ちらす',
-      body: '字だけの札100枚を おもてにして ひろげ、札をかこんで すわります。',
+      body: '字だけの札100枚を おもてにして ひろげ、\n札をかこんで すわります。',
       diagram: '4人が ちらした札をかこみ、読み手の声を聞いている図',
     },
     take: {
@@ -61,7 +60,7 @@ export const rules: Japanese<typeof english> = {
   twoTeam: {
     arrange: {
       title: '2チームに分かれて ならべる',
-      body: '源氏と平氏に分かれます。取り札を50枚ずつ、自分たちに向けて 3段に ならべます。',
+      body: '源氏と平氏に分かれます。\n取り札を50枚ずつ、自分たちに向けて 3段に ならべます。',
       diagram: '2チームが 3段の札をはさんで向かい合う図',
     },
     take: {
@@ -70,7 +69,7 @@ export const rules: Japanese<typeof english> = {
     },
     send: {
       title: '札を わたす',
-      body: '相手の札を取ったら、1枚わたします。\nちがう札にさわったら（お手つき）、1枚うけとります。',
+      body: '相手の札を取ったら、1枚わたします。\nちがう札にさわったら（お手つき）、\n1枚うけとります。',
       diagram: '自分の札を1枚 相手にわたす図',
     },
     win: { title: '先に札がなくなれば 勝ち', body: '自分たちの前の札を へらしましょう。' },

@@ -16,7 +16,7 @@ const BUTTON_LABEL_WIDTH = 56;
 const BUTTON_PADDING_WIDTH = 34;
 /** The height of the button and the deck count, and its growth per unit of text scale. */
 const DECK_CONTROLS_HEIGHT = { fixed: 62, scaled: 26 };
-const MIN_DECK_HEIGHT = 64;
+const MIN_DECK_HEIGHT = 48;
 
 interface CardAreaProps {
   game: MonkFlipGame;

@@ -14,12 +14,12 @@ const MAX_TILE_WIDTH = 220;
 const TILE_GAP = spacing.xxs;
 const GRID_MARGIN = spacing.xs;
 
-function calculateTileWidth(gridWidth: number, playerCount: number): number {
+function layOutTiles(gridWidth: number, playerCount: number) {
   const divideRow = (columnCount: number) =>
     Math.floor((gridWidth + TILE_GAP) / columnCount - TILE_GAP);
-  const singleRowWidth = divideRow(playerCount);
-  if (singleRowWidth < MIN_TILE_WIDTH) return divideRow(Math.ceil(playerCount / 2));
-  return Math.min(singleRowWidth, MAX_TILE_WIDTH);
+  const hasTwoRows = divideRow(playerCount) < MIN_TILE_WIDTH;
+  const columnCount = hasTwoRows ? Math.ceil(playerCount / 2) : playerCount;
+  return { hasTwoRows, tileWidth: Math.min(divideRow(columnCount), MAX_TILE_WIDTH) };
 }
 
 export const HandGrid = memo(function HandGrid({
@@ -31,7 +31,7 @@ export const HandGrid = memo(function HandGrid({
 }) {
   const { width, isShort } = useLayout();
   const insets = useSafeAreaInsets();
-  const tileWidth = calculateTileWidth(
+  const { tileWidth, hasTwoRows } = layOutTiles(
     width - insets.left - insets.right - 2 * GRID_MARGIN,
     profiles.length,
   );
@@ -44,6 +44,7 @@ export const HandGrid = memo(function HandGrid({
           key={playerIndex}
           profile={getItemAt(profiles, playerIndex)}
           width={tileWidth}
+          isCompact={isShort || hasTwoRows}
           handCount={handCount}
           handCountChange={game.lastFlip?.handCountChanges[playerIndex] ?? 0}
           isNext={game.state === 'playing' && playerIndex === game.currentPlayerIndex}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../ui/controls/icon';
-import { useLayout } from '../../../ui/layout/use-layout';
 import { panelSurface } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
@@ -40,6 +39,7 @@ interface HandTileProps {
   handCountChange: number;
   isNext: boolean;
   isLeading: boolean;
+  isCompact: boolean;
 }
 
 export const HandTile = memo(function HandTile({
@@ -49,14 +49,14 @@ export const HandTile = memo(function HandTile({
   handCountChange,
   isNext,
   isLeading,
+  isCompact,
 }: HandTileProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { isShort } = useLayout();
-  const nameSize = fitNameSize(profile.name, width - spacing.xxs, {
+  const nameSize = fitNameSize(profile.name, width - spacing.xs, {
     minSize: MIN_NAME_SIZE,
     maxSize: NAME_SIZE * useTextScale(),
   });
-  const countSize = isShort ? 21 : 30;
+  const countSize = isCompact ? 21 : 30;
   const color = isNext ? 'onSecondary' : 'text';
   const label = `${profile.name}: ${t('poem:cardCount', { count: handCount })}`;
 
@@ -66,7 +66,7 @@ export const HandTile = memo(function HandTile({
       accessible
       role="img"
       aria-label={isLeading ? `${label}, ${t('play.leader')}` : label}
-      style={[styles.tile, isShort && styles.shortTile, isNext && styles.nextTile, { width }]}
+      style={[styles.tile, isCompact && styles.compactTile, isNext && styles.nextTile, { width }]}
     >
       <View style={styles.name}>
         <Text isUserText variant="button" size={nameSize} maxScale={1} color={color} align="center">
@@ -79,7 +79,7 @@ export const HandTile = memo(function HandTile({
           {handCount}
         </Text>
       </View>
-      <HandCards cardCount={handCount} width={width - spacing.lg} height={isShort ? 8 : 14} />
+      <HandCards cardCount={handCount} width={width - spacing.lg} height={isCompact ? 8 : 14} />
       {isLeading && (
         <View style={styles.crown}>
           <Icon glyph={CrownIcon} color="accentStrong" size={22} isFilled />
@@ -97,9 +97,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.input,
   },
-  shortTile: { paddingTop: 5, paddingBottom: 3 },
+  compactTile: { paddingTop: 5, paddingBottom: 3 },
   nextTile: { borderColor: colors.secondary, backgroundColor: colors.secondary },
-  name: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  name: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: 2 },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   crown: { position: 'absolute', top: -15, left: spacing.xs },
   changeBadge: {

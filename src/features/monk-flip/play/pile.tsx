@@ -8,15 +8,14 @@ import { CardAnchor } from './card-anchors';
 
 export const PILE_WIDTH = 60;
 const LARGE_PILE_WIDTH = 124;
-const CARD_WIDTH_RATIO = 0.46;
+const CARD_WIDTH_RATIO = 0.42;
 /** Each drawn card appears once the pile has `minCount` cards. */
 const DRAWN_CARDS = [
-  { minCount: 1, rotate: '-6deg' },
-  { minCount: 2, rotate: '18deg' },
-  { minCount: 3, rotate: '-32deg' },
-  { minCount: 6, rotate: '48deg' },
-  { minCount: 12, rotate: '-64deg' },
-  { minCount: 20, rotate: '84deg' },
+  { minCount: 10, rotate: '-44deg' },
+  { minCount: 5, rotate: '44deg' },
+  { minCount: 3, rotate: '-22deg' },
+  { minCount: 2, rotate: '22deg' },
+  { minCount: 1, rotate: '0deg' },
 ];
 
 export function Pile({ cardCount, isLarge }: { cardCount: number; isLarge: boolean }) {
@@ -35,8 +34,8 @@ export function Pile({ cardCount, isLarge }: { cardCount: number; isLarge: boole
             <CardBack width={width * CARD_WIDTH_RATIO} />
           </View>
         ))}
-        <View style={[styles.count, { minWidth: width / 2 }]}>
-          <Text variant="score" size={isLarge ? 36 : 20} maxScale={1} align="center">
+        <View style={[styles.count, { minWidth: width * CARD_WIDTH_RATIO }]}>
+          <Text variant="score" size={isLarge ? 32 : 17} maxScale={1} align="center">
             {cardCount}
           </Text>
         </View>
@@ -58,6 +57,15 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.background,
   },
-  card: { position: 'absolute' },
-  count: { paddingHorizontal: 2, borderRadius: radii.round, backgroundColor: colors.background },
+  card: { position: 'absolute', top: '12%', transformOrigin: '50% 90%' },
+  count: {
+    position: 'absolute',
+    right: -6,
+    bottom: -4,
+    paddingHorizontal: 3,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
 });

@@ -72,7 +72,7 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
               />
             </View>
           </Tatami>
-          <TatamiEdge />
+          {!isShort && <TatamiEdge />}
           <HandGrid game={revealedGame} profiles={profiles} />
           <CardTransferLayer flip={revealedGame.lastFlip} />
         </CardAnchorProvider>
@@ -84,7 +84,7 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   mat: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
-  shortMat: { gap: spacing.xs, padding: spacing.xs },
+  shortMat: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   wideMat: { flexDirection: 'row', gap: spacing.xl, paddingHorizontal: spacing.xl },
   effectColumn: { flex: 1, justifyContent: 'center' },
 });

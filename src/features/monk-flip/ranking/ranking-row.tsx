@@ -7,11 +7,17 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { Seal } from '../../../ui/results/seal';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
-import { artTints, spacing } from '../../../ui/theme';
+import { useTextScale } from '../../../ui/text/text-scale';
+import { artTints, breakpoints, spacing } from '../../../ui/theme';
+import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
 
 const RANK_MARK_SIZE = 40;
+/** The margins, the rank, the avatar and the count. */
+const WIDTH_AROUND_NAME = 212;
+const MIN_NAME_SIZE = 14;
+const NAME_SIZE = 16;
 const RANK_SUFFIX_KEYS = ['first', 'second', 'third'] as const;
 
 function RankMark({ rank }: { rank: number }) {
@@ -37,7 +43,12 @@ interface RankingRowProps extends Rank {
 
 export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { isNarrowForText } = useLayout();
+  const { width, isNarrowForText } = useLayout();
+  const nameSize = fitNameSize(
+    profile.name,
+    Math.min(width, breakpoints.wide) - WIDTH_AROUND_NAME,
+    { minSize: MIN_NAME_SIZE, maxSize: NAME_SIZE * useTextScale() },
+  );
   const label = [
     t('ranking.rank', { rank }),
     isTied && t('ranking.tie'),
@@ -57,7 +68,7 @@ export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps
       <RankMark rank={rank} />
       <PlayerAvatar {...profile} size={32} />
       <View style={styles.nameCell}>
-        <Text isUserText variant="bodyBold" maxScale={1.3} style={styles.name}>
+        <Text isUserText variant="bodyBold" size={nameSize} maxScale={1} style={styles.name}>
           {profile.name}
         </Text>
         {isTied && <Tag label={t('ranking.tie')} />}

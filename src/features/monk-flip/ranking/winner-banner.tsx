@@ -35,11 +35,11 @@ export function WinnerBanner({ winners, isDraw }: { winners: PlayerProfile[]; is
 
   return (
     <View style={styles.banner}>
-      <View style={styles.petals}>
-        <FallingPetals />
-      </View>
       <View style={[styles.art, { width: sizes.artSize }]}>
         <Decoration name="full-moon" width={sizes.artSize} style={styles.moon} />
+        <View style={styles.petals}>
+          <FallingPetals />
+        </View>
         <Character name="rabbit-cheering" height={sizes.artSize} />
       </View>
       <View

@@ -14,7 +14,7 @@ import { colors, radii, spacing } from '../../../ui/theme';
 import { NameField } from './name-field';
 import type { SetupPanelProps } from './use-setup-draft';
 
-/** A narrower window omits the turn numbers, to leave a field the width of a whole name. */
+/** A narrower window omits the turn numbers, to leave more width for the names. */
 const MIN_WIDTH_FOR_NUMBERS = 360;
 
 export function GroupPlayersPanel({ setup: { names }, onChange }: SetupPanelProps) {
