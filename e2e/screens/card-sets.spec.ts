@@ -13,7 +13,7 @@ testScreenStates([
   },
   { name: 'card-set-presets-locked', path: PICKER_PATH },
   { name: 'card-set-deleted', path: PICKER_PATH, scenarios: ['unlocked', 'deletedCardSet'] },
-  { name: 'card-set-list', path: PICKER_PATH, scenarios: ['customCardSet', 'partlyLockedCardSet'] },
+  { name: 'card-set-list', path: PICKER_PATH, scenarios: ['lockedCardSet', 'partlyLockedCardSet'] },
   { name: 'card-set-empty', path: PICKER_PATH, scenarios: ['emptyCardSet'] },
   {
     name: 'card-set-list-empty',

@@ -20,6 +20,11 @@ import { colors } from '../../ui/theme';
 const COLUMN_COUNT = 10;
 const ROW_COUNT = POEM_COUNT / COLUMN_COUNT;
 const CELL_MARGIN = 1.5;
+const MIN_ROW_HEIGHT = 36;
+const MAX_ROW_HEIGHT = 56;
+/** The window height that the rest of the editor takes. */
+const RESERVED_HEIGHT = 474;
+const WIDE_RESERVED_HEIGHT = 250;
 /** A touch that first moves this far sideways selects; one that moves vertically scrolls. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
@@ -55,7 +60,7 @@ const NumberCell = memo(function NumberCell({
     >
       <Text
         variant="label"
-        size={13}
+        size={14}
         maxScale={poemNumber === POEM_COUNT ? 1 : 1.3}
         color={isSelected ? 'onSecondary' : 'text'}
       >
@@ -83,8 +88,9 @@ export function PoemNumberGrid({
   onDragStart,
   onDrag,
 }: PoemNumberGridProps) {
-  const { isWide, isTablet } = useLayout();
-  const rowHeight = isTablet ? 56 : isWide ? 44 : 40;
+  const { isWide, height } = useLayout();
+  const availableHeight = height - (isWide ? WIDE_RESERVED_HEIGHT : RESERVED_HEIGHT);
+  const rowHeight = clamp(Math.floor(availableHeight / ROW_COUNT), MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
   const gridWidth = useRef(0);
   const drag = useRef({ anchor: 1, target: 1 });
 

@@ -16,10 +16,10 @@ import { colors, radii, spacing } from '../../ui/theme';
 import type { PickerListProps, PickerOption } from './picker-option';
 import { SelectionMark } from './selection-mark';
 
-const MIN_ROW_TILE_WIDTH = 150;
+const MIN_ROW_TILE_WIDTH = 160;
 const MIN_TILE_WIDTHS = {
   ja: { numbered: 52, color: 52, syllable: 50 },
-  en: { numbered: 62, color: 62, syllable: 70 },
+  en: { numbered: 60, color: 60, syllable: 70 },
 };
 
 function isRowTile({ kind }: CardSet): boolean {
@@ -41,7 +41,11 @@ function PresetTile({ cardSet, option }: { cardSet: CardSet; option: PickerOptio
       style={[styles.tile, isRowTile(cardSet) && styles.rowTile, isSelected && styles.selectedTile]}
     >
       <CardSetIcon cardSet={cardSet} size={cardSet.kind === 'syllable' ? 34 : 50} />
-      <CardSetCaption cardSet={cardSet} details={[detail]} />
+      <CardSetCaption
+        cardSet={cardSet}
+        details={[detail]}
+        nameSize={isRowTile(cardSet) ? 15 : undefined}
+      />
       {isSelected && <SelectionMark isSelected style={styles.selectionMark} />}
       {isLocked && <LockBadge style={styles.lockBadge} />}
     </Touchable>

@@ -9,16 +9,17 @@ import { Text } from '../text/text';
 interface CardSetCaptionProps {
   cardSet: CardSet;
   details: string[];
+  nameSize?: number;
 }
 
 /** The text under the icon of a preset. */
-export function CardSetCaption({ cardSet, details }: CardSetCaptionProps) {
+export function CardSetCaption({ cardSet, details, nameSize = 13 }: CardSetCaptionProps) {
   const { t } = useTranslation('poem');
   const isNamedByIcon = useLanguage() === 'ja' && cardSet.kind === 'syllable';
   return (
     <View>
       {!isNamedByIcon && (
-        <Text variant="label" size={13} align="center">
+        <Text variant="label" size={nameSize} align="center">
           {getCardSetName(cardSet, t)}
         </Text>
       )}
