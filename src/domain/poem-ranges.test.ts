@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ALL_POEM_NUMBERS } from './poem';
 import { formatPoemRanges, parsePoemRanges, togglePoemRange } from './poem-ranges';

@@ -32,7 +32,7 @@ export function CardSetScreenLayout({
   scrollViewRef,
 }: CardSetScreenLayoutProps) {
   const { t } = useTranslation('cardSets');
-  const { isWide } = useLayout();
+  const { isWide, isNarrowForText } = useLayout();
   const insetBackground = (
     <View style={[styles.insetBackground, { height: useSafeAreaInsets().bottom }]} />
   );
@@ -60,7 +60,11 @@ export function CardSetScreenLayout({
               >
                 {countLabel}
               </Text>
-              <Quantity value={poemCount} unit={t('countUnit', { count: poemCount })} size={30} />
+              <Quantity
+                value={poemCount}
+                unit={isNarrowForText ? undefined : t('countUnit', { count: poemCount })}
+                size={30}
+              />
             </View>
             <View style={styles.button}>{button}</View>
           </View>

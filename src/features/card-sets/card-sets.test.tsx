@@ -36,7 +36,7 @@ describe('picker', () => {
   test('a partly locked set has a notice that opens Unlock', async () => {
     await renderApp({ url, scenarios: ['partlyLockedCardSet'] });
     expect(screen.getByRole('radio', { name: 'Test range, 5 of 15' })).toBeChecked();
-    await pressControl('Free play uses only Nos. 1–20.');
+    await pressControl('Free play uses only poems 1–20.');
     expect(await screen.findByText('Unlock all 100 poems')).toBeOnTheScreen();
   });
 

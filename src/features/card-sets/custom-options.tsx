@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { filterCardSetsByKind, type CardSetActivity } from '../../domain/card-sets';
+import { Character } from '../../ui/art/character';
 import { CustomCardSetRow } from '../../ui/card-sets/custom-card-set-row';
 import { Button } from '../../ui/controls/button';
 import { LockBadge } from '../../ui/indicators/lock-badge';
 import { Columns } from '../../ui/layout/columns';
 import { EmptyState } from '../../ui/surfaces/empty-state';
 import { ListPanel } from '../../ui/surfaces/panel';
+import { SpeechBubble } from '../../ui/surfaces/speech-bubble';
 import { Text } from '../../ui/text/text';
+import { spacing } from '../../ui/theme';
 import type { PickerListProps } from './picker-option';
 import { SelectionMark } from './selection-mark';
 
@@ -58,11 +62,19 @@ export function CustomOptions({ activity, cardSets, getOption }: CustomOptionsPr
       end={
         <>
           {createButton}
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('picker.customHint')}
-          </Text>
+          <View style={styles.hint}>
+            <Character name="rabbit-reading" height={112} />
+            <SpeechBubble style={styles.bubble}>
+              <Text variant="label">{t('picker.customUses')}</Text>
+            </SpeechBubble>
+          </View>
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bubble: { flex: 1 },
+});

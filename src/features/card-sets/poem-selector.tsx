@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -37,6 +37,7 @@ export function PoemSelector({
   const { haptics } = useServices();
   const { isWide, isTablet } = useLayout();
   const [previewedNumber, setPreviewedNumber] = useState(poemNumbers.at(0) ?? 1);
+  const deferredNumber = useDeferredValue(previewedNumber);
   const rangesTextBeforeDrag = useRef(rangesText);
 
   const togglePoem = useCallback(
@@ -59,7 +60,7 @@ export function PoemSelector({
     setPreviewedNumber(target);
   }
 
-  const preview = <PoemPreview poemNumber={previewedNumber} />;
+  const preview = <PoemPreview poemNumber={deferredNumber} />;
   return (
     <Columns
       start={
@@ -68,7 +69,7 @@ export function PoemSelector({
           {isWide && preview}
           {isWide && (
             <View style={styles.card}>
-              <ReadingCard poem={getPoem(previewedNumber)} width={isTablet ? 264 : 184} />
+              <ReadingCard poem={getPoem(deferredNumber)} width={isTablet ? 264 : 184} />
             </View>
           )}
         </>

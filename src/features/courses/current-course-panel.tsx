@@ -34,7 +34,7 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
         <CardSetIcon cardSet={course} size={isNarrowForText ? 72 : 100} />
         <View style={styles.details}>
           <View style={styles.line}>
-            <Text variant="heading" size={21}>
+            <Text variant="heading" size={isNarrowForText ? 18 : 21}>
               {t('poem:cardSets.numbered', { courseNumber: course.courseNumber })}
             </Text>
             <Text variant="label" size={13} color="textSecondary">

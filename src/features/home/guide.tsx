@@ -26,6 +26,8 @@ const RABBIT_FOOT_RATIO = 0.028;
 const EMPHASIS_DELIMITER = '*';
 const NO_BREAK_SPACE = '\u00A0';
 const MAX_RABBIT_REDUCTION = 1.6;
+const MIN_FONT_MULTIPLIER = 0.94;
+const MAX_FONT_MULTIPLIER = 1.7;
 
 interface GuideProps {
   suggestion: Suggestion;
@@ -73,7 +75,11 @@ function useGuideLayout() {
         marginBottom: BUBBLE_GROUND_CLEARANCE * sceneScale,
       },
     ],
-    fontMultiplier: isWide ? sceneScale * 1.15 : Math.max(sceneScale, 0.94),
+    fontMultiplier: clamp(
+      sceneFormat.fontMultiplier * sceneScale,
+      MIN_FONT_MULTIPLIER,
+      MAX_FONT_MULTIPLIER,
+    ),
   };
 }
 

@@ -23,7 +23,7 @@ const MAX_APP_NAME_SCALE = 1.3;
 export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarDate }) {
   const { t } = useTranslation(['home', 'common']);
   const { isWide } = useLayout();
-  const { sceneScale } = useHomeLayout();
+  const { sceneFormat, sceneScale } = useHomeLayout();
   const { size, letterSpacing } = APP_NAME_STYLES[useLanguage()];
   const date = parseCalendarDate(today);
 
@@ -39,7 +39,12 @@ export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarD
         >
           {t('common:appName')}
         </Text>
-        <Text variant="label" size={isWide ? 15 : 13} color="textSecondary">
+        <Text
+          variant="label"
+          size={isWide ? 15 : 13}
+          color="textSecondary"
+          style={{ maxWidth: sceneFormat.branchLeft * sceneScale - spacing.lg }}
+        >
           {t('date', {
             weekday: t(`weekdays.${getWeekdayKey(today)}`),
             shortWeekday: t(`shortWeekdays.${getWeekdayKey(today)}`),

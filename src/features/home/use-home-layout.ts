@@ -8,18 +8,22 @@ const SCENE_FORMATS = {
   regular: {
     imageSuffix: '',
     width: 390,
+    branchLeft: 214,
     rabbitCenterX: 93,
     rabbitHeight: 190,
     bubbleLeft: 174,
     bubbleRight: 374,
+    fontMultiplier: 1,
   },
   wide: {
     imageSuffix: '-wide',
     width: 720,
+    branchLeft: 544,
     rabbitCenterX: 188,
     rabbitHeight: 216,
     bubbleLeft: 322,
     bubbleRight: 584,
+    fontMultiplier: 1.15,
   },
 } as const;
 export const SCENE_HEIGHT = 340;

@@ -1,5 +1,5 @@
 export const home = {
-  date: '{{weekday}}, {{monthName}} {{day}}',
+  date: '{{weekday}}, {{monthName}}\u00A0{{day}}',
   months: {
     jan: 'January',
     feb: 'February',
@@ -41,7 +41,7 @@ export const home = {
     startCourse: 'Start course {{courseNumber}} with its first *{{count}} poems*.',
     continueCourse_one: 'Learn the *last poem* of course {{courseNumber}}.',
     continueCourse_other: 'Learn *{{count}} more poems* of course {{courseNumber}}.',
-    play: 'Well done today. How about *karuta*?',
+    play: 'Well done today.\nHow about *karuta*?',
     playOrPractice: 'Play *karuta*, or *practice* for your goal.',
   },
   actions: {

@@ -15,6 +15,7 @@ export const cardSets: Japanese<typeof english> = {
     confirm: 'この札にする',
     noCustomSets: 'セットは まだありません',
     customHint: 'テストの範囲や すきな歌をあつめて、\n学習・かるた・読み上げにつかえます。',
+    customUses: 'つくったセットは、\nコースでも 学べます。',
     partlyLocked: 'いまは 1〜{{freeCount}}番の札で あそべます。\nのこりは、購入でひらきます。',
     tooFewFree:
       'かるたには {{minCount}}首以上が必要です。\nいまつかえるのは 1〜{{freeCount}}番です。',
