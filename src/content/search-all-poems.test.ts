@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { array, assert, boolean, constantFrom, gen, nat, property } from 'fast-check';
 import { toKatakana, toRomaji } from 'wanakana';
 
 import { createRange, getItemAt } from '../domain/arrays';
@@ -95,12 +95,12 @@ test.each(Object.entries(SPELLINGS))('finds every phrase and whole poem in %s', 
 });
 
 test('finds a poem from consecutive phrases in any spellings, with any spaces or none', async () => {
-  await fc.assert(
-    fc.property(
-      fc.constantFrom(...POEMS),
-      fc.nat(4),
-      fc.array(fc.constantFrom(...Object.values(SPELLINGS)), { minLength: 1, maxLength: 3 }),
-      fc.constantFrom('', ' ', '\u3000', '  '),
+  await assert(
+    property(
+      constantFrom(...POEMS),
+      nat(4),
+      array(constantFrom(...Object.values(SPELLINGS)), { minLength: 1, maxLength: 3 }),
+      constantFrom('', ' ', '\u3000', '  '),
       (poem, firstPhraseIndex, spellings, separator) => {
         const phrases = spellings.map((spell, index) => spell(poem)[firstPhraseIndex + index]);
         expectPoemFound(phrases.join(separator), poem);
@@ -111,10 +111,10 @@ test('finds a poem from consecutive phrases in any spellings, with any spaces or
 });
 
 test('finds a poem from a phrase with any of its kanji written in kana', async () => {
-  await fc.assert(
-    fc.property(fc.constantFrom(...POEMS), fc.nat(4), fc.gen(), (poem, phraseIndex, generate) => {
+  await assert(
+    property(constantFrom(...POEMS), nat(4), gen(), (poem, phraseIndex, generate) => {
       const texts = getItemAt(getRubyPhrases(poem, 'both'), phraseIndex).map(({ text, ruby }) =>
-        ruby && generate(fc.boolean) ? ruby : text,
+        ruby && generate(boolean) ? ruby : text,
       );
       expectPoemFound(texts.join(''), poem);
     }),

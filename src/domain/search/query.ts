@@ -11,6 +11,10 @@ const NUMBER_SUFFIX = /([\d一二三四五六七八九十百])\s*(?:[番首][目
 /** Kana and the Latin letters after them, or full-width Latin letters. */
 const COMPOSITION_ENDING = /(?:[ぁ-ん][a-z]*|[\uff41-\uff5a])$/;
 
+const NUMBERS_BY_KANJI_NUMERAL = new Map(
+  ALL_POEM_NUMBERS.map((poemNumber) => [formatKanjiNumeral(poemNumber), poemNumber]),
+);
+
 export interface SearchTerm {
   /** Normalized words, separated by a space. */
   text: string;
@@ -19,8 +23,7 @@ export interface SearchTerm {
 }
 
 function parseNumeral(text: string): number | undefined {
-  if (/^\d+$/.test(text)) return Number(text);
-  return ALL_POEM_NUMBERS.find((poemNumber) => formatKanjiNumeral(poemNumber) === text);
+  return /^\d+$/.test(text) ? Number(text) : NUMBERS_BY_KANJI_NUMERAL.get(text);
 }
 
 /** Ignores the characters of `query` after `MAX_QUERY_LENGTH`. */

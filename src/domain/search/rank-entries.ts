@@ -58,6 +58,7 @@ export function rankEntries(
 ): SearchResult[] {
   if (terms.length === 0) return [];
   const joinedTerm = joinTerms(terms);
+  const distinctTerms = [...new Map(terms.map((term) => [term.text, term])).values()];
 
   function matchEntry(entry: SearchEntry, requiredTerms: readonly SearchTerm[], penalty: number) {
     const ranks: number[] = [];
@@ -75,7 +76,7 @@ export function rankEntries(
     .map((entry) => {
       const joinedMatch = matchEntry(entry, [joinedTerm], 0);
       if (joinedMatch || terms.length === 1) return joinedMatch;
-      return matchEntry(entry, terms, SEPARATE_TERMS_PENALTY);
+      return matchEntry(entry, distinctTerms, SEPARATE_TERMS_PENALTY);
     })
     .filter((match) => match !== null)
     .sort((first, second) => first.rank - second.rank)

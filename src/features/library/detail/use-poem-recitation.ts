@@ -27,7 +27,11 @@ export function usePoemRecitation(poemNumber: number) {
     playClips(getPoemClips(poemNumber));
   }
 
-  if (isStale)
-    return { playback: null, isPlaying: false, hasFailed: false, togglePlayback: playPoem };
-  return { playback, isPlaying, hasFailed, togglePlayback: isPlaying ? stopClips : playPoem };
+  const isReciting = isPlaying && !isStale;
+  return {
+    playback: isReciting ? playback : null,
+    isPlaying: isReciting,
+    hasFailed: hasFailed && !isStale,
+    togglePlayback: isReciting ? stopClips : playPoem,
+  };
 }

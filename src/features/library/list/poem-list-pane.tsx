@@ -41,8 +41,7 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
   const [status, setStatus] = useState<StudyStatus | null>(null);
   const filters = useMemo(() => ({ season, status }), [season, status]);
   const showsFilters = !isCompact || season !== null || status !== null;
-  // The controls respond in the next frame, and the list follows in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
+  // A chip responds in the next frame, and the list follows in an interruptible render.
   const deferredFilters = useDeferredValue(filters);
 
   const clearFilters = useCallback(() => {
@@ -67,7 +66,7 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
           levelFilter={showsFilters && <LevelFilter selectedValue={status} onSelect={setStatus} />}
         />
         <PoemList
-          query={deferredQuery}
+          query={query}
           filters={deferredFilters}
           columnCount={hasTwoColumns ? 2 : 1}
           selectedPoemNumber={selectedPoemNumber}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 
 import { extendSearchIndex, searchPoems } from '../../../content/search';
 import { isPossiblyComposing } from '../../../domain/search/query';
@@ -35,7 +35,7 @@ export function useSearchQuery() {
         debounceTimer.current = setTimeout(() => setQuery(text), COMPOSITION_DEBOUNCE_MS);
         return;
       }
-      setQuery(text);
+      startTransition(() => setQuery(text));
     },
     [language],
   );
