@@ -14,25 +14,23 @@ import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 
 const THUMBNAIL_WIDTH = 58;
-const MAX_CARD_WIDTH = 150;
-const CARD_WIDTH_PER_WINDOW_WIDTH = 0.13;
+const CARD_WIDTH = 136;
 
 export const CardPreview = memo(function CardPreview({ poem }: { poem: Poem }) {
   const { t } = useTranslation('poem');
   const [{ noVoicingMarks }] = useSettings();
-  const { width, isWide, isShort, isNarrowForText } = useLayout();
+  const { isTablet, isShort, isNarrowForText } = useLayout();
   const isEnglish = useLanguage() === 'en';
 
   const author = isEnglish ? poem.authorEnglish : poem.author;
-  const showsBothCards = isWide && !isShort;
-  const cardWidth = Math.min(MAX_CARD_WIDTH, Math.round(width * CARD_WIDTH_PER_WINDOW_WIDTH));
+  const showsBothCards = isTablet && !isShort;
 
   return (
     <Panel style={!showsBothCards && styles.row}>
       {showsBothCards && (
         <View style={styles.cards}>
-          <ReadingCard poem={poem} width={cardWidth} />
-          <TakingCard poem={poem} width={cardWidth} noVoicingMarks={noVoicingMarks} />
+          <ReadingCard poem={poem} width={CARD_WIDTH} />
+          <TakingCard poem={poem} width={CARD_WIDTH} noVoicingMarks={noVoicingMarks} />
         </View>
       )}
       {!showsBothCards && !isNarrowForText && (

@@ -7,8 +7,13 @@ import {
   type FeedbackDraft,
 } from '../../domain/api-schemas';
 import { TextField } from '../../ui/controls/text-field';
+import { useLayout } from '../../ui/layout/use-layout';
 import { SectionHeader } from '../../ui/text/section-header';
 import { spacing } from '../../ui/theme';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+const FIELD_HEIGHT = 160;
+const TALL_FIELD_HEIGHT = 380;
 
 interface MessageFieldProps {
   draft: FeedbackDraft;
@@ -21,6 +26,8 @@ interface MessageFieldProps {
 /** Has no `maxLength`, which would cut off the end of a long paste. */
 export function MessageField({ draft, showsBlankError, ...inputProps }: MessageFieldProps) {
   const { t } = useTranslation('feedback');
+  const { isWide, isShort } = useLayout();
+  const isTall = !useIsKeyboardVisible() && isWide && !isShort;
   const characterCount = countFeedbackCharacters(draft.text);
   const maxCount = MAX_FEEDBACK_CHARACTERS;
 
@@ -34,6 +41,7 @@ export function MessageField({ draft, showsBlankError, ...inputProps }: MessageF
       <SectionHeader title={t('details')} note={t('counter', { characterCount, maxCount })} />
       <TextField
         multiline
+        height={isTall ? TALL_FIELD_HEIGHT : FIELD_HEIGHT}
         label={t('details')}
         placeholder={t(`examples.${draft.kind}`)}
         value={draft.text}

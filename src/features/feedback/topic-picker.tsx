@@ -50,5 +50,5 @@ export const TopicPicker = memo(function TopicPicker({ topics, onChange }: Topic
 const styles = StyleSheet.create({
   section: { gap: spacing.xxs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
 });

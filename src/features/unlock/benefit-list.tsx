@@ -25,8 +25,8 @@ const BENEFITS = [
 
 export const BenefitList = memo(function BenefitList({ isUnlocked }: { isUnlocked: boolean }) {
   const { t } = useTranslation('unlock');
-  const { isNarrowForText } = useLayout();
-  const hasCheckMarks = isUnlocked && !isNarrowForText;
+  const hasArt = !useLayout().isNarrowForText;
+  const hasCheckMarks = hasArt && isUnlocked;
   return (
     <ListPanel>
       {BENEFITS.map(({ id, tint, art }) => (
@@ -34,7 +34,7 @@ export const BenefitList = memo(function BenefitList({ isUnlocked }: { isUnlocke
           key={id}
           title={t(`benefits.${id}.title`)}
           subtitle={t(`benefits.${id}.subtitle`)}
-          leading={<View style={[styles.art, { backgroundColor: tint }]}>{art}</View>}
+          leading={hasArt && <View style={[styles.art, { backgroundColor: tint }]}>{art}</View>}
           trailing={hasCheckMarks && <Icon glyph={CheckCircleIcon} color="success" isFilled />}
         />
       ))}

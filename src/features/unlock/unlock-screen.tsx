@@ -49,7 +49,7 @@ export function UnlockScreen() {
           >
             {t(`${headingKey}.title`)}
           </Text>
-          <Text size={15} color="textSecondary" align="center">
+          <Text size={isCompact ? 14 : 15} color="textSecondary" align="center">
             {t(`${headingKey}.subtitle`)}
           </Text>
         </View>

@@ -21,7 +21,7 @@ export const unlock: Japanese<typeof english> = {
   notices: {
     owned: { title: '購入を復元しました', message: 'すべての内容を お使いいただけます。' },
     pending: {
-      title: '承認・お支払いを まっています',
+      title: '承認・お支払い待ちです',
       message: 'おわると、自動でひらきます。\nこの画面は とじてもかまいません。',
     },
     nothingToRestore: {
