@@ -42,7 +42,9 @@ export function buildReminderSchedule(
 ): Date[] {
   const getTriggerTime = (dayOffset: number) =>
     combineDateAndTime(addCalendarDays(toCalendarDate(now), dayOffset), reminderTime);
-  const hasPassedToday = getTriggerTime(0).getTime() - now.getTime() < MIN_LEAD_TIME_MS;
-  const firstDayOffset = isGoalMetToday || hasPassedToday ? 1 : 0;
+  const earliestTime = new Date(now.getTime() + MIN_LEAD_TIME_MS);
+
+  let firstDayOffset = isGoalMetToday ? 1 : 0;
+  while (getTriggerTime(firstDayOffset) < earliestTime) firstDayOffset += 1;
   return createRange(SCHEDULED_DAY_COUNT).map((index) => getTriggerTime(firstDayOffset + index));
 }

@@ -1,0 +1,156 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { ScenarioName } from '../../../dev/scenarios';
+import { setAppState } from '../../../test/app-state';
+import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
+import type { Database } from '../../db/database';
+import { flashcardResultsTable } from '../../db/schema/flashcard-results';
+import { durationsMs } from '../../ui/theme';
+
+const url = '/flashcards';
+/** The lower verses of poems 83 and 93. */
+const CARD_LABEL = /^(やまのおくにも|あまのおぶねの)/;
+
+async function startTwoCards(scenarios: ScenarioName[] = []) {
+  const app = await renderApp({ url, scenarios: ['unlocked', 'twoFlashcards', ...scenarios] });
+  await pressControl('Start flashcards');
+  return app;
+}
+
+async function answerCard(responseTimeMs: number, buttonName = 'Got it') {
+  await advanceTime(responseTimeMs);
+  await pressControl(buttonName);
+}
+
+async function pressResultsButton(buttonName: string) {
+  await advanceTime(durationsMs.celebration);
+  await pressControl(buttonName);
+}
+
+function readResults(database: Database) {
+  return database.select().from(flashcardResultsTable).all();
+}
+
+test('a run stores its total time and its missed cards', async () => {
+  const { database } = await startTwoCards();
+  await answerCard(1200, 'Not sure');
+  await answerCard(2300, 'Not sure');
+  expect(screen.getByLabelText('0 of 2 recalled in 3.5 seconds')).toBeOnTheScreen();
+  expect(readResults(database)).toMatchObject([
+    {
+      poemNumbers: [83, 93],
+      missedPoemNumbers: expect.arrayContaining([83, 93]),
+      totalTimeMs: 3500,
+    },
+  ]);
+});
+
+test('the timer shows tenths of a second', async () => {
+  await startTwoCards();
+  await advanceTime(1600);
+  expect(screen.getByText('1.6')).toBeOnTheScreen();
+});
+
+test("a card's deciding syllables appear only after its answer", async () => {
+  await startTwoCards();
+  expect(screen.queryByText(/^よのなか/)).toBeNull();
+  await answerCard(500);
+  expect(screen.getByText('よのなかは')).toBeOnTheScreen();
+});
+
+test('only a faster run is a new best', async () => {
+  await startTwoCards();
+  await answerCard(500);
+  await answerCard(500);
+  expect(screen.getByText('New best time')).toBeOnTheScreen();
+  await pressResultsButton('Play again');
+  await answerCard(500);
+  await answerCard(600);
+  expect(screen.getByText('You recalled them all')).toBeOnTheScreen();
+});
+
+test('a retry has only the missed cards and claims no best time', async () => {
+  const { database } = await startTwoCards();
+  await answerCard(500, 'Not sure');
+  await answerCard(500);
+  await pressResultsButton('Retry 1 missed card');
+  await answerCard(400);
+  expect(screen.getByText('You recalled them all')).toBeOnTheScreen();
+  expect(readResults(database)).toMatchObject([{ missedPoemNumbers: [93] }, { poemNumbers: [93] }]);
+});
+
+test('one tap too many does not dismiss the results', async () => {
+  await startTwoCards();
+  await answerCard(400);
+  await answerCard(400);
+  await advanceTime(400);
+  await pressControl('Play again');
+  expect(screen.getByText('New best time')).toBeOnTheScreen();
+});
+
+test.each([
+  { name: 'a pause', interrupt: () => pressControl('Pause'), endInterruption: async () => {} },
+  {
+    name: 'the background',
+    interrupt: () => setAppState('background'),
+    endInterruption: () => setAppState('active'),
+  },
+  {
+    name: 'the feedback form',
+    interrupt: () => pressControl('Report an error in this card'),
+    endInterruption: () => act(() => router.back()),
+  },
+])('30 s in $name add 0 ms', async ({ interrupt, endInterruption }) => {
+  const { database } = await startTwoCards();
+  await advanceTime(300);
+  await interrupt();
+  await advanceTime(30_000);
+  await endInterruption();
+  await pressControl('Resume');
+  await answerCard(200);
+  await answerCard(500);
+  expect(readResults(database)).toMatchObject([{ totalTimeMs: 1000 }]);
+});
+
+test('a pause turns the card face down', async () => {
+  await startTwoCards();
+  expect(screen.getByLabelText(CARD_LABEL)).toBeOnTheScreen();
+  await pressControl('Pause');
+  expect(screen.queryByLabelText(CARD_LABEL, { includeHiddenElements: true })).toBeNull();
+});
+
+test('going back pauses the run, and a confirmed quit stores nothing', async () => {
+  const { database } = await startTwoCards();
+  await answerCard(500);
+  await act(() => router.back());
+  await pressControl('Quit');
+  await pressControl('Quit without saving');
+  expect(screen.getByRole('button', { name: 'Start flashcards' })).toBeEnabled();
+  expect(readResults(database)).toEqual([]);
+});
+
+test('after a failed save is dismissed, an answer button saves the same result', async () => {
+  const { database } = await startTwoCards(['failedWrite']);
+  await answerCard(500);
+  await answerCard(500);
+  await pressControl('Close');
+  await answerCard(2000, 'Not sure');
+  expect(readResults(database)).toMatchObject([{ totalTimeMs: 1000, missedPoemNumbers: [] }]);
+});
+
+test('a free user plays only the 20 free cards', async () => {
+  await renderApp({ url });
+  expect(screen.getByText('The purchase adds 80 more cards to this set.')).toBeOnTheScreen();
+  await pressControl('Start flashcards');
+  expect(screen.getByText('/ 20')).toBeOnTheScreen();
+});
+
+test.each([
+  ['noFlashcards', /^This set has no cards/],
+  ['twoFlashcards', /^Every card of this set is locked/],
+] as const)('the set of %s cannot start, and says why', async (scenario, expectedMessage) => {
+  await renderApp({ url, scenarios: [scenario] });
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start flashcards' })).toBeDisabled();
+});
