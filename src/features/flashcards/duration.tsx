@@ -1,11 +1,8 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatSeconds } from '../../i18n/format-seconds';
 import { Quantity } from '../../ui/text/quantity';
-
-export function formatSeconds(durationMs: number): string {
-  return (durationMs / 1000).toFixed(1);
-}
 
 interface DurationProps extends Pick<ComponentProps<typeof Quantity>, 'size' | 'color'> {
   durationMs: number;

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FlashcardResult } from '../../domain/flashcards';
+import { formatSeconds } from '../../i18n/format-seconds';
 import { Character } from '../../ui/art/character';
 import { useLayout } from '../../ui/layout/use-layout';
 import { FlowerCircle } from '../../ui/results/flower-circle';
 import { Text } from '../../ui/text/text';
 import { useAnnouncement } from '../../ui/text/use-announcement';
 import { spacing } from '../../ui/theme';
-import { formatSeconds } from './duration';
 
 const TIME_SIZE_RATIO = 0.21;
 

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   todayRing: {
     position: 'absolute',
-    inset: -1,
+    inset: 0,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.secondary,

@@ -104,7 +104,7 @@ export function CalendarPanel() {
 const styles = StyleSheet.create({
   panel: {
     gap: 0,
-    paddingTop: spacing.xxs,
+    paddingTop: 0,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
   },

@@ -122,12 +122,12 @@ export function PoemLevelsPanel({ progressByPoem }: { progressByPoem: ProgressBy
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.xs },
+  panel: { flexGrow: 1, gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   grid: { flexGrow: 1, margin: -CELL_MARGIN },
   row: { flexGrow: 1, flexDirection: 'row' },
   cell: {
     flex: 1,
-    minHeight: 22,
+    minHeight: 21,
     alignItems: 'center',
     justifyContent: 'center',
     margin: CELL_MARGIN,

@@ -54,7 +54,7 @@ export function TitlesPanel({ summary }: { summary: MasterySummary }) {
         style={styles.seals}
       >
         {TITLES.map((title) => (
-          <View key={title.id} style={styles.seal}>
+          <View key={title.id} aria-hidden style={styles.seal}>
             <TitleSeal
               titleId={title.id}
               isEarned={earnedTitleIds.includes(title.id)}
@@ -72,7 +72,7 @@ export function TitlesPanel({ summary }: { summary: MasterySummary }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.xs, paddingVertical: spacing.sm },
+  panel: { gap: spacing.xs, paddingVertical: 10 },
   seals: { flexDirection: 'row', justifyContent: 'space-between' },
   seal: { alignItems: 'center', gap: spacing.xxs },
 });

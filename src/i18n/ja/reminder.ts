@@ -6,7 +6,7 @@ export const reminder: Japanese<typeof english> = {
   subtitle: '目標を達成した日は とどきません',
   time: 'お知らせの時刻',
   failures: {
-    permissionDenied: '通知が許可されていないため、お知らせはオフです。',
+    permissionDenied: '通知が許可されていないため、\nお知らせはオフです。',
     schedulingFailed: 'お知らせを設定できませんでした。オンにしなおしてください。',
   },
   openSystemSettings: '端末の設定をひらく',

@@ -29,7 +29,7 @@ export const settings: Japanese<typeof english> = {
   privacyPolicy: 'プライバシーポリシー',
   legalNotice: '特定商取引法に基づく表記',
   linkFailure: 'ページをひらけませんでした。アドレスは {{url}} です。',
-  privacyNote: '学習のきろくは、この端末にだけ保存されます。\n広告はありません。',
+  privacyNote: '学習のきろくは、この端末にだけ\n保存されます。広告はありません。',
   about: {
     title: 'このアプリについて',
     link: 'このアプリと出典について',
@@ -38,7 +38,7 @@ export const settings: Japanese<typeof english> = {
       title: '学習のきろく',
       body: 'きろくは、この端末にだけ保存されます。外部への送信も、クラウドへのバックアップもしません。アプリを削除すると、きろくも消えます。',
     },
-    voice: { title: '読み上げの声', body: '読み上げは合成音声です。読手の録音ではありません。' },
+    voice: { title: '読み上げの声', body: '読み上げは合成音声です。\n読手の録音ではありません。' },
     commentary: {
       title: '現代語訳と解説',
       body: '現代語訳、解説、ことばの意味、作者の紹介は、AI（言語モデル）が書いたものです。誤りを見つけたら、歌のページからお知らせください。',
