@@ -1,21 +1,28 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/controls/button';
-import { ButtonRow } from '../../ui/controls/button-row';
 import { useLayout } from '../../ui/layout/use-layout';
+import { spacing } from '../../ui/theme';
 
 export function AnswerButtons({ onAnswer }: { onAnswer: (isRecalled: boolean) => void }) {
   const { t } = useTranslation('flashcards');
   const { isNarrowForText } = useLayout();
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       <Button variant="secondary" label={t('play.missed')} onPress={() => onAnswer(false)} />
       <Button
         label={t('play.recalled')}
         trailingIcon={isNarrowForText ? undefined : CaretRightIcon}
         onPress={() => onAnswer(true)}
+        style={styles.recalledButton}
       />
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  recalledButton: { flexGrow: 1 },
+});

@@ -22,7 +22,9 @@ export function InstructionsPanel() {
     <Panel>
       <Tatami style={styles.example}>
         <TakingCard poem={EXAMPLE_POEM} width={80} noVoicingMarks={noVoicingMarks} />
-        <Icon glyph={ArrowRightIcon} size={18} />
+        <View aria-hidden>
+          <Icon glyph={ArrowRightIcon} size={18} />
+        </View>
         <View style={styles.answer}>
           <PoemOpening poem={EXAMPLE_POEM} />
         </View>

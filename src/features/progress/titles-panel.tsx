@@ -54,7 +54,7 @@ export function TitlesPanel({ summary }: { summary: MasterySummary }) {
         style={styles.seals}
       >
         {TITLES.map((title) => (
-          <View key={title.id} aria-hidden style={styles.seal}>
+          <View key={title.id} style={styles.seal}>
             <TitleSeal
               titleId={title.id}
               isEarned={earnedTitleIds.includes(title.id)}
