@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../domain/flashcards';
 import { ListRow } from '../../ui/controls/list-row';
 import { Columns } from '../../ui/layout/columns';
+import { useLayout } from '../../ui/layout/use-layout';
 import { ResultsBackdrop } from '../../ui/results/results-backdrop';
 import { Screen } from '../../ui/screen/screen';
 import { ListPanel } from '../../ui/surfaces/panel';
@@ -39,6 +40,7 @@ export function FlashcardResults({
   onStart,
 }: FlashcardResultsProps) {
   const { t } = useTranslation('flashcards');
+  const { isWide } = useLayout();
   const insets = useSafeAreaInsets();
   const result = buildFlashcardResult(run);
   const missedCount = result.missedPoemNumbers.length;
@@ -59,26 +61,32 @@ export function FlashcardResults({
         />
       }
     >
-      <Columns
-        start={
-          <>
-            <ResultsSummary heading={t(`results.${outcome}`)} result={result} />
-            <ListPanel>
-              <ListRow
-                title={t('results.average')}
-                trailing={<Duration durationMs={averageTimeMs} size={24} />}
-              />
-              {isFullSet && <BestTimeRow poemNumbers={run.poemNumbers} />}
-            </ListPanel>
-          </>
-        }
-        end={
-          <>
-            <AnswerList title={t('results.missedCards')} answers={getMissedAnswers(run)} />
-            <AnswerList title={t('results.slowestCards')} answers={getSlowestAnswers(run)} />
-          </>
-        }
-      />
+      <View style={isWide && styles.centered}>
+        <Columns
+          start={
+            <>
+              <ResultsSummary heading={t(`results.${outcome}`)} result={result} />
+              <ListPanel>
+                <ListRow
+                  title={t('results.average')}
+                  trailing={<Duration durationMs={averageTimeMs} size={24} />}
+                />
+                {isFullSet && <BestTimeRow poemNumbers={run.poemNumbers} />}
+              </ListPanel>
+            </>
+          }
+          end={
+            <>
+              <AnswerList title={t('results.missedCards')} answers={getMissedAnswers(run)} />
+              <AnswerList title={t('results.slowestCards')} answers={getSlowestAnswers(run)} />
+            </>
+          }
+        />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

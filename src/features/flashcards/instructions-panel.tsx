@@ -1,3 +1,4 @@
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { useSettings } from '../../hooks/use-settings';
 import { Tatami } from '../../ui/art/tatami';
 import { TakingCard } from '../../ui/cards/taking-card';
 import { Icon } from '../../ui/controls/icon';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Panel, panelSurface } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { radii, spacing } from '../../ui/theme';
@@ -18,12 +20,13 @@ const STEP_NAMES = ['look', 'recall', 'check'] as const;
 export function InstructionsPanel() {
   const { t } = useTranslation('flashcards');
   const [{ noVoicingMarks }] = useSettings();
+  const { isWide, isNarrowForText } = useLayout();
   return (
     <Panel>
-      <Tatami style={styles.example}>
-        <TakingCard poem={EXAMPLE_POEM} width={80} noVoicingMarks={noVoicingMarks} />
+      <Tatami style={[styles.example, isNarrowForText && styles.stackedExample]}>
+        <TakingCard poem={EXAMPLE_POEM} width={isWide ? 120 : 80} noVoicingMarks={noVoicingMarks} />
         <View aria-hidden>
-          <Icon glyph={ArrowRightIcon} size={18} />
+          <Icon glyph={isNarrowForText ? ArrowDownIcon : ArrowRightIcon} size={18} />
         </View>
         <View style={styles.answer}>
           <PoemOpening poem={EXAMPLE_POEM} />
@@ -56,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     overflow: 'hidden',
   },
+  stackedExample: { flexDirection: 'column', flexWrap: 'nowrap', gap: spacing.xs },
   answer: { ...panelSurface, maxWidth: '100%', padding: spacing.sm },
   steps: { gap: 2 },
   step: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },

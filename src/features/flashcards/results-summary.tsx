@@ -12,10 +12,14 @@ import { spacing } from '../../ui/theme';
 
 const TIME_SIZE_RATIO = 0.21;
 
+function getIllustrationSize(layout: ReturnType<typeof useLayout>): number {
+  if (layout.isShort || layout.isNarrowForText) return 140;
+  return layout.isTablet ? 230 : 156;
+}
+
 export function ResultsSummary({ heading, result }: { heading: string; result: FlashcardResult }) {
   const { t } = useTranslation('flashcards');
-  const { isShort, isNarrowForText } = useLayout();
-  const size = isShort || isNarrowForText ? 140 : 156;
+  const size = getIllustrationSize(useLayout());
   const cardCount = result.poemNumbers.length;
   const recalledCount = cardCount - result.missedPoemNumbers.length;
   const seconds = formatSeconds(result.totalTimeMs);

@@ -6,6 +6,7 @@ import type { MasterySummary } from '../../db/progress-summary';
 import { countRemainingPoems, TITLES, type Title } from '../../domain/study/titles';
 import { Button } from '../../ui/controls/button';
 import { Tag } from '../../ui/indicators/tag';
+import { useLayout } from '../../ui/layout/use-layout';
 import { TitleSeal } from '../../ui/results/seal';
 import { Sheet } from '../../ui/screen/sheet';
 import { Text } from '../../ui/text/text';
@@ -14,6 +15,7 @@ import { getTitleKind } from './title-kind';
 
 function TitleRow({ title, summary }: { title: Title; summary: MasterySummary }) {
   const { t } = useTranslation(['progress', 'poem']);
+  const { isNarrowForText } = useLayout();
   const isEarned = summary.earnedTitleIds.includes(title.id);
   const name = t(`poem:titles.${title.id}`);
   const requirement = t(`titles.requirements.${getTitleKind(title)}`, {
@@ -24,6 +26,7 @@ function TitleRow({ title, summary }: { title: Title; summary: MasterySummary })
     : t('titles.remaining', {
         poemCount: countRemainingPoems(title, POEMS, summary.progressByPoem),
       });
+  const statusTag = <Tag label={status} tone={isEarned ? 'accent' : 'secondary'} />;
 
   return (
     <View
@@ -34,15 +37,16 @@ function TitleRow({ title, summary }: { title: Title; summary: MasterySummary })
     >
       <TitleSeal titleId={title.id} isEarned={isEarned} size={44} />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
+        <View style={styles.wrappingRow}>
           <Text variant="heading" size={17}>
             {name}
           </Text>
-          <Tag label={status} tone={isEarned ? 'accent' : 'secondary'} />
+          {!isNarrowForText && statusTag}
         </View>
         <Text variant="caption" color="textSecondary">
           {requirement}
         </Text>
+        {isNarrowForText && <View style={styles.wrappingRow}>{statusTag}</View>}
       </View>
     </View>
   );
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
   list: { gap: spacing.md, paddingHorizontal: spacing.xxs, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  nameRow: {
+  wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -17,11 +17,11 @@ export const settings = {
   },
   noVoicingMarks: {
     title: 'No voicing marks on taking cards',
-    subtitle: 'わがころも → わかころも',
+    subtitle: 'かぐやま → かくやま',
   },
   textSize: {
     title: 'Text size',
-    standard: 'Standard',
+    standard: 'Normal',
     large: 'Large',
     largest: 'Largest',
     sample: 'Sample',

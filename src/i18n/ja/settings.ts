@@ -9,7 +9,7 @@ export const settings: Japanese<typeof english> = {
     option: '{{answerCount}}問',
   },
   seasonalDecor: { title: 'お正月かざり', subtitle: '12月15日〜1月15日のホーム' },
-  noVoicingMarks: { title: '取り札を濁点なしにする', subtitle: 'わがころも → わかころも' },
+  noVoicingMarks: { title: '取り札を濁点なしにする', subtitle: 'かぐやま → かくやま' },
   textSize: {
     title: '文字の大きさ',
     standard: '標準',
