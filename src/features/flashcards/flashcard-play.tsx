@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
 import { Tatami, TatamiEdge } from '../../ui/art/tatami';
-import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
@@ -16,6 +15,7 @@ import { PauseSheet } from './pause-sheet';
 import { PlayHeader } from './play-header';
 import { PreviousAnswer } from './previous-answer';
 import { useFlashcardRun } from './use-flashcard-run';
+import { usePlayMetrics } from './use-play-metrics';
 
 interface FlashcardPlayProps {
   initialRun: FlashcardRun;
@@ -25,7 +25,7 @@ interface FlashcardPlayProps {
 
 export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayProps) {
   const { t } = useTranslation('flashcards');
-  const { isWide } = useLayout();
+  const { isSideBySide } = usePlayMetrics();
   const insets = useSafeAreaInsets();
   const { run, stopwatch, isPaused, setIsPaused, submitAnswer } = useFlashcardRun(
     initialRun,
@@ -35,7 +35,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
   usePreventRemove(true, pauseRun);
 
   const instruction = (
-    <Text variant={isWide ? 'heading' : 'label'} align="center" maxScale={1.3}>
+    <Text variant={isSideBySide ? 'heading' : 'label'} align="center" maxScale={1.3}>
       {t('play.instruction')}
     </Text>
   );
@@ -46,13 +46,14 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
     <Screen
       tone="indigo"
       contentWidth="full"
-      coversBottomInset={isWide}
+      coversBottomInset={isSideBySide}
       header={<PlayHeader run={run} stopwatch={stopwatch} onPause={pauseRun} />}
-      footer={!isWide && answerButtons}
+      footer={!isSideBySide && answerButtons}
     >
       <Tatami style={styles.mat}>
-        {isWide ? (
+        {isSideBySide ? (
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.wideContent, { paddingBottom: insets.bottom }]}
           >
@@ -77,7 +78,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
           </ScrollView>
         )}
       </Tatami>
-      {!isWide && <TatamiEdge />}
+      {!isSideBySide && <TatamiEdge />}
       {isPaused && (
         <PauseSheet
           poemNumber={getCurrentPoemNumber(run)}

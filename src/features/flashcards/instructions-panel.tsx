@@ -15,16 +15,22 @@ import { radii, spacing } from '../../ui/theme';
 import { PoemOpening } from './poem-opening';
 
 const EXAMPLE_POEM = getPoem(17);
+/** A fraction of the window's height. */
+const WIDE_CARD_WIDTH_RATIO = 0.18;
 const STEP_NAMES = ['look', 'recall', 'check'] as const;
 
 export function InstructionsPanel() {
   const { t } = useTranslation('flashcards');
   const [{ noVoicingMarks }] = useSettings();
-  const { isWide, isNarrowForText } = useLayout();
+  const { height, isWide, isNarrowForText } = useLayout();
   return (
     <Panel>
       <Tatami style={[styles.example, isNarrowForText && styles.stackedExample]}>
-        <TakingCard poem={EXAMPLE_POEM} width={isWide ? 120 : 80} noVoicingMarks={noVoicingMarks} />
+        <TakingCard
+          poem={EXAMPLE_POEM}
+          width={isWide ? height * WIDE_CARD_WIDTH_RATIO : 80}
+          noVoicingMarks={noVoicingMarks}
+        />
         <View aria-hidden>
           <Icon glyph={isNarrowForText ? ArrowDownIcon : ArrowRightIcon} size={18} />
         </View>

@@ -36,7 +36,7 @@ export function PreviousAnswer({ run }: { run: FlashcardRun }) {
 const styles = StyleSheet.create({
   pill: {
     ...panelSurface,
-    minWidth: 264,
+    minWidth: '76%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ const HEADER_BAR_HEIGHT = 56 + TATAMI_EDGE_HEIGHT;
 const FOOTER_HEIGHT = 76 + TATAMI_EDGE_HEIGHT;
 const INSTRUCTION_HEIGHT = 28;
 const PREVIOUS_ANSWER_HEIGHT = 52;
-const MIN_CARD_WIDTH = 130;
+const MIN_CARD_WIDTH = 110;
 const MAX_CARD_WIDTH = 360;
 const MAX_CARD_WIDTH_FRACTION = 0.7;
 
@@ -21,22 +21,24 @@ export function usePlayMetrics() {
   const { width, height, isWide, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
+  const isSideBySide = isWide || width > height;
   const timerRowHeight = isShort ? 46 : 88;
   const previousAnswerHeight = PREVIOUS_ANSWER_HEIGHT * textScale;
 
   const headerHeight = insets.top + HEADER_BAR_HEIGHT + timerRowHeight;
-  const controlsHeight = isWide
+  const controlsHeight = isSideBySide
     ? 0
     : INSTRUCTION_HEIGHT * textScale + previousAnswerHeight + FOOTER_HEIGHT;
   const marginHeight = STACK_DEPTH + (isShort ? spacing.xl : 2 * spacing.xl);
   const maxCardHeight = height - headerHeight - controlsHeight - marginHeight - insets.bottom;
   const fittedWidth = Math.min(
     MAX_CARD_WIDTH,
-    (isWide ? width / 2 : width) * MAX_CARD_WIDTH_FRACTION,
+    (isSideBySide ? width / 2 : width) * MAX_CARD_WIDTH_FRACTION,
     maxCardHeight / getCardHeight(1),
   );
 
   return {
+    isSideBySide,
     timerRowHeight,
     previousAnswerHeight,
     cardWidth: Math.max(MIN_CARD_WIDTH, Math.floor(fittedWidth)),
