@@ -36,7 +36,7 @@ test('a whole match against the fawn counts as a win', async ({ page }) => {
   await playGameToEnd(page);
 
   await expect(getVisibleText(page, 'You won!')).toBeVisible();
-  await expect(getVisibleText(page, 'So far: Won 1 Lost 0')).toBeVisible();
+  await expect(getVisibleText(page, 'So far: Won 1, Lost 0')).toBeVisible();
 });
 
 test('a whole drill leads to a drill of its 8 hardest cards', async ({ page }) => {

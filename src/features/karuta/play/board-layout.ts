@@ -11,6 +11,7 @@ export const PANEL_GAP = spacing.xs;
 const COMPACT_BAR_HEIGHT = 52;
 const EDGE_HEIGHT = TEXTURE_SIZES['tatami-edge'].height;
 const MAX_COLUMN_COUNT = 4;
+const MAX_CARD_WIDTH = 230;
 const FOLD_GUTTER = 22;
 const COMPACT_GUTTER = 6;
 const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
@@ -53,6 +54,7 @@ function layOutField(fieldSize: number, area: WindowLayout, maxHeight: number): 
   const spacingWidth = 2 * spacing.xs + (sizingColumnCount - 1) * columnGap;
   const spacingHeight = FIELD_PADDING.top + FIELD_PADDING.bottom + (rowCount - 1) * rowGap;
   const fittingWidth = Math.min(
+    MAX_CARD_WIDTH,
     (area.width - spacingWidth) / sizingColumnCount,
     (maxHeight - spacingHeight) / rowCount / getCardHeight(1),
   );

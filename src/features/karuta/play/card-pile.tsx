@@ -1,12 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createRange } from '../../../domain/arrays';
+import { useLanguage } from '../../../i18n/use-language';
 import { CardBack } from '../../../ui/cards/card-back';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { colors, type ColorName } from '../../../ui/theme';
-import { ScoreQuantity } from '../score-quantity';
 
 const MIN_CARD_OFFSET = 5;
 const MAX_CARD_OFFSET = 17;
@@ -51,12 +53,14 @@ interface CardCountProps {
 }
 
 export function CardCount({ label, cardCount, size, color }: CardCountProps) {
+  const { t } = useTranslation('karuta');
+  const counterWord = useLanguage() === 'ja' ? t('units.cards') : undefined;
   return (
     <View accessible aria-label={`${label}: ${cardCount}`} role="group" style={styles.count}>
       <Text variant="label" maxScale={1.15}>
         {label}
       </Text>
-      <ScoreQuantity value={cardCount} unit="cards" size={size / useTextScale()} color={color} />
+      <Quantity value={cardCount} unit={counterWord} size={size / useTextScale()} color={color} />
     </View>
   );
 }

@@ -46,12 +46,9 @@ function SoloTally({ layout: { width, tallyHeight } }: { layout: CompactLayout }
 
 export function SoloBoard({ layout }: { layout: CompactLayout }) {
   const { width, upperHeight, stripHeight, tallyHeight, isSmallest } = layout;
-  const panelsHeight = stripHeight + PANEL_GAP + (isSmallest ? 0 : tallyHeight);
-  const scene = layOutScene({
-    height: upperHeight - panelsHeight,
-    centerX: width * 0.29,
-    maxCharacterHeight: width * 0.62,
-  });
+  const height = upperHeight - stripHeight - PANEL_GAP - (isSmallest ? 0 : tallyHeight);
+  const maxCharacterHeight = Math.min(height, width * 0.62);
+  const scene = layOutScene({ height, centerX: width * 0.29, maxCharacterHeight });
 
   return (
     <CompactBoard

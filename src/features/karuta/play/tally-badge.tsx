@@ -26,7 +26,7 @@ export function TallyBadge() {
   const backgroundColor = hasLostCard ? colors.secondary : colors.primary;
   return (
     <AnimatedView key={takes.length} style={[styles.badge, { backgroundColor }, animation]}>
-      <Text variant="label" maxScale={1} color="onPrimary">
+      <Text variant="label" size={13} maxScale={1} color="onPrimary">
         {hasLostCard ? t('play.cardPenalty') : t('play.streak', { takeCount })}
       </Text>
     </AnimatedView>
@@ -36,9 +36,9 @@ export function TallyBadge() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -10,
-    left: -4,
-    paddingHorizontal: 10,
+    top: -13,
+    left: -10,
+    paddingHorizontal: 8,
     paddingVertical: 2,
     borderRadius: radii.round,
     borderWidth: 1.5,

@@ -21,7 +21,7 @@ function SideScore({ name, score, color }: { name: string; score: number; color:
       <Text variant="label" size={13} maxScale={1} color="textSecondary">
         {name}
       </Text>
-      <Text variant="score" size={useSummaryWidth() * 0.13} maxScale={1} color={color}>
+      <Text variant="score" size={useSummaryWidth() * 0.12} maxScale={1} color={color}>
         {score}
       </Text>
     </View>

@@ -9,13 +9,14 @@ import {
   type Take,
 } from '../../../domain/karuta/takes';
 import { Icon } from '../../../ui/controls/icon';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { colors, spacing } from '../../../ui/theme';
 import { describeTake, formatScore } from '../score-format';
 
-const PLOT_HEIGHT = 72;
+const PLOT_HEIGHTS = { compact: 72, wide: 140 };
 const AXIS_STEP_MS = 2000;
 const AXIS_FRACTIONS = [0, 0.5, 1];
 const AXIS_WIDTH = 32;
@@ -37,6 +38,7 @@ function ChartSymbol({ kind, barHeight }: { kind: SymbolKind; barHeight: number 
 
 export function TakeChart({ takes }: { takes: readonly Take[] }) {
   const { t } = useTranslation('karuta');
+  const plotHeight = PLOT_HEIGHTS[useLayout().isWide ? 'wide' : 'compact'];
   const averageMs = calculateAverageResponseMs(takes);
   const sortedTakes = sortSlowestTakes(takes);
   const slowTakes = sortedTakes
@@ -76,10 +78,10 @@ export function TakeChart({ takes }: { takes: readonly Take[] }) {
         accessible
         role="img"
         aria-label={takes.map((take) => describeTake(take, t)).join(', ')}
-        style={styles.plot}
+        style={[styles.plot, { height: plotHeight }]}
       >
         {AXIS_FRACTIONS.map((fraction) => (
-          <View key={fraction} style={[styles.gridLine, { bottom: fraction * PLOT_HEIGHT }]}>
+          <View key={fraction} style={[styles.gridLine, { bottom: fraction * plotHeight }]}>
             <Text variant="micro" maxScale={1} color="textSecondary" style={styles.axisLabel}>
               {t('quantity', { value: (fraction * axisMs) / 1000, unit: t('units.seconds') })}
             </Text>
@@ -101,7 +103,7 @@ export function TakeChart({ takes }: { takes: readonly Take[] }) {
             )}
             <ChartSymbol
               kind={getSymbolKind(take)}
-              barHeight={Math.max(MIN_BAR_HEIGHT, (PLOT_HEIGHT * take.responseTimeMs) / axisMs)}
+              barHeight={Math.max(MIN_BAR_HEIGHT, (plotHeight * take.responseTimeMs) / axisMs)}
             />
           </View>
         ))}
@@ -132,7 +134,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.xs,
   },
   plot: {
-    height: PLOT_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     marginTop: spacing.xxs,

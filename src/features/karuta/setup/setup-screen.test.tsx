@@ -18,7 +18,7 @@ describe('the hub', () => {
     await renderApp({ url: '/karuta', scenarios: ['karutaResults'] });
 
     expect(screen.getByRole('button', { name: 'Solo Take, 2,050 pts' })).toBeOnTheScreen();
-    expect(screen.getByText('Won 1 Lost 1')).toBeOnTheScreen();
+    expect(screen.getByText('Won 1, Lost 1')).toBeOnTheScreen();
   });
 
   test('shows no record of another field size', async () => {
