@@ -36,9 +36,9 @@ function WideLayout({ actor }: { actor: ReciterActor }) {
   return (
     <View style={[styles.halves, { paddingBottom }]}>
       <Waves />
-      <View style={styles.half}>
+      <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.grow}>
         <RecitedPoem actor={actor} />
-      </View>
+      </ScrollView>
       <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.wideControls}>
         {!isShort && (
           <View style={styles.wideArt}>

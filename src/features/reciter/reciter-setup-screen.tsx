@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RULES } from '../../content/images';
 import { readReciterSession, replaceReciterSession } from '../../db/reciter-sessions';
 import { isNewReciterSessionLocked } from '../../domain/locks';
 import { RECITER_OPTIONS } from '../../domain/reciter/options';
@@ -16,6 +17,7 @@ import { useSettingsSection } from '../../hooks/use-settings';
 import { useToday } from '../../hooks/use-today';
 import { useTransaction } from '../../hooks/use-transaction';
 import { useServices } from '../../services/services';
+import { Illustration } from '../../ui/art/illustration';
 import { CardSetRow } from '../../ui/card-sets/card-set-row';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
@@ -62,6 +64,14 @@ export function ReciterSetupScreen() {
   }
 
   const banner = <SetupBanner session={session} />;
+  const cardSetPanel = (
+    <>
+      <ListPanel>
+        <CardSetRow activity="reciter" {...selection} />
+      </ListPanel>
+      {isSetEmpty && <Notice title={t('setup.emptyTitle')} message={t('setup.emptyMessage')} />}
+    </>
+  );
   const limitNotice = !isUnlocked && (
     <Notice
       title={t(isLocked ? 'setup.usedTitle' : 'setup.freeTitle')}
@@ -100,22 +110,22 @@ export function ReciterSetupScreen() {
         start={
           <>
             {!isBannerInHeader && banner}
-            <ListPanel>
-              <CardSetRow activity="reciter" {...selection} />
-            </ListPanel>
-            {isSetEmpty && (
-              <Notice title={t('setup.emptyTitle')} message={t('setup.emptyMessage')} />
+            {isWide && !isShort && (
+              <Illustration source={RULES['scattered-play']} style={styles.diagram} />
             )}
-            {isWide && limitNotice}
+            {isWide ? limitNotice : cardSetPanel}
           </>
         }
         end={
-          <ListPanel>
-            <OptionRows options={options} onChange={updateOptions} />
-          </ListPanel>
+          <>
+            {isWide && cardSetPanel}
+            <ListPanel>
+              <OptionRows options={options} onChange={updateOptions} />
+            </ListPanel>
+            {!isWide && limitNotice}
+          </>
         }
       />
-      {!isWide && limitNotice}
       {openSheet === 'limit' && <LimitSheet canResume={canResume} onClose={closeSheet} />}
       {openSheet === 'discard' && <DiscardSheet onConfirm={startSession} onClose={closeSheet} />}
     </Screen>
@@ -123,5 +133,6 @@ export function ReciterSetupScreen() {
 }
 
 const styles = StyleSheet.create({
+  diagram: { width: '100%', aspectRatio: 4 / 3 },
   headerBanner: { paddingBottom: spacing.sm },
 });
