@@ -142,5 +142,5 @@ const styles = StyleSheet.create({
   },
   fullLine: { width: '100%' },
   iconLabel: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  level: { flexGrow: 1, minHeight: 18, justifyContent: 'flex-end' },
+  level: { flexGrow: 1, minHeight: spacing.lg, justifyContent: 'flex-end' },
 });
