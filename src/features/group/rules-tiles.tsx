@@ -94,9 +94,9 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.xs },
   tileRow: { flexDirection: 'row' },
   tile: { ...panelSurface, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  rowTile: { flex: 1, paddingHorizontal: spacing.xxs },
+  rowTile: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xxs },
   stackedTile: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  wideTile: { paddingVertical: spacing.xl },
+  wideTile: { minHeight: 220 },
   icon: { minWidth: 72, alignItems: 'center' },
   texts: { flexShrink: 1, maxWidth: '100%' },
 });

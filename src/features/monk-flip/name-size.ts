@@ -10,7 +10,7 @@ const GLYPH_WIDTHS = [
 ];
 const EMOJI_WIDTH_EM = 1.3;
 
-export function estimateNameWidthEm(name: string): number {
+function estimateNameWidthEm(name: string): number {
   return [...splitGraphemes(name)]
     .map((grapheme) => GLYPH_WIDTHS.find(({ pattern }) => pattern.test(grapheme)))
     .reduce((totalEm, glyph) => totalEm + (glyph?.widthEm ?? EMOJI_WIDTH_EM), 0);

@@ -19,8 +19,8 @@ export const rules: Japanese<typeof english> = {
   },
   monkFlip: {
     flip: {
-      title: '順番に 1枚ずつめくる',
-      body: '100枚の絵札を ふせて積みます。\n字が読めなくても あそべます。',
+      title: '1枚ずつ めくる',
+      body: '100枚の絵札を ふせて積み、\n順番に めくります。\n字が読めなくても あそべます。',
       diagram: '4人が 山札と場をかこんでいる図',
     },
     move: { title: '出た絵で 札がうごく', body: '「場」は、まんなかの札おき場です。' },

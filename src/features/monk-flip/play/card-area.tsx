@@ -12,6 +12,7 @@ import { PILE_WIDTH } from './pile';
 /** The area on a typical phone, which applies until the first layout. */
 const INITIAL_SIZE = { width: 358, height: 300 };
 const DECK_WIDTH_RATIO = 0.38;
+const GAP_WIDTH_RATIO = 0.055;
 const BUTTON_LABEL_WIDTH = 56;
 const BUTTON_PADDING_WIDTH = 34;
 /** The height of the button and the deck count, and its growth per unit of text scale. */
@@ -31,7 +32,7 @@ export function CardArea({ game, revealedGame, pile, isDeckEnabled, onDeckPress 
   const [{ width, height }, setSize] = useState(INITIAL_SIZE);
   const textScale = useTextScale();
   const controlsHeight = DECK_CONTROLS_HEIGHT.fixed + DECK_CONTROLS_HEIGHT.scaled * textScale;
-  const sharedWidth = width - spacing.md - (pile ? PILE_WIDTH : 0);
+  const sharedWidth = width * (1 - GAP_WIDTH_RATIO) - (pile ? PILE_WIDTH : 0);
   const deckWidth = Math.max(
     sharedWidth * DECK_WIDTH_RATIO,
     BUTTON_PADDING_WIDTH + BUTTON_LABEL_WIDTH * textScale,

@@ -104,7 +104,7 @@ export function Deck({ cardCount, ...controlsProps }: DeckControlsProps & { card
         {...controlsProps}
         edgeCount={Math.ceil((MAX_EDGE_COUNT * cardCount) / POEM_COUNT)}
       />
-      <Text variant="label" align="center" style={styles.count}>
+      <Text variant="label" size={13} maxScale={1.3} align="center" style={styles.count}>
         {t('play.deckCount', { deckCount: cardCount })}
       </Text>
     </View>

@@ -11,6 +11,7 @@ import { useServices } from '../../../services/services';
 import { TatamiEdge } from '../../../ui/art/tatami';
 import { Button } from '../../../ui/controls/button';
 import { ButtonRow } from '../../../ui/controls/button-row';
+import { Columns } from '../../../ui/layout/columns';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { CloseButton, Header } from '../../../ui/screen/header';
 import { Screen } from '../../../ui/screen/screen';
@@ -22,7 +23,7 @@ import { WinnerBanner } from './winner-banner';
 
 export function RankingScreen({ game }: { game: MonkFlipGame }) {
   const { t } = useTranslation('monkFlip');
-  const { isNarrowForText } = useLayout();
+  const { isWide, isNarrowForText } = useLayout();
   const { random } = useServices();
   const runTransaction = useTransaction();
   const ranking = rankPlayers(
@@ -46,28 +47,9 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
       onPress={() => router.replace('/monk-flip')}
     />
   );
-
-  return (
-    <Screen
-      tone="indigo"
-      contentWidth="narrow"
-      header={
-        <Header title={t('ranking.title')} leading={<CloseButton />}>
-          <WinnerBanner winners={winners} isDraw={winners.length === ranking.length} />
-          <TatamiEdge />
-        </Header>
-      }
-      footer={
-        <ButtonRow>
-          {!isNarrowForText && setupButton}
-          <Button
-            label={t('ranking.playAgain')}
-            icon={ArrowCounterClockwiseIcon}
-            onPress={restartGame}
-          />
-        </ButtonRow>
-      }
-    >
+  const banner = <WinnerBanner winners={winners} isDraw={winners.length === ranking.length} />;
+  const list = (
+    <>
       <ListPanel style={styles.list}>
         {ranking.map((entry) => (
           <RankingRow key={entry.profile.playerIndex} {...entry} />
@@ -79,6 +61,30 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
         </Text>
       )}
       {isNarrowForText && setupButton}
+    </>
+  );
+
+  return (
+    <Screen
+      tone="indigo"
+      header={
+        <Header title={t('ranking.title')} leading={<CloseButton />}>
+          {!isWide && banner}
+          <TatamiEdge />
+        </Header>
+      }
+      footer={
+        <ButtonRow>
+          {!isNarrowForText && setupButton}
+          <Button
+            label={t('ranking.playAgain')}
+            icon={isNarrowForText ? undefined : ArrowCounterClockwiseIcon}
+            onPress={restartGame}
+          />
+        </ButtonRow>
+      }
+    >
+      {isWide ? <Columns start={banner} end={list} /> : list}
     </Screen>
   );
 }

@@ -27,9 +27,19 @@ export function UnfinishedGamePanel({
       <Decoration name="tile-monk-flip" width={68} height={52} />
       <View accessible style={styles.texts}>
         <Text variant="bodyBold">{t('setup.unfinished')}</Text>
-        <Text isUserText variant="caption" color="textSecondary">
-          {[t('play.deckCount', { deckCount: game.deck.length }), ...names].join(' · ')}
-        </Text>
+        <View style={styles.details}>
+          {[t('play.deckCount', { deckCount: game.deck.length }), ...names].map((detail, index) => (
+            <Text
+              key={index}
+              isUserText
+              variant="caption"
+              color="textSecondary"
+              style={styles.detail}
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -46,4 +56,6 @@ export function UnfinishedGamePanel({
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  detail: { maxWidth: '100%' },
 });
