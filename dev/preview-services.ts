@@ -39,6 +39,8 @@ export async function createPreviewServices(): Promise<Services> {
   const sqlJs = await initSqlJs({ locateFile: () => wasmAsset.uri });
   const clock = startTime ? createClockStartingAt(new Date(startTime)) : systemClock;
   const services = createFakeServices(sqlJs, clock, seed);
+  // The fake forgets a grant on reload, which would turn a stored reminder off.
+  services.reminder.permission = 'granted';
 
   const storedBase64 = localStorage.getItem(STORAGE_KEY);
   if (scenarioNames) {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
 import { Tatami, TatamiEdge } from '../../ui/art/tatami';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
@@ -26,6 +27,7 @@ interface FlashcardPlayProps {
 export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayProps) {
   const { t } = useTranslation('flashcards');
   const { isSideBySide } = usePlayMetrics();
+  const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const { run, stopwatch, isPaused, setIsPaused, submitAnswer } = useFlashcardRun(
     initialRun,
@@ -52,20 +54,21 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
     >
       <Tatami style={styles.mat}>
         {isSideBySide ? (
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.wideContent, { paddingBottom: insets.bottom }]}
-          >
-            <View style={styles.half}>{cardStack}</View>
-            <View style={styles.half}>
-              <Panel style={styles.controls}>
-                {instruction}
+          <View style={styles.halves}>
+            <View style={styles.cardHalf}>{cardStack}</View>
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              style={styles.controlsHalf}
+              contentContainerStyle={[styles.controlsContent, { paddingBottom: insets.bottom }]}
+            >
+              <Panel style={[styles.controls, isShort && styles.shortControls]}>
+                {!isShort && instruction}
                 <PreviousAnswer run={run} />
                 {answerButtons}
               </Panel>
-            </View>
-          </ScrollView>
+            </ScrollView>
+          </View>
         ) : (
           <ScrollView
             tabIndex={0}
@@ -93,12 +96,15 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
 const styles = StyleSheet.create({
   mat: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.sm },
-  wideContent: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  half: {
-    flex: 1,
+  halves: { flex: 1, flexDirection: 'row' },
+  cardHalf: { flex: 1, justifyContent: 'center' },
+  controlsHalf: { flex: 1, minWidth: 340 },
+  controlsContent: {
+    flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
   },
   controls: { width: '100%', maxWidth: 440, gap: spacing.lg, backgroundColor: colors.background },
+  shortControls: { gap: spacing.xs, padding: spacing.xs },
 });

@@ -4,21 +4,19 @@ import { Platform, Pressable } from 'react-native';
 
 import { NativeTimePicker } from './native-time-picker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 const MINUTE_MS = 60_000;
 
-async function advancePickerTime(durationMs: number) {
+async function openPicker() {
   const control = screen.getByLabelText('Time');
-  if (Platform.OS === 'ios') {
-    await fireEvent(control, 'change', {
-      nativeEvent: { timestamp: control.props.date + durationMs },
-    });
-    return;
-  }
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(({ value, onValueChange }) => {
-    const timestamp = value.getTime() + durationMs;
-    onValueChange?.({ nativeEvent: { timestamp, utcOffset: 0 } }, new Date(timestamp));
-  });
+  if (Platform.OS === 'ios') return control.props;
   await fireEvent.press(control);
+  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
 }
 
 test('the picker starts at the given time and reports the selection as HH:mm', async () => {
@@ -32,6 +30,7 @@ test('the picker starts at the given time and reports the selection as HH:mm', a
       renderButton={(openDialog) => <Pressable aria-label="Time" onPress={openDialog} />}
     />,
   );
-  await advancePickerTime(35 * MINUTE_MS);
+  const picker = await openPicker();
+  picker?.onValueChange({}, new Date(picker.value.getTime() + 35 * MINUTE_MS));
   expect(onSelect.mock.calls).toEqual([['07:05']]);
 });
