@@ -1,4 +1,3 @@
-/** Truncates to tenths of a second, as a stopwatch does. */
 export function formatSeconds(durationMs: number): string {
-  return (Math.floor(durationMs / 100) / 10).toFixed(1);
+  return (durationMs / 1000).toFixed(1);
 }
