@@ -35,7 +35,7 @@ export function PoemSelector({
 }: PoemSelectorProps) {
   const { t } = useTranslation('cardSets');
   const { haptics } = useServices();
-  const { isWide, isTablet } = useLayout();
+  const { isWide, isTablet, isNarrowForText } = useLayout();
   const [previewedNumber, setPreviewedNumber] = useState(poemNumbers.at(0) ?? 1);
   const deferredNumber = useDeferredValue(previewedNumber);
   const rangesTextBeforeDrag = useRef(rangesText);
@@ -77,7 +77,11 @@ export function PoemSelector({
       end={
         <>
           <View style={styles.toolbar}>
-            <Text variant="caption" color="textSecondary" style={styles.hint}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              style={[styles.hint, isNarrowForText && styles.fullRow]}
+            >
               {t('editor.dragHint')}
             </Text>
             <TextButton
@@ -106,8 +110,11 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     marginTop: -spacing.xxs,
     marginBottom: -spacing.xs,
   },
-  hint: { flex: 1, paddingLeft: spacing.xxs },
+  fullRow: { flexBasis: '100%' },
+  hint: { flexGrow: 1, flexBasis: 0, paddingLeft: spacing.xxs },
 });

@@ -10,12 +10,15 @@ import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { LockBadge } from '../../ui/indicators/lock-badge';
 import { Columns } from '../../ui/layout/columns';
+import { useLayout } from '../../ui/layout/use-layout';
 import { panelSurface } from '../../ui/surfaces/panel';
 import { SectionHeader } from '../../ui/text/section-header';
 import { colors, radii, spacing } from '../../ui/theme';
 import type { PickerListProps, PickerOption } from './picker-option';
 import { SelectionMark } from './selection-mark';
 
+const ICON_SIZES = { picture: 50, numeral: 34 };
+const TABLET_ICON_SIZES = { picture: 92, numeral: 52 };
 const MIN_ROW_TILE_WIDTH = 160;
 const MIN_TILE_WIDTHS = {
   ja: { numbered: 52, color: 52, syllable: 50 },
@@ -29,6 +32,7 @@ function isRowTile({ kind }: CardSet): boolean {
 function PresetTile({ cardSet, option }: { cardSet: CardSet; option: PickerOption }) {
   const { t } = useTranslation('cardSets');
   const { label, countText, isSelected, isLocked, onPress } = option;
+  const iconSizes = useLayout().isTablet ? TABLET_ICON_SIZES : ICON_SIZES;
   const detail =
     cardSet.kind === 'numbered' ? t('picker.range', getCourseBounds(cardSet)) : countText;
 
@@ -40,7 +44,10 @@ function PresetTile({ cardSet, option }: { cardSet: CardSet; option: PickerOptio
       onPress={onPress}
       style={[styles.tile, isRowTile(cardSet) && styles.rowTile, isSelected && styles.selectedTile]}
     >
-      <CardSetIcon cardSet={cardSet} size={cardSet.kind === 'syllable' ? 34 : 50} />
+      <CardSetIcon
+        cardSet={cardSet}
+        size={cardSet.kind === 'syllable' ? iconSizes.numeral : iconSizes.picture}
+      />
       <CardSetCaption
         cardSet={cardSet}
         details={[detail]}

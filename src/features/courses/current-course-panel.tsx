@@ -60,7 +60,7 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
       </View>
       <Button
         label={newCount > 0 ? t('learnNext', { count: newCount }) : t('practice')}
-        trailingIcon={CaretRightIcon}
+        trailingIcon={isNarrowForText ? undefined : CaretRightIcon}
         onPress={newCount > 0 ? openCourse : () => router.navigate(`/practice/${course.id}`)}
       />
     </Panel>

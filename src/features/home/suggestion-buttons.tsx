@@ -6,6 +6,7 @@ import { DEFAULT_CARD_SET_ID } from '../../domain/card-sets';
 import type { Suggestion } from '../../domain/home/suggestion';
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
+import { useLayout } from '../../ui/layout/use-layout';
 
 function getSuggestionRoute(suggestion: Suggestion): string {
   switch (suggestion.kind) {
@@ -24,6 +25,7 @@ function getSuggestionRoute(suggestion: Suggestion): string {
 
 export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
   const { t } = useTranslation('home');
+  const { isNarrowForText } = useLayout();
   const label =
     suggestion.kind === 'startCourse'
       ? t('actions.startCourse', { courseNumber: suggestion.course.courseNumber })
@@ -40,7 +42,7 @@ export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
       )}
       <Button
         label={label}
-        trailingIcon={CaretRightIcon}
+        trailingIcon={isNarrowForText ? undefined : CaretRightIcon}
         onPress={() => router.navigate(getSuggestionRoute(suggestion))}
       />
     </ButtonRow>

@@ -30,7 +30,7 @@ export const cardSets: Japanese<typeof english> = {
     defaultName: 'セット{{setNumber}}',
     numbers: '番号',
     numbersExample: '例：1〜15、20',
-    dragHint: '横になぞると まとめてえらべます',
+    dragHint: '横になぞって えらべます',
     selectAll: 'すべて',
     clear: 'クリア',
     selected: 'えらんだ札',

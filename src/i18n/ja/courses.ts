@@ -10,7 +10,7 @@ export const courses: Japanese<typeof english> = {
   memorizedAndLocked:
     'おぼえた歌 {{poemCount}}首中 {{memorizedCount}}首\n{{lockedCount}}首は 購入でひらきます',
   learnNext_other: 'つぎの{{count}}首をおぼえる',
-  practice: 'このコースを練習する',
+  practice: 'コースを練習する',
   review: {
     title: '復習',
     due_other: 'きょうは {{count}}首 あります',
