@@ -33,7 +33,7 @@ export function UnlockLayout({ hasNotice, hasRabbit, children }: UnlockLayoutPro
   const safeHeight = height - insets.top - insets.bottom;
   const offerHeight = (OFFER_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0)) * textScale;
   const artWidth = isSplit ? Math.min(PANE_MAX_WIDTH, safeWidth / 2 - spacing.xl) : safeWidth;
-  const artHeight = safeHeight - (isSplit ? 2 * spacing.xxl : offerHeight);
+  const artHeight = Math.max(0, safeHeight - (isSplit ? 2 * spacing.xxl : offerHeight));
   const fittedHeight = Math.min(artHeight, (artWidth - spacing.xl) / CARD_FAN_ASPECT_RATIO);
 
   return (
@@ -42,7 +42,7 @@ export function UnlockLayout({ hasNotice, hasRabbit, children }: UnlockLayoutPro
         <CloseButton />
       </View>
       <View style={[styles.panes, isSplit && styles.splitPanes, { paddingTop: insets.top }]}>
-        <View style={isSplit && styles.splitPane}>
+        <View style={isSplit ? styles.splitPane : [styles.art, { minHeight: artHeight }]}>
           {!isSplit && (
             <View style={[styles.sky, { top: -insets.top }]}>
               <Waves />
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   splitPane: { flex: 1, maxWidth: PANE_MAX_WIDTH },
+  art: { justifyContent: 'flex-end' },
   sky: {
     position: 'absolute',
     right: 0,
