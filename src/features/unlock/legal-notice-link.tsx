@@ -1,4 +1,3 @@
-import { ArrowSquareOutIcon } from 'phosphor-react-native/src/icons/ArrowSquareOut';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,12 +12,7 @@ export function LegalNoticeLink() {
   const { openUrl, failureMessage } = useWebLink(useServices().appInfo.legalNoticeUrl);
   return (
     <View style={failureMessage !== null && styles.withNotice}>
-      <TextButton
-        variant="subtle"
-        icon={ArrowSquareOutIcon}
-        label={t('legalNotice')}
-        onPress={openUrl}
-      />
+      <TextButton variant="subtle" label={t('legalNotice')} onPress={openUrl} />
       {failureMessage !== null && <Notice isAlert message={failureMessage} />}
     </View>
   );
