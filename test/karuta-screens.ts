@@ -52,7 +52,7 @@ export async function advanceToResponseTime(app: App, responseTimeMs: number): P
 
 /** Puts a finger on the card, and advances until the touch is scored. */
 export async function touchCard(poemNumber: number): Promise<void> {
-  await fireEvent(getFieldCard(poemNumber), 'touchStart');
+  await fireEvent(getFieldCard(poemNumber), 'touchStart', { timeStamp: performance.now() });
   await advanceTime(STEP_MS);
 }
 

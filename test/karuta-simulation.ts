@@ -75,10 +75,10 @@ export function startTestMachine({
     getGame,
     getOutcome: () => actor.getSnapshot().context.outcome,
     /** Touches the slot that lies `slotOffset` after that of the card being read. */
-    touchCard(slotOffset = 0) {
+    touchCard(slotOffset = 0, deliveryDelayMs = 0) {
       const { reading, rules } = getGame();
       const slotIndex = ((reading.slotIndex ?? 0) + slotOffset) % rules.fieldSize;
-      actor.send({ type: 'touch', slotIndex });
+      actor.send({ type: 'touch', slotIndex, deliveryDelayMs });
     },
     /** Advances to `elapsedMs` in the first reading. */
     advanceReadingTo(elapsedMs: number) {

@@ -65,6 +65,13 @@ describe('the response time', () => {
     expect(machine.getOutcome()).toMatchObject({ kind: 'take', responseTimeMs: 2400 });
   });
 
+  test('excludes the time that a touch waits for a busy JavaScript thread', () => {
+    const machine = startTestMachine();
+    advanceToResponseTime(machine, 1030);
+    machine.touchCard(0, 80);
+    expect(machine.getOutcome()).toMatchObject({ kind: 'take', responseTimeMs: 950 });
+  });
+
   test('is 0 for a take before the deciding syllables end', () => {
     const machine = startTestMachine({ mode: 'drill' });
     advanceToResponseTime(machine, -100);

@@ -24,7 +24,8 @@ interface GameContext extends GameInput {
 }
 
 type GameEvent =
-  | { type: 'touch'; slotIndex: number }
+  /** `deliveryDelayMs` is the time from touch-down until this event is sent. */
+  | { type: 'touch'; slotIndex: number; deliveryDelayMs: number }
   | { type: 'endReading'; outcome: Outcome }
   | { type: 'pause' }
   | { type: 'resume' };
@@ -123,11 +124,8 @@ export const gameMachine = setup({
           on: {
             touch: {
               actions: enqueueActions(({ context: { game, player }, event, enqueue }) => {
-                const outcome = resolveOutcome(
-                  game.reading,
-                  player.getElapsedMs(),
-                  event.slotIndex,
-                );
+                const touchTimeMs = player.getElapsedMs() - event.deliveryDelayMs;
+                const outcome = resolveOutcome(game.reading, touchTimeMs, event.slotIndex);
                 if (outcome) enqueue.raise({ type: 'endReading', outcome });
               }),
             },

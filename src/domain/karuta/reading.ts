@@ -101,8 +101,8 @@ export function resolveOutcome(
     const kind = isDeadReading(reading) ? 'pass' : 'opponentTake';
     return { kind, reading, touchedSlotIndex: null, responseTimeMs: deadlineMs - decidingTimeMs };
   }
-  const isLoading = elapsedMs === 0;
-  if (touchedSlotIndex === null || isLoading) return null;
+  const precedesSound = elapsedMs <= 0;
+  if (touchedSlotIndex === null || precedesSound) return null;
   return {
     kind: touchedSlotIndex === slotIndex ? 'take' : 'fault',
     reading,

@@ -7,7 +7,6 @@ export const MIN_POEM_COUNT = 2;
 const SOLO_CARD_COUNT = 25;
 const MAX_DEALT_CARD_COUNT = 20;
 
-export type FieldSize = (typeof FIELD_SIZES)[number];
 export type GameMode = 'solo' | 'match' | 'drill';
 
 export const KARUTA_SETTINGS = {

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { getPoem } from '../../../content/poems';
 import type { Outcome } from '../../../domain/karuta/reading';
 import { getModernReading } from '../../../domain/poem-text/phrases';
+import { useServices } from '../../../services/services';
 import { CardBack } from '../../../ui/cards/card-back';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { TakingCard } from '../../../ui/cards/taking-card';
@@ -56,6 +57,7 @@ const TouchableCard = memo(function TouchableCard({
   noVoicingMarks,
 }: SlotProps & { poemNumber: number }) {
   const actor = useGameActor();
+  const { clock } = useServices();
   const { hasHints } = useGameRules();
   const isTouchPress = useRef(false);
   const poem = getPoem(poemNumber);
@@ -65,12 +67,14 @@ const TouchableCard = memo(function TouchableCard({
       label={getModernReading(poem, 'lower')}
       accessibilityLanguage="ja-JP"
       accessibilityHint={hasHints ? poem.decidingUpper : undefined}
-      onTouchStart={() => {
+      onTouchStart={({ timeStamp }) => {
         isTouchPress.current = true;
-        actor.send({ type: 'touch', slotIndex });
+        // React Native stamps events with the clock of `performance.now()` on both platforms.
+        const deliveryDelayMs = clock.getMonotonicMs() - timeStamp;
+        actor.send({ type: 'touch', slotIndex, deliveryDelayMs });
       }}
       onPress={() => {
-        if (!isTouchPress.current) actor.send({ type: 'touch', slotIndex });
+        if (!isTouchPress.current) actor.send({ type: 'touch', slotIndex, deliveryDelayMs: 0 });
         isTouchPress.current = false;
       }}
     >
