@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
 import { splitLowerText, splitUpperKana } from '../../../domain/poem-text/deciding-syllables';
-import { getModernReading } from '../../../domain/poem-text/phrases';
+import { getPhrases } from '../../../domain/poem-text/phrases';
 import { useLanguage } from '../../../i18n/use-language';
 import { Character } from '../../../ui/art/character';
 import { DecidingText } from '../../../ui/poem/deciding-text';
@@ -48,9 +48,13 @@ export function LowerVersePanel({ poem }: { poem: Poem }) {
           {t('lowerVerse')}
         </Text>
         <DecidingText {...splitLowerText(poem)} fontSize={19} />
-        <Text variant="caption" size={14} color="textSecondary">
-          {getModernReading(poem, 'lower')}
-        </Text>
+        <View accessible style={styles.reading}>
+          {getPhrases(poem, 'modern', 'lower').map((phrase) => (
+            <Text key={phrase} variant="caption" size={14} color="textSecondary">
+              {phrase}
+            </Text>
+          ))}
+        </View>
         <Romanization poem={poem} verse="lower" />
       </View>
       <Divider />
@@ -62,6 +66,7 @@ export function LowerVersePanel({ poem }: { poem: Poem }) {
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, paddingVertical: spacing.sm },
   verse: { gap: 2 },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   tip: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rabbitFace: {
     width: 38,

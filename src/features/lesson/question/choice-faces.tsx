@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
+import { findNameBreakIndex } from '../../../domain/poem-text/author-name';
 import { findFirstDifferingKanaIndex } from '../../../domain/poem-text/taking-card-text';
 import { useSettings } from '../../../hooks/use-settings';
 import { useLanguage } from '../../../i18n/use-language';
@@ -18,6 +19,7 @@ import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
 /** Fractions of the card's width. */
 const UPPER_VERSE = { top: 0.07, width: 0.84, height: 1.21 };
+const MAX_SINGLE_LINE_NAME_LENGTH = 7;
 const AVATAR_SIZES = { compact: 80, wide: 104 };
 
 interface CardProps {
@@ -68,18 +70,25 @@ export function UpperVerseCard({
   );
 }
 
+function breakLongName(name: string): string {
+  if (name.length <= MAX_SINGLE_LINE_NAME_LENGTH) return name;
+  const breakIndex = findNameBreakIndex(name);
+  return `${name.slice(0, breakIndex)}\n${name.slice(breakIndex)}`;
+}
+
 export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
   const { isWide } = useLayout();
   const isJapanese = useLanguage() === 'ja';
+  const japaneseName = breakLongName(poem.author);
   return (
     <View style={[styles.tile, styles.authorTile, isWide && styles.wideAuthorTile]}>
       <PoetAvatar poem={poem} size={isWide ? AVATAR_SIZES.wide : AVATAR_SIZES.compact} />
       <View>
         <Text variant="micro" color="textSecondary" align="center">
-          {isJapanese ? poem.authorKana : poem.author}
+          {isJapanese ? poem.authorKana : japaneseName}
         </Text>
         <Text variant={isJapanese ? 'heading' : 'label'} maxScale={1.3} align="center">
-          {isJapanese ? poem.author : poem.authorEnglish}
+          {isJapanese ? japaneseName : poem.authorEnglish}
         </Text>
       </View>
     </View>

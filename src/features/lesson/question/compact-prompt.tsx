@@ -16,6 +16,7 @@ import { useContentSize } from '../use-content-size';
 import { DecidingSyllables, type PromptProps } from './prompt-parts';
 
 const LISTEN_BUTTON_SIZE = 52;
+const VERSE_FONT_SIZES = { regular: 24, small: 20 };
 const POEM_HEIGHT_FRACTION = 0.29;
 
 function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
@@ -27,6 +28,7 @@ function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
 /** After the answer, the verse shows its deciding syllables and makes room for the feedback. */
 function VerseSubject({ poem, type, isCorrect, audio }: PromptProps) {
   const verse = type === 'upperVerse' ? 'lower' : 'upper';
+  const { isShort } = useLayout();
   const maxWidth = useContentSize().width - 2 * spacing.xxs;
   return (
     <View style={styles.verse}>
@@ -35,6 +37,7 @@ function VerseSubject({ poem, type, isCorrect, audio }: PromptProps) {
           <RubyVerse
             poem={poem}
             verse={verse}
+            fontSize={isShort ? VERSE_FONT_SIZES.small : VERSE_FONT_SIZES.regular}
             maxWidth={maxWidth - LISTEN_BUTTON_SIZE - spacing.xs}
           />
           <ListenButton audio={audio} />
@@ -43,7 +46,7 @@ function VerseSubject({ poem, type, isCorrect, audio }: PromptProps) {
         <RubyVerse
           poem={poem}
           verse={verse}
-          fontSize={20}
+          fontSize={VERSE_FONT_SIZES.small}
           maxWidth={maxWidth}
           upperDecidingLength={poem.decidingLength}
         />

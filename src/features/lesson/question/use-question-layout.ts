@@ -20,6 +20,8 @@ const COMPACT_GRIDS = {
   both: { columnCount: 1, gap: spacing.md },
 };
 const MIN_CARD_WIDTH = 96;
+/** Its ruby makes an upper verse hard to read on a smaller card. */
+const MIN_UPPER_CARD_WIDTH = 124;
 const WIDE_PROMPT = { heightFraction: 0.38, minHeight: 150, maxHeight: 340 };
 
 /** Typical heights at text scale 1. The screen scrolls when the content is taller. */
@@ -63,7 +65,8 @@ export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
   const maxWidth = Math.floor((useContentSize().width + gap) / columnCount - gap);
   const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + gap) / rowCount - gap;
   const fittedWidth = Math.floor((rowHeight - romanizationHeight) / getCardHeight(1));
-  const cardWidth = Math.min(maxWidth, Math.max(MIN_CARD_WIDTH, fittedWidth));
+  const minWidth = content === 'upper' ? MIN_UPPER_CARD_WIDTH : MIN_CARD_WIDTH;
+  const cardWidth = Math.min(maxWidth, Math.max(minWidth, fittedWidth));
   const columnWidth = isSingleVerse(content) && !isRomanized ? cardWidth : maxWidth;
   return { columnCount, columnWidth, cardWidth, gap };
 }

@@ -26,7 +26,7 @@ export function TitlePanel({ titleId }: { titleId: TitleId }) {
         <Text variant="label" color="accentText">
           {t('results.newTitle')}
         </Text>
-        <Text variant="heading" size={21}>
+        <Text variant="heading" size={21} maxScale={1.15}>
           {t(`poem:titles.${titleId}`)}
         </Text>
       </View>

@@ -11,6 +11,7 @@ import { useContentSize } from '../use-content-size';
 
 const MAX_CIRCLE_SIZE = 200;
 const RABBIT_HEIGHT_RATIO = 1.1;
+const CAPTION_SIZE_RATIO = 0.088;
 const SCORE_SIZE_RATIO = 0.35;
 
 interface ScoreSummaryProps {
@@ -43,7 +44,12 @@ export function ScoreSummary(props: ScoreSummaryProps) {
           height={circleSize * RABBIT_HEIGHT_RATIO}
         />
         <FlowerCircle size={circleSize} label={scoreLabel}>
-          <Text variant="label" color="textSecondary" maxScale={1}>
+          <Text
+            variant="label"
+            size={circleSize * CAPTION_SIZE_RATIO}
+            color="textSecondary"
+            maxScale={1}
+          >
             {t('results.scorePrefix', { questionCount })}
           </Text>
           <Text
@@ -55,7 +61,12 @@ export function ScoreSummary(props: ScoreSummaryProps) {
           >
             {correctCount}
           </Text>
-          <Text variant="label" color="textSecondary" maxScale={1}>
+          <Text
+            variant="label"
+            size={circleSize * CAPTION_SIZE_RATIO}
+            color="textSecondary"
+            maxScale={1}
+          >
             {t('results.scoreSuffix')}
           </Text>
         </FlowerCircle>
