@@ -7,10 +7,14 @@ import { countAnsweredQuestions } from '../src/domain/lesson/lesson';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../src/features/lesson/double-tap-guard';
 import { advanceTime, pressControl } from './render-app';
 
+/** An answer is saved after the frame that draws its mark. */
+export const ANSWER_SAVE_DELAY_MS = 32;
+
 /** Presses a button of a study step, after the double-tap timeout. */
 export async function pressStudyControl(name: string | RegExp): Promise<void> {
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl(name);
+  await advanceTime(ANSWER_SAVE_DELAY_MS);
 }
 
 /** Goes through the cards of Learn and starts the lesson. */
@@ -36,6 +40,7 @@ export async function selectChoice(
   );
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await fireEvent.press(getItemAt(getChoices(), choiceIndex));
+  await advanceTime(ANSWER_SAVE_DELAY_MS);
 }
 
 /** Answers `questionCount` questions correctly, and leaves the feedback of each. */

@@ -28,7 +28,11 @@ interface CardProps {
 }
 
 /** With an `answer` that confused two similar cards, it rings the first kana that differs. */
-export function LowerVerseCard({ poem, width, answer }: CardProps & { answer: Answer | null }) {
+export const LowerVerseCard = memo(function LowerVerseCard({
+  poem,
+  width,
+  answer,
+}: CardProps & { answer: Answer | null }) {
   const [{ noVoicingMarks }] = useSettings();
   const ringedKanaIndex =
     answer && isSimilarCardSelected(answer)
@@ -44,9 +48,9 @@ export function LowerVerseCard({ poem, width, answer }: CardProps & { answer: An
       accessible={false}
     />
   );
-}
+});
 
-export function UpperVerseCard({
+export const UpperVerseCard = memo(function UpperVerseCard({
   poem,
   width,
   isHighlighted,
@@ -68,7 +72,7 @@ export function UpperVerseCard({
       </CardFrame>
     </View>
   );
-}
+});
 
 function breakLongName(name: string): string {
   if (name.length <= MAX_SINGLE_LINE_NAME_LENGTH) return name;

@@ -10,6 +10,7 @@ import { DoubleTapGuard } from '../double-tap-guard';
 import { getAnswer } from './answer-feedback';
 import { Choice } from './choice';
 import { QUESTION_FORMATS } from './question-formats';
+import { usePendingChoice } from './use-pending-choice';
 import { FIELD_PADDING, useChoiceGrid } from './use-question-layout';
 
 interface ChoiceFieldProps {
@@ -21,6 +22,7 @@ interface ChoiceFieldProps {
 export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFieldProps) {
   const { t } = useTranslation('lesson');
   const { choiceContent } = QUESTION_FORMATS[question.type];
+  const { pendingPoemNumber, selectChoice } = usePendingChoice(onSelect);
   const answer = getAnswer(question);
   const { columnCount, columnWidth, cardWidth, gap } = useChoiceGrid(
     choiceContent,
@@ -48,7 +50,9 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
                   content={choiceContent}
                   answer={answer}
                   cardWidth={cardWidth}
-                  onPress={() => onSelect(poemNumber)}
+                  isSelected={poemNumber === (question.selectedPoemNumber ?? pendingPoemNumber)}
+                  isCorrect={poemNumber === question.poemNumber}
+                  onSelect={selectChoice}
                 />
               </View>
             ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,34 +24,49 @@ function getSpokenLabel(poem: Poem, content: ChoiceContent, language: Language) 
 interface ChoiceProps {
   poem: Poem;
   content: ChoiceContent;
+  /** Null until the answer is saved, which is a frame after `isSelected` turns true. */
   answer: Answer | null;
+  isSelected: boolean;
+  isCorrect: boolean;
   cardWidth: number;
-  onPress: () => void;
+  onSelect: (poemNumber: number) => void;
 }
 
-export function Choice({ poem, content, answer, cardWidth, onPress }: ChoiceProps) {
+export const Choice = memo(function Choice({
+  poem,
+  content,
+  answer,
+  isSelected,
+  isCorrect,
+  cardWidth,
+  onSelect,
+}: ChoiceProps) {
   const { t } = useTranslation('lesson');
   const shake = useAnimation(SHAKE);
   const language = useLanguage();
-  const isCorrect = poem === answer?.poem;
-  const isWrong = !isCorrect && poem === answer?.selectedPoem;
+  const isRevealed = isCorrect && answer !== null;
   const markLabel =
-    isCorrect || isWrong ? t(isCorrect ? 'marks.correct' : 'marks.selected') : undefined;
+    isRevealed || isSelected ? t(isCorrect ? 'marks.correct' : 'marks.selected') : undefined;
 
   return (
     <Touchable
       {...getSpokenLabel(poem, content, language)}
       accessibilityHint={markLabel}
       disabled={answer !== null}
-      onPress={onPress}
+      onPress={() => onSelect(poem.number)}
       style={[styles.choice, answer && !markLabel && styles.dimmed]}
     >
-      <AnimatedView style={[isSingleVerse(content) ? styles.card : styles.tile, isWrong && shake]}>
+      <AnimatedView
+        style={[
+          isSingleVerse(content) ? styles.card : styles.tile,
+          answer && isSelected && !isCorrect && shake,
+        ]}
+      >
         {content === 'lower' && (
           <LowerVerseCard poem={poem} width={cardWidth} answer={markLabel ? answer : null} />
         )}
         {content === 'upper' && (
-          <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isCorrect} />
+          <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isRevealed} />
         )}
         {content === 'author' && <AuthorTile poem={poem} />}
         {content === 'both' && <PoemTile poem={poem} />}
@@ -68,7 +84,7 @@ export function Choice({ poem, content, answer, cardWidth, onPress }: ChoiceProp
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   choice: { flexGrow: 1, gap: 6 },

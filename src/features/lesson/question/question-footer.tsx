@@ -69,7 +69,7 @@ export function QuestionFooter({ question, isLast, onNext }: QuestionFooterProps
     <View style={[{ paddingBottom }, answer && styles.answered]}>
       <ContentColumn style={isWide ? styles.row : styles.column}>
         {answer && <FeedbackMessage answer={answer} />}
-        {isWide && <View style={styles.wideReport}>{reportButton}</View>}
+        {isWide && <View style={answer && styles.wideReport}>{reportButton}</View>}
         {answer && (
           <DoubleTapGuard style={isWide && styles.wideNext}>
             <Button

@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import type { QuestionType } from '../../../domain/lesson/lesson';
 import type { Poem } from '../../../domain/poem';
 import { ContentColumn } from '../../../ui/layout/content-column';
-import { useLayout } from '../../../ui/layout/use-layout';
 import { Notice } from '../../../ui/surfaces/notice';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { spacing } from '../../../ui/theme';
 import { useVerseAudio } from '../use-verse-audio';
 import { CompactPrompt } from './compact-prompt';
 import { QUESTION_FORMATS } from './question-formats';
+import { useHasWidePrompt } from './use-question-layout';
 import { WidePrompt } from './wide-prompt';
 
 interface QuestionPromptProps {
@@ -41,7 +41,7 @@ export const QuestionPrompt = memo(function QuestionPrompt({
   // An announcement would drown out the deciding syllables of a listening question.
   useAnnouncement(isListening ? null : t(`instructions.${displayedType}`), { isQueued: true });
 
-  const Prompt = useLayout().isWide ? WidePrompt : CompactPrompt;
+  const Prompt = useHasWidePrompt() ? WidePrompt : CompactPrompt;
   return (
     <ContentColumn testID="question-prompt" style={styles.column}>
       <Prompt poem={poem} type={displayedType} isCorrect={isCorrect} audio={audio} />

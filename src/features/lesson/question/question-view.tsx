@@ -10,6 +10,8 @@ import { QuestionFooter } from './question-footer';
 import { QuestionPrompt } from './question-prompt';
 import { useAnswer } from './use-answer';
 
+const MARK_LABEL_MARGIN = 24;
+
 interface QuestionViewProps {
   lesson: LessonSession;
   questionIndex: number;
@@ -29,7 +31,8 @@ export function QuestionView({ lesson, questionIndex, onNext }: QuestionViewProp
   function revealCorrectChoice({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (question.isCorrect === null || !contentRef.current) return;
     correctChoiceRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const y = Math.max(0, top - (layout.height - height) / 2);
+      const topMargin = Math.max(MARK_LABEL_MARGIN, (layout.height - height) / 2);
+      const y = Math.max(0, top - topMargin);
       scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
     });
   }

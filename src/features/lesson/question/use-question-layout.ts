@@ -22,6 +22,7 @@ const COMPACT_GRIDS = {
 const MIN_CARD_WIDTH = 96;
 /** Its ruby makes an upper verse hard to read on a smaller card. */
 const MIN_UPPER_CARD_WIDTH = 124;
+const WIDE_PROMPT_MIN_WINDOW_HEIGHT = 500;
 const WIDE_PROMPT = { heightFraction: 0.38, minHeight: 150, maxHeight: 340 };
 
 /** Typical heights at text scale 1. The screen scrolls when the content is taller. */
@@ -32,6 +33,12 @@ const ESTIMATED_HEIGHTS = {
   feedback: 146,
   wideFeedback: 42,
 };
+
+/** False for a phone in landscape, where the wide prompt would fill the whole screen. */
+export function useHasWidePrompt(): boolean {
+  const { isWide, height } = useLayout();
+  return isWide && height >= WIDE_PROMPT_MIN_WINDOW_HEIGHT;
+}
 
 /** Returns the height of the prompt's panel on a wide screen. */
 export function useWidePromptHeight(): number {
