@@ -39,6 +39,7 @@ export function createStudyHistory({ levels, dueCount, streakDayCount }: StudyHi
 }
 
 const BEGINNER_LEVELS = [5, 5, 5, 4, 3, 3, 2, 2, 1, 1];
+const ALL_POEM_LEVELS = createRange(100).map((index) => index % 6);
 
 export const recordScenarios = {
   /** Ten poems seen, five of them due, and a streak of seven days. */
@@ -55,5 +56,15 @@ export const recordScenarios = {
     levels: createRange(60).map((index) => (index < 24 ? 5 : (index * 7) % 6)),
     dueCount: 12,
     streakDayCount: 21,
+  }),
+  oneYearOfRecords: createStudyHistory({
+    levels: ALL_POEM_LEVELS,
+    dueCount: 10,
+    streakDayCount: 365,
+  }),
+  tenYearsOfRecords: createStudyHistory({
+    levels: ALL_POEM_LEVELS,
+    dueCount: 10,
+    streakDayCount: 3650,
   }),
 } satisfies Record<string, Scenario>;
