@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 export const DEVICES = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
@@ -10,10 +10,14 @@ export const DEVICES = {
 
 export type DeviceName = keyof typeof DEVICES;
 
+/** A later override replaces an earlier one only within one session. */
+const sessionsByPage = new WeakMap<Page, CDPSession>();
+
 /** Sets the size and the safe-area insets of the window. */
 export async function emulateDevice(page: Page, deviceName: DeviceName): Promise<void> {
   const { width, height, insets } = DEVICES[deviceName];
-  const session = await page.context().newCDPSession(page);
+  const session = sessionsByPage.get(page) ?? (await page.context().newCDPSession(page));
+  sessionsByPage.set(page, session);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
 }

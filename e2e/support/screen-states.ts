@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Language } from '../../src/domain/language';
+import { LANGUAGES } from '../../src/domain/language';
 import { enMessages } from '../../src/i18n/en';
 import { jaMessages } from '../../src/i18n/ja';
 import { openApp, type OpenAppOptions } from './app';
@@ -16,26 +16,29 @@ interface ScreenState extends Omit<OpenAppOptions, 'device'> {
 
 const MESSAGES = { en: enMessages, ja: jaMessages };
 
-/** Named like `phone-ja` and `small-en-largest`. */
-const ALL_VARIANTS = (Object.keys(DEVICES) as DeviceName[]).flatMap((device) =>
-  (Object.keys(MESSAGES) as Language[]).flatMap((language) => [
-    { name: `${device}-${language}`, device, language, scenarios: [] },
-    {
-      name: `${device}-${language}-largest`,
-      device,
-      language,
-      scenarios: ['largestText' as const],
-    },
-  ]),
-);
+const TEXT_VARIANTS = LANGUAGES.flatMap((language) => [
+  { name: language, language, scenarios: [] },
+  { name: `${language}-largest`, language, scenarios: ['largestText' as const] },
+]);
 
-/** `npm test` checks the variant with the least room, and `npm run screenshots` all of them. */
-const variantNames = (process.env.SCREEN_VARIANTS ?? 'small-en-largest').split(',');
-const variants = ALL_VARIANTS.filter(
-  ({ name }) => variantNames.includes('all') || variantNames.includes(name),
-);
+/**
+ * Names such as `phone-ja`, separated by commas, or `all`. `npm test` checks the variant with the
+ * least room.
+ */
+const selectedVariantNames = (process.env.SCREEN_VARIANTS ?? 'small-en-largest').split(',');
+
+function selectDevices(textVariantName: string): DeviceName[] {
+  const devices = Object.keys(DEVICES) as DeviceName[];
+  if (selectedVariantNames.includes('all')) return devices;
+  return devices.filter((device) => selectedVariantNames.includes(`${device}-${textVariantName}`));
+}
 
 async function waitUntilRendered(page: Page): Promise<void> {
+  // A resize takes one frame to reach React, and `onLayout` takes up to two more.
+  await page.evaluate(async () => {
+    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
+      await new Promise(requestAnimationFrame);
+  });
   await page.waitForFunction(() => {
     // A lazy image far below the viewport would never complete.
     for (const image of document.images) image.loading = 'eager';
@@ -55,22 +58,33 @@ async function waitUntilRendered(page: Page): Promise<void> {
 
 /** Declares a test that saves a screenshot of each state, and checks its layout and accessibility. */
 export function testScreenStates(states: ScreenState[]): void {
-  for (const variant of variants) {
-    test.describe(variant.name, () => {
-      test.use({ locale: variant.language, deviceScaleFactor: 2 });
+  for (const textVariant of TEXT_VARIANTS) {
+    const devices = selectDevices(textVariant.name);
+    if (devices.length === 0) continue;
+
+    test.describe(textVariant.name, () => {
+      test.use({
+        locale: textVariant.language,
+        deviceScaleFactor: Number(process.env.SCREEN_SCALE ?? 1),
+      });
 
       for (const { name, prepare, scenarios = [], ...options } of states) {
         test(name, async ({ page }) => {
           await openApp(page, {
             ...options,
-            device: variant.device,
-            scenarios: [...variant.scenarios, ...scenarios],
+            device: devices[0],
+            scenarios: [...textVariant.scenarios, ...scenarios],
           });
-          await prepare?.(page, MESSAGES[variant.language]);
-          await waitUntilRendered(page);
-          await page.screenshot({ path: `dist/screenshots/${variant.name}/${name}.png` });
+          await prepare?.(page, MESSAGES[textVariant.language]);
 
-          expect.soft(await findClippedText(page)).toEqual([]);
+          for (const device of devices) {
+            await emulateDevice(page, device);
+            await waitUntilRendered(page);
+            await page.screenshot({
+              path: `dist/screenshots/${device}-${textVariant.name}/${name}.png`,
+            });
+            expect.soft(await findClippedText(page), `clipped text on ${device}`).toEqual([]);
+          }
           expect(await findSeriousAxeViolations(page)).toEqual([]);
         });
       }
