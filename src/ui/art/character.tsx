@@ -17,5 +17,11 @@ interface CharacterProps {
 }
 
 export const Character = memo(function Character({ name, height, style }: CharacterProps) {
-  return <Illustration source={CHARACTERS[name]} testID={name} style={[{ width: height * CHARACTER_ASPECT_RATIO, height }, style]} />;
+  return (
+    <Illustration
+      source={CHARACTERS[name]}
+      testID={name}
+      style={[{ width: height * CHARACTER_ASPECT_RATIO, height }, style]}
+    />
+  );
 });

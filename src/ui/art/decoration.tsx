@@ -14,6 +14,11 @@ interface DecorationProps {
   style?: StyleProp<ImageStyle>;
 }
 
-export const Decoration = memo(function Decoration({ name, width, height = width, style }: DecorationProps) {
+export const Decoration = memo(function Decoration({
+  name,
+  width,
+  height = width,
+  style,
+}: DecorationProps) {
   return <Illustration source={DECORATIONS[name]} style={[{ width, height }, style]} />;
 });

@@ -1,6 +1,9 @@
 import { Image, type ImageProps } from 'expo-image';
 
-interface IllustrationProps extends Pick<ImageProps, 'style' | 'contentFit' | 'contentPosition' | 'testID'> {
+interface IllustrationProps extends Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'contentPosition' | 'testID'
+> {
   /** An image from `src/content/images.ts`. */
   source: number;
   /** Without a label, a screen reader skips the image. */
@@ -8,5 +11,13 @@ interface IllustrationProps extends Pick<ImageProps, 'style' | 'contentFit' | 'c
 }
 
 export function Illustration({ label, contentFit = 'contain', ...imageProps }: IllustrationProps) {
-  return <Image accessible={label !== undefined} accessibilityLabel={label ?? ''} contentFit={contentFit} cachePolicy="memory" {...imageProps} />;
+  return (
+    <Image
+      accessible={label !== undefined}
+      accessibilityLabel={label ?? ''}
+      contentFit={contentFit}
+      cachePolicy="memory"
+      {...imageProps}
+    />
+  );
 }

@@ -14,5 +14,12 @@ interface MistProps {
 
 /** A band of stylized mist (霞). */
 export const Mist = memo(function Mist({ style, width = 140, isNight = false }: MistProps) {
-  return <Decoration name={isNight ? 'mist-night' : 'mist'} width={width} height={width / ASPECT_RATIO} style={[{ position: 'absolute' }, style]} />;
+  return (
+    <Decoration
+      name={isNight ? 'mist-night' : 'mist'}
+      width={width}
+      height={width / ASPECT_RATIO}
+      style={[{ position: 'absolute' }, style]}
+    />
+  );
 });

@@ -2,7 +2,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { colors, type ColorName } from '../theme';
 
-const PETALS_PATH = 'M15 11.6A9 9 0 1 1 33 11.6A9 9 0 1 1 38.6 28.7A9 9 0 1 1 24 39.3A9 9 0 1 1 9.4 28.7A9 9 0 1 1 15 11.6Z';
+const PETALS_PATH =
+  'M15 11.6A9 9 0 1 1 33 11.6A9 9 0 1 1 38.6 28.7A9 9 0 1 1 24 39.3A9 9 0 1 1 9.4 28.7A9 9 0 1 1 15 11.6Z';
 
 interface PlumBlossomProps {
   size: number;

@@ -24,7 +24,14 @@ export const Texture = memo(function Texture({ name, isStrip = false }: TextureP
       {createRange(columnCount * rowCount).map((index) => {
         const left = (index % columnCount) * width;
         const top = Math.floor(index / columnCount) * height;
-        return <Illustration key={index} source={TEXTURES[name]} contentFit="fill" style={{ position: 'absolute', left, top, width, height }} />;
+        return (
+          <Illustration
+            key={index}
+            source={TEXTURES[name]}
+            contentFit="fill"
+            style={{ position: 'absolute', left, top, width, height }}
+          />
+        );
       })}
     </View>
   );

@@ -19,6 +19,14 @@ export const Waves = memo(function Waves() {
 });
 
 const styles = StyleSheet.create({
-  waves: { position: 'absolute', right: 0, bottom: 0, left: 0, height: TEXTURE_SIZES.waves.height, maxHeight: '100%', pointerEvents: 'none' },
+  waves: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: TEXTURE_SIZES.waves.height,
+    maxHeight: '100%',
+    pointerEvents: 'none',
+  },
   fade: { flex: 1 },
 });
