@@ -1,10 +1,10 @@
 import { feedbackDraftSchema, type FeedbackDraft } from '../../src/domain/api-schemas';
-import { RESPONSE_TIMEOUT_MS } from '../../src/services/backend/backend-client';
 import type {
   ComposeResult,
   FeedbackService,
   SendResult,
 } from '../../src/services/feedback/feedback-service';
+import { RESPONSE_TIMEOUT_MS } from '../../src/services/response-timeout';
 
 interface FeedbackOutcomes {
   compose: ComposeResult['status'];

@@ -1,8 +1,5 @@
 import { FULL_UNLOCK_PRODUCT_ID } from '../../src/domain/api-schemas';
-import {
-  applyResponseTimeout,
-  saveVerifiedOwnership,
-} from '../../src/services/purchase/purchase-results';
+import { saveVerifiedOwnership } from '../../src/services/purchase/ownership-storage';
 import type {
   OwnershipStorage,
   ProductResult,
@@ -11,6 +8,7 @@ import type {
   PurchaseState,
   RestoreResult,
 } from '../../src/services/purchase/purchase-service';
+import { applyResponseTimeout } from '../../src/services/response-timeout';
 
 const DISPLAY_PRICE = '¥600';
 

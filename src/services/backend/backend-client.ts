@@ -9,9 +9,8 @@ import {
   type Ownership,
   type PurchaseProof,
 } from '../../domain/api-schemas';
+import { RESPONSE_TIMEOUT_MS } from '../response-timeout';
 
-/** The longest that a user waits for the store or the backend. */
-export const RESPONSE_TIMEOUT_MS = 20_000;
 /** Exceeds `RESPONSE_TIMEOUT_MS`, so that a verification that answers late still unlocks. */
 const VERIFICATION_TIMEOUT_MS = 60_000;
 

@@ -42,6 +42,8 @@ export function createStoreClient(productId: string) {
 
     addErrorListener: purchaseErrorListener,
 
+    openConnection: () => runConnected(() => Promise.resolve()),
+
     async fetchDisplayPrice(): Promise<string | undefined> {
       const products = await runConnected(() =>
         fetchProducts({ skus: [productId], type: 'in-app' }),

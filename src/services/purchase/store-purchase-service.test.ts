@@ -2,6 +2,7 @@ import {
   deviceEvents,
   emitPurchase,
   expoIapMock,
+  reactNativeMock,
   recordPurchase,
   resetStore,
 } from '../../../test/expo-iap-mock';
@@ -46,6 +47,7 @@ async function startService() {
 beforeEach(async () => {
   jest.useFakeTimers();
   resetStore(PURCHASE);
+  reactNativeMock.Platform.OS = 'ios';
   mockBackend.checkHealth.mockResolvedValue(undefined);
   mockBackend.verifyPurchase.mockResolvedValue(OWNERSHIP);
   await startService();
@@ -126,6 +128,32 @@ test('the payment sheet has no timeout', async () => {
   emitPurchase(PURCHASE);
   expect(await result).toMatchObject({ status: 'owned' });
 });
+
+test("Apple's sign-in prompt has no timeout", async () => {
+  expoIapMock.restorePurchases.mockImplementation(resolveAfter(600_000));
+  const result = service.restore();
+  await jest.runAllTimersAsync();
+  expect(await result).toEqual({ status: 'nothingToRestore' });
+});
+
+test("dismissing Apple's sign-in prompt cancels the restore", async () => {
+  expoIapMock.restorePurchases.mockRejectedValue({ code: 'user-cancelled' });
+  expect(await service.restore()).toEqual({ status: 'cancelled' });
+});
+
+test.each(['ios', 'android'])(
+  'a restore on %s is unreachable when connecting takes 20 s',
+  async (platform) => {
+    stopService();
+    reactNativeMock.Platform.OS = platform;
+    expoIapMock.initConnection.mockImplementation(resolveAfter(20_001, true));
+    await startService();
+    const result = service.restore();
+    await jest.runAllTimersAsync();
+    expect(await result).toEqual({ status: 'unreachable' });
+    expect(expoIapMock.restorePurchases).not.toHaveBeenCalled();
+  },
+);
 
 test('a verification that succeeds after the timeout still unlocks', async () => {
   mockBackend.verifyPurchase.mockImplementation(resolveAfter(30_000, OWNERSHIP));

@@ -2,7 +2,8 @@ import type { Purchase } from 'expo-iap';
 import { AppState, Platform } from 'react-native';
 
 import { createBackendClient } from '../backend/backend-client';
-import { applyResponseTimeout, saveVerifiedOwnership } from './purchase-results';
+import { applyResponseTimeout } from '../response-timeout';
+import { saveVerifiedOwnership } from './ownership-storage';
 import type {
   OwnershipStorage,
   ProductResult,
@@ -28,7 +29,7 @@ function isUnacknowledged(purchase: Purchase): boolean {
   return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === false;
 }
 
-function awaitResult<Result>(operation: Promise<Result>) {
+function catchErrorOrTimeout<Result>(operation: Promise<Result>) {
   return applyResponseTimeout(operation).catch(convertErrorToResult);
 }
 
@@ -39,7 +40,7 @@ export function createStorePurchaseService({
   const backend = createBackendClient(backendUrl);
   const store = createStoreClient(productId);
   let storage: OwnershipStorage | null = null;
-  let payment: PaymentResolvers | null = null;
+  let paymentResolvers: PaymentResolvers | null = null;
   let activePurchase: Promise<PurchaseResult> | null = null;
 
   /** Verifies, saves, then finishes. After a failure at any step, the store reports it again. */
@@ -74,35 +75,44 @@ export function createStorePurchaseService({
   }
 
   function receivePurchase(purchase: Purchase): void {
-    const result = awaitResult(completePurchase(purchase));
-    payment?.resolve(result);
+    const result = catchErrorOrTimeout(completePurchase(purchase));
+    paymentResolvers?.resolve(result);
   }
 
   /** Asks the backend first, because neither store reports airplane mode reliably. */
+  function checkExistingPurchase(): Promise<PurchaseResult | null> {
+    return catchErrorOrTimeout(backend.checkHealth().then(completeExistingPurchase));
+  }
+
+  /** Apple's sign-in prompt has no timeout, like the payment sheet. Google Play needs no sync. */
   async function restoreExistingPurchase(): Promise<PurchaseResult | null> {
-    await backend.checkHealth();
-    await store.synchronizePurchases();
-    return completeExistingPurchase();
+    if (Platform.OS !== 'ios') return checkExistingPurchase();
+    const connectionFailure = await catchErrorOrTimeout(
+      backend.checkHealth().then(store.openConnection),
+    );
+    if (connectionFailure) return connectionFailure;
+    const signInFailure = await store.synchronizePurchases().catch(convertErrorToResult);
+    if (signInFailure) return signInFailure;
+    return catchErrorOrTimeout(completeExistingPurchase());
   }
 
   async function collectPayment(): Promise<PurchaseResult> {
     try {
       return await new Promise<PurchaseResult>((resolve, reject) => {
-        payment = { resolve, reject };
+        paymentResolvers = { resolve, reject };
         store.openPaymentSheet().catch(reject);
       });
     } catch (error) {
       if (!hasErrorCode(error, 'already-owned')) return convertErrorToResult(error);
-      return (await awaitResult(restoreExistingPurchase())) ?? { status: 'rejected' };
+      return (await restoreExistingPurchase()) ?? { status: 'rejected' };
     } finally {
-      payment = null;
+      paymentResolvers = null;
     }
   }
 
   /** Asks for money only when the backend can verify it and nothing is already paid or pending. */
   async function purchaseProduct(): Promise<PurchaseResult> {
-    const earlyResult = await awaitResult(backend.checkHealth().then(completeExistingPurchase));
-    return earlyResult ?? collectPayment();
+    return (await checkExistingPurchase()) ?? collectPayment();
   }
 
   async function queryProduct(): Promise<ProductResult> {
@@ -121,7 +131,7 @@ export function createStorePurchaseService({
       storage = ownershipStorage;
       const subscriptions = [
         store.addPurchaseListener(receivePurchase),
-        store.addErrorListener((error) => payment?.reject(error)),
+        store.addErrorListener((error) => paymentResolvers?.reject(error)),
         AppState.addEventListener('change', (appState) => {
           if (appState === 'active') runInBackground(completeOutstandingPurchase());
         }),
@@ -143,7 +153,7 @@ export function createStorePurchaseService({
     },
 
     async restore(): Promise<RestoreResult> {
-      return (await awaitResult(restoreExistingPurchase())) ?? { status: 'nothingToRestore' };
+      return (await restoreExistingPurchase()) ?? { status: 'nothingToRestore' };
     },
   };
 }
