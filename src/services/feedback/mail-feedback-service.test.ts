@@ -12,8 +12,9 @@ jest.mock('expo-mail-composer', () => ({
   isAvailableAsync: jest.fn(),
 }));
 
+const service = createMailFeedbackService({ backendUrl: '', supportEmail: 'help@example.com' });
+
 function composeDraft() {
-  const service = createMailFeedbackService({ backendUrl: '', supportEmail: 'help@example.com' });
   return service.compose({ kind: 'bug', poemNumber: null, text: 'No sound', appVersion: '1.0.0' });
 }
 
@@ -64,4 +65,9 @@ test('a clipboard failure is not reported as copied', async () => {
   jest.mocked(isAvailableAsync).mockResolvedValue(false);
   jest.mocked(setStringAsync).mockRejectedValue(new Error('No clipboard'));
   expect(await composeDraft()).toEqual({ status: 'copyFailed' });
+});
+
+test('a double tap opens one composer', async () => {
+  await Promise.all([composeDraft(), composeDraft()]);
+  expect(composeAsync).toHaveBeenCalledTimes(1);
 });

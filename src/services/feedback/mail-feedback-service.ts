@@ -37,11 +37,19 @@ export function createMailFeedbackService({
   supportEmail,
 }: MailFeedbackOptions): FeedbackService {
   const backend = createBackendClient(backendUrl);
+  let activeComposition: Promise<ComposeResult> | null = null;
+
+  async function composeMail(mail: FeedbackMail): Promise<ComposeResult> {
+    return (await openComposer(mail, supportEmail)) ?? copyMail(mail);
+  }
 
   return {
-    async compose(draft) {
-      const mail = formatFeedbackMail(draft);
-      return (await openComposer(mail, supportEmail)) ?? copyMail(mail);
+    compose(draft) {
+      // A second `composeAsync` rejects on iOS, and on Android leaves the first one unsettled.
+      activeComposition ??= composeMail(formatFeedbackMail(draft)).finally(() => {
+        activeComposition = null;
+      });
+      return activeComposition;
     },
 
     async send(draft) {

@@ -16,9 +16,11 @@ const notifications = jest.requireMock('expo-notifications');
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.useFakeTimers({ now: new Date('2026-11-17T19:29:59.990') });
   notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
   notifications.getNotificationChannelAsync.mockResolvedValue(null);
 });
+afterEach(() => jest.useRealTimers());
 
 test('a granted status without a channel is a permission', async () => {
   expect(await createExpoReminderService().hasPermission()).toBe(true);
@@ -64,4 +66,13 @@ test('a reminder is silent and hidden while the app is in the foreground', async
     shouldPlaySound: false,
     shouldShowBanner: false,
   });
+});
+
+test('a trigger time 10 ms ahead is skipped, and the next one is scheduled', async () => {
+  const triggerTimes = [new Date('2026-11-17T19:30'), new Date('2026-11-18T19:30')];
+  const content = { title: 'Title', body: 'Body', channelName: 'Channel' };
+  await createExpoReminderService().scheduleReminders(triggerTimes, content);
+  expect(notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
+    [{ trigger: { date: new Date('2026-11-18T19:30') } }],
+  ]);
 });

@@ -14,6 +14,8 @@ import { Linking } from 'react-native';
 import type { ReminderService } from './reminder-service';
 
 const CHANNEL_ID = 'daily-reminder';
+/** iOS rejects a trigger time that has passed by the time of the native call. */
+const MIN_TRIGGER_DELAY_MS = 1000;
 
 /** Creates or renames the Android channel. iOS has no channels. */
 async function setChannel(name: string): Promise<void> {
@@ -49,6 +51,7 @@ export function createExpoReminderService(): ReminderService {
     async scheduleReminders(triggerTimes, { title, body, channelName }) {
       await setChannel(channelName);
       for (const date of triggerTimes) {
+        if (date.getTime() - Date.now() < MIN_TRIGGER_DELAY_MS) continue;
         await scheduleNotificationAsync({
           content: { title, body, sound: true },
           trigger: { type: SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL_ID },
