@@ -58,10 +58,6 @@ export class MockAudioPlaylist {
     return this.currentStatus.playing;
   }
 
-  get currentTime() {
-    return this.currentStatus.currentTime;
-  }
-
   addListener(_eventName: string, listener: (status: object) => void) {
     this.listener = listener;
     return { remove: () => (this.listener = undefined) };
@@ -74,19 +70,6 @@ export class MockAudioPlaylist {
   pause() {
     if (this.options.platform === 'android') this.resumesAfterCall = false;
     this.setWantsToPlay(false);
-  }
-
-  skipTo(trackIndex: number) {
-    const isWeb = this.options.platform === 'web';
-    if (isWeb && trackIndex === this.trackIndex) return;
-    this.trackIndex = trackIndex;
-    this.timeMs = 0;
-    if (isWeb) this.listener?.(this.currentStatus);
-    else this.emitStatus();
-  }
-
-  async seekTo(seconds: number) {
-    this.timeMs = seconds * 1000;
   }
 
   release() {

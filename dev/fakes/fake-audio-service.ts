@@ -27,15 +27,15 @@ export function createFakeAudioService(): FakeAudioService {
     loadDelayMs: 0,
     suppressesEvents: false,
   };
-  let current: { playback: FakePlayback; options?: PlaybackOptions } | undefined;
+  let activePlayback: { playback: FakePlayback; options?: PlaybackOptions } | undefined;
   let preloadedClips: readonly Clip[] = [];
 
   return {
     play(clips, options) {
-      const previous = current;
+      const previousPlayback = activePlayback;
       const playback = createFakePlayback(clips, device);
-      current = { playback, options };
-      previous?.playback.stop();
+      activePlayback = { playback, options };
+      previousPlayback?.playback.stop();
       playback.resume();
       return playback;
     },
@@ -44,8 +44,8 @@ export function createFakeAudioService(): FakeAudioService {
     },
     getStartedClips: () => [...device.startedClips],
     getPreloadedClips: () => preloadedClips,
-    getCurrentPlayback: () => current?.playback,
-    getCurrentOptions: () => current?.options,
+    getCurrentPlayback: () => activePlayback?.playback,
+    getCurrentOptions: () => activePlayback?.options,
     setLoadFailure(failsToLoad) {
       device.failsToLoad = failsToLoad;
     },
@@ -54,10 +54,10 @@ export function createFakeAudioService(): FakeAudioService {
     },
     setEventsSuppressed(suppressesEvents) {
       device.suppressesEvents = suppressesEvents;
-      current?.playback.publishState();
+      activePlayback?.playback.publishState();
     },
     interruptPlayback() {
-      if (current?.playback.getStatus() !== 'finished') current?.playback.pause();
+      if (activePlayback?.playback.getStatus() !== 'finished') activePlayback?.playback.pause();
     },
   };
 }

@@ -1,13 +1,9 @@
 import { getClipBoundariesMs } from '../../src/content/clip-timing';
 import { getItemAt } from '../../src/domain/arrays';
 import type { Clip } from '../../src/domain/clip';
-import { hasPlaybackEnded, readClock, startClock, stopClock } from '../../src/domain/playback';
-import type {
-  Playback,
-  PlaybackClock,
-  PlaybackPosition,
-  PlaybackStatus,
-} from '../../src/domain/playback';
+import { hasPlaybackEnded } from '../../src/domain/playback';
+import type { Playback, PlaybackPosition, PlaybackStatus } from '../../src/domain/playback';
+import { INITIAL_CLOCK_STATE, readClock, startClock, stopClock } from '../../src/domain/stopwatch';
 import { createChangeNotifier } from '../../src/services/audio/change-notifier';
 
 /** The state that all playbacks of one fake service share. */
@@ -31,7 +27,7 @@ export function createFakePlayback(clips: readonly Clip[], device: FakeAudioDevi
   const loadedAtMs = Date.now() + device.loadDelayMs;
   const notifier = createChangeNotifier();
   let status: PlaybackStatus = 'paused';
-  let clock: PlaybackClock = { elapsedMs: 0, runningSinceMs: null };
+  let clock = INITIAL_CLOCK_STATE;
   let nextUnstartedIndex = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -88,15 +84,6 @@ export function createFakePlayback(clips: readonly Clip[], device: FakeAudioDevi
     resume() {
       if (status === 'finished') clock = startClock(clock, Date.now());
       if (status === 'paused') status = 'loading';
-      publishState();
-    },
-    skipTo(clipIndex) {
-      const elapsedMs = getItemAt(startTimesMs, clipIndex);
-      advanceState();
-      if (hasPlaybackEnded(status)) return;
-      clock = { elapsedMs, runningSinceMs: null };
-      nextUnstartedIndex = clipIndex;
-      if (status === 'playing') status = 'loading';
       publishState();
     },
     stop: () => haltPlayback('stopped'),

@@ -1,3 +1,4 @@
+import { createListenerSet } from '../../src/domain/listener-set';
 import type { VolumeService } from '../../src/services/device/volume-service';
 
 export interface FakeVolumeService extends VolumeService {
@@ -5,17 +6,14 @@ export interface FakeVolumeService extends VolumeService {
 }
 
 export function createFakeVolumeService(): FakeVolumeService {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createListenerSet();
   let mediaVolume = 1;
   return {
     getMediaVolume: () => mediaVolume,
     setMediaVolume(volume) {
       mediaVolume = volume;
-      listeners.forEach((listener) => listener());
+      notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

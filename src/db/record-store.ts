@@ -1,3 +1,4 @@
+import { createListenerSet } from '../domain/listener-set';
 import type { Database, DatabaseOperation } from './database';
 
 export interface RecordStore {
@@ -9,7 +10,7 @@ export interface RecordStore {
 }
 
 export function createRecordStore(database: Database): RecordStore {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createListenerSet();
   let resultsByQuery = new WeakMap<DatabaseOperation<unknown>, unknown>();
 
   return {
@@ -20,12 +21,9 @@ export function createRecordStore(database: Database): RecordStore {
     runTransaction(operation) {
       const result = database.transaction(operation);
       resultsByQuery = new WeakMap();
-      listeners.forEach((listener) => listener());
+      notifyListeners();
       return result;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

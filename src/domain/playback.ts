@@ -1,7 +1,7 @@
 import type { Clip } from './clip';
 
 /**
- * - `loading`: the sound has not started yet, after `play`, `resume` or `skipTo`.
+ * - `loading`: the sound has not started yet, after `play` or `resume`.
  * - `playing`: includes the transition from one clip to the next.
  * - `paused`: by `pause`, a call, unplugged headphones, the lock screen or the background.
  * - `finished`, `stopped`, `failed`: final. `stopped` follows `stop` or a newer `play`.
@@ -14,7 +14,10 @@ export interface PlaybackPosition {
   timeMs: number;
 }
 
-/** The getters read the native player, so they are correct even after events were lost. */
+/**
+ * `getPosition` and `getElapsedMs` read the native player, which on Android waits for the UI thread.
+ * `getStatus` does not, so a render may call it.
+ */
 export interface Playback {
   getStatus: () => PlaybackStatus;
   getPosition: () => PlaybackPosition;
@@ -27,8 +30,6 @@ export interface Playback {
   subscribe: (listener: () => void) => () => void;
   pause: () => void;
   resume: () => void;
-  /** Moves to the start of a clip. A paused playback stays paused, and an ended one ignores it. */
-  skipTo: (clipIndex: number) => void;
   stop: () => void;
 }
 
@@ -44,24 +45,6 @@ export interface AudioService {
   preload: (clips: readonly Clip[]) => void;
 }
 
-export interface PlaybackClock {
-  elapsedMs: number;
-  /** When `elapsedMs` was measured, or `null` while the clock is stopped. */
-  runningSinceMs: number | null;
-}
-
 export function hasPlaybackEnded(status: PlaybackStatus): boolean {
   return status === 'finished' || status === 'stopped' || status === 'failed';
-}
-
-export function readClock({ elapsedMs, runningSinceMs }: PlaybackClock, nowMs: number): number {
-  return runningSinceMs === null ? elapsedMs : elapsedMs + nowMs - runningSinceMs;
-}
-
-export function startClock(clock: PlaybackClock, nowMs: number): PlaybackClock {
-  return { elapsedMs: readClock(clock, nowMs), runningSinceMs: nowMs };
-}
-
-export function stopClock(clock: PlaybackClock, nowMs: number): PlaybackClock {
-  return { elapsedMs: readClock(clock, nowMs), runningSinceMs: null };
 }

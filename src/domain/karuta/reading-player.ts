@@ -1,6 +1,7 @@
 import type { PoemClip } from '../clip';
-import { readClock, startClock, stopClock } from '../playback';
-import type { AudioService, Playback, PlaybackClock } from '../playback';
+import { createListenerSet } from '../listener-set';
+import type { AudioService, Playback } from '../playback';
+import { INITIAL_CLOCK_STATE, readClock, startClock, stopClock } from '../stopwatch';
 
 interface ReadingPlayerOptions {
   audio: AudioService;
@@ -19,9 +20,9 @@ export function createReadingPlayer({
   getMonotonicMs,
   isVoiceEnabled,
 }: ReadingPlayerOptions) {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createListenerSet();
   let playback: Playback | null = null;
-  let silentClock: PlaybackClock = { elapsedMs: 0, runningSinceMs: null };
+  let silentClock = INITIAL_CLOCK_STATE;
   let hasAudioFailed = false;
   const usesAudio = () => isVoiceEnabled && !hasAudioFailed;
 
@@ -31,7 +32,7 @@ export function createReadingPlayer({
       playback = null;
       hasAudioFailed = true;
     }
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   return {
@@ -56,9 +57,6 @@ export function createReadingPlayer({
     isAudioPaused: () => playback?.getStatus() === 'paused',
     hasAudioFailed: () => hasAudioFailed,
     /** Calls `listener` after each change of the audio's status, until unsubscribed. */
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -1,28 +1,17 @@
+import { createListenerSet } from '../../domain/listener-set';
 import type { PlaybackStatus } from '../../domain/playback';
 
-/** Implements `Playback.subscribe`. A change made while suspended is reported by a later call. */
+/** Implements `Playback.subscribe`. */
 export function createChangeNotifier() {
-  const listeners = new Set<() => void>();
-  let reported: { status: PlaybackStatus; clipIndex: number } | undefined;
-  let isSuspended = false;
+  const { subscribe, notifyListeners } = createListenerSet();
+  let reportedState: { status: PlaybackStatus; clipIndex: number } | undefined;
 
   return {
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-    setSuspended(value: boolean): void {
-      isSuspended = value;
-    },
+    subscribe,
     notifyIfChanged(status: PlaybackStatus, clipIndex: number): void {
-      if (isSuspended || (status === reported?.status && clipIndex === reported.clipIndex)) return;
-      reported = { status, clipIndex };
-      // A listener may subscribe or unsubscribe others, which changes the set.
-      for (const listener of [...listeners]) {
-        if (listeners.has(listener)) listener();
-      }
+      if (status === reportedState?.status && clipIndex === reportedState.clipIndex) return;
+      reportedState = { status, clipIndex };
+      notifyListeners();
     },
   };
 }

@@ -27,18 +27,29 @@ function changeAppState(appState: AppStateStatus) {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
 }
 
+function getInterruptionModes() {
+  return jest.mocked(setAudioModeAsync).mock.calls.map(([mode]) => mode.interruptionMode);
+}
+
+function delayNextModeChange(delayMs: number) {
+  jest
+    .mocked(setAudioModeAsync)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+}
+
 beforeEach(() => {
+  jest.mocked(setAudioModeAsync).mockReset().mockResolvedValue();
   jest.useFakeTimers();
   AppState.currentState = 'active';
 });
 afterEach(() => jest.useRealTimers());
 
-test('sets the three fields of the audio mode together', async () => {
+test('mixes with the audio of other apps at launch', async () => {
   await createService();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'mixWithOthers',
   });
 });
 
@@ -54,6 +65,7 @@ test('only one sound plays when a listener of the stopped playback plays again',
   const { service, playlists } = await createService();
   service.play(UPPER).subscribe(() => service.play(UPPER));
   service.play(LOWER);
+  await jest.advanceTimersByTimeAsync(0);
   expect(playlists.map((playlist) => playlist.wantsToPlay)).toEqual([false, false, true]);
 });
 
@@ -61,9 +73,9 @@ test('a preloaded list starts without load time, also after another list played'
   const { service } = await createService();
   service.preload(LOWER);
   service.play(UPPER);
-  jest.advanceTimersByTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
   const playback = service.play(LOWER);
-  jest.advanceTimersByTime(100);
+  await jest.advanceTimersByTimeAsync(100);
   expect(playback.getElapsedMs()).toBe(100);
 });
 
@@ -85,11 +97,11 @@ test('releases the preloaded playlist in the background', async () => {
 test('30 s in the background add 0 ms, and the playback stays paused on return', async () => {
   const { service } = await createService();
   const playback = service.play(UPPER);
-  jest.advanceTimersByTime(1200);
+  await jest.advanceTimersByTimeAsync(1200);
   changeAppState('background');
-  jest.advanceTimersByTime(30_000);
+  await jest.advanceTimersByTimeAsync(30_000);
   changeAppState('active');
-  jest.advanceTimersByTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
   expect([playback.getStatus(), playback.getElapsedMs()]).toEqual(['paused', 1000]);
 });
 
@@ -103,13 +115,14 @@ test('a playback with a lock screen title continues in the background', async ()
   const { service } = await createService();
   const playback = service.play(UPPER, { lockScreenTitle: 'Reciter' });
   changeAppState('background');
-  jest.advanceTimersByTime(3200);
+  await jest.advanceTimersByTimeAsync(3200);
   expect([playback.getStatus(), playback.getElapsedMs()]).toEqual(['playing', 3000]);
 });
 
 test('requests no seek or track control on the lock screen', async () => {
   const { service, playlists } = await createService();
   service.play(UPPER, { lockScreenTitle: 'Reciter' });
+  await jest.advanceTimersByTimeAsync(0);
   expect(playlists[0]?.setActiveForLockScreen.mock.calls).toEqual([
     [true, { title: 'Reciter' }, { isLiveStream: true }],
   ]);
@@ -120,4 +133,68 @@ test('rejects an empty list and keeps the current playback', async () => {
   const playback = service.play(UPPER);
   expect(() => service.play([])).toThrow('clips must hold at least 1 clip, received 0');
   expect(playback.getStatus()).toBe('loading');
+});
+
+test('a return to the foreground detects an end whose event was lost', async () => {
+  const { service, playlists } = await createService();
+  const playback = service.play(UPPER, { lockScreenTitle: 'Reciter' });
+  await jest.advanceTimersByTimeAsync(1000);
+  const nowMs = performance.now();
+  performance.now = () => nowMs + 60_000;
+  playlists[0]?.advanceBy(60_000);
+  changeAppState('active');
+  expect(playback.getStatus()).toBe('finished');
+});
+
+describe('the exclusive audio mode', () => {
+  test('is requested once for consecutive playbacks', async () => {
+    const { service } = await createService();
+    service.play(UPPER);
+    service.play(LOWER);
+    expect(getInterruptionModes()).toEqual(['mixWithOthers', 'doNotMixPersistent']);
+  });
+
+  test('is set before the sound and the lock screen start', async () => {
+    const { service, playlists } = await createService();
+    delayNextModeChange(500);
+    const playback = service.play(UPPER, { lockScreenTitle: 'Reciter' });
+    await jest.advanceTimersByTimeAsync(499);
+    expect([playback.getStatus(), playlists[0]?.wantsToPlay]).toEqual(['loading', false]);
+    expect(playlists[0]?.setActiveForLockScreen).not.toHaveBeenCalled();
+  });
+
+  test.each(['pause', 'stop'] as const)('starts no sound after %s', async (command) => {
+    const { service, playlists } = await createService();
+    service.play(UPPER)[command]();
+    await jest.advanceTimersByTimeAsync(0);
+    expect(playlists[0]?.wantsToPlay).toBe(false);
+  });
+
+  test('does not block the playback when the system refuses it', async () => {
+    const { service } = await createService();
+    jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('Insufficient priority'));
+    const playback = service.play(UPPER);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(playback.getStatus()).toBe('playing');
+  });
+
+  test('is released in the background and requested again by resume', async () => {
+    const { service } = await createService();
+    const playback = service.play(UPPER);
+    changeAppState('background');
+    changeAppState('active');
+    expect(getInterruptionModes().at(-1)).toBe('mixWithOthers');
+    playback.resume();
+    expect(getInterruptionModes().at(-1)).toBe('doNotMixPersistent');
+  });
+
+  test('lasts in the background until the lock screen playback ends', async () => {
+    const { service } = await createService();
+    const playback = service.play(UPPER, { lockScreenTitle: 'Reciter' });
+    changeAppState('background');
+    playback.pause();
+    expect(getInterruptionModes().at(-1)).toBe('doNotMixPersistent');
+    playback.stop();
+    expect(getInterruptionModes().at(-1)).toBe('mixWithOthers');
+  });
 });

@@ -1,8 +1,8 @@
 import type { AudioPlaylistStatus } from 'expo-audio';
 
 import { getItemAt } from '../../domain/arrays';
-import { readClock } from '../../domain/playback';
-import type { PlaybackClock, PlaybackPosition, PlaybackStatus } from '../../domain/playback';
+import type { PlaybackPosition, PlaybackStatus } from '../../domain/playback';
+import { readClock, type ClockState } from '../../domain/stopwatch';
 
 const PROGRESS_TIMEOUT_MS = 5000;
 const END_POSITION_TOLERANCE_MS = 20;
@@ -13,7 +13,7 @@ export interface PlaybackState {
   boundariesMs: readonly number[];
   status: PlaybackStatus;
   position: PlaybackPosition;
-  clock: PlaybackClock;
+  clock: ClockState;
   /** When the position last changed, or the playback was last known to be paused. */
   lastProgressAtMs: number;
 }
@@ -31,34 +31,45 @@ function isAtTrackEnd({ currentTime, duration, playing }: AudioPlaylistStatus): 
  * iOS removes the last track when it ends, which reads the same as a track that has not loaded.
  * Only the time since the last known position distinguishes the two.
  */
-function isQueueExhausted(state: PlaybackState, native: AudioPlaylistStatus, nowMs: number) {
+function isQueueExhausted(state: PlaybackState, nativeStatus: AudioPlaylistStatus, nowMs: number) {
   const { clipIndex, timeMs } = state.position;
-  const hasStarted = state.status === 'playing' || timeMs > 0 || native.currentIndex > clipIndex;
+  const hasStarted =
+    state.status === 'playing' || timeMs > 0 || nativeStatus.currentIndex > clipIndex;
   const remainingMs = getTotalDurationMs(state) - state.clock.elapsedMs;
   const isEndDue = nowMs - state.lastProgressAtMs >= remainingMs - END_ESTIMATE_TOLERANCE_MS;
-  return !native.playing && native.duration === 0 && hasStarted && isEndDue;
+  return !nativeStatus.playing && nativeStatus.duration === 0 && hasStarted && isEndDue;
 }
 
-function hasFinished(state: PlaybackState, native: AudioPlaylistStatus, nowMs: number): boolean {
-  if (native.currentIndex < native.trackCount - 1) return false;
-  return native.didJustFinish || isAtTrackEnd(native) || isQueueExhausted(state, native, nowMs);
+function hasFinished(
+  state: PlaybackState,
+  nativeStatus: AudioPlaylistStatus,
+  nowMs: number,
+): boolean {
+  if (nativeStatus.currentIndex < nativeStatus.trackCount - 1) return false;
+  return (
+    nativeStatus.didJustFinish ||
+    isAtTrackEnd(nativeStatus) ||
+    isQueueExhausted(state, nativeStatus, nowMs)
+  );
 }
 
 /** `playing` is also false after a load error, and while iOS buffers between two tracks. */
-function isNativelyPaused(native: AudioPlaylistStatus): boolean {
-  if (native.playing) return false;
-  return native.isBuffering ? native.currentTime > 0 && !isAtTrackEnd(native) : native.isLoaded;
+function isNativelyPaused(nativeStatus: AudioPlaylistStatus): boolean {
+  if (nativeStatus.playing) return false;
+  return nativeStatus.isBuffering
+    ? nativeStatus.currentTime > 0 && !isAtTrackEnd(nativeStatus)
+    : nativeStatus.isLoaded;
 }
 
 function deriveStatus(
   state: PlaybackState,
-  native: AudioPlaylistStatus,
+  nativeStatus: AudioPlaylistStatus,
   hasMoved: boolean,
   nowMs: number,
 ): PlaybackStatus {
-  if (hasMoved && native.playing) return 'playing';
+  if (hasMoved && nativeStatus.playing) return 'playing';
   if (state.status === 'paused') return 'paused';
-  if ((hasMoved || state.status === 'playing') && isNativelyPaused(native)) return 'paused';
+  if ((hasMoved || state.status === 'playing') && isNativelyPaused(nativeStatus)) return 'paused';
   if (!hasMoved && nowMs - state.lastProgressAtMs >= PROGRESS_TIMEOUT_MS) return 'failed';
   return state.status;
 }
@@ -74,19 +85,19 @@ function finishState(state: PlaybackState, clipIndex: number, nowMs: number): Pl
   };
 }
 
-/** Returns the state of a playback that has not ended, given the `native` status at `nowMs`. */
+/** Returns the state of a playback that has not ended, given the `nativeStatus` status at `nowMs`. */
 export function applyNativeStatus(
   state: PlaybackState,
-  native: AudioPlaylistStatus,
+  nativeStatus: AudioPlaylistStatus,
   nowMs: number,
 ): PlaybackState {
-  const clipIndex = native.currentIndex;
-  if (hasFinished(state, native, nowMs)) return finishState(state, clipIndex, nowMs);
+  const clipIndex = nativeStatus.currentIndex;
+  if (hasFinished(state, nativeStatus, nowMs)) return finishState(state, clipIndex, nowMs);
 
   // AVPlayerItem's time is NaN or negative before the item starts.
-  const timeMs = native.currentTime > 0 ? Math.round(native.currentTime * 1000) : 0;
+  const timeMs = nativeStatus.currentTime > 0 ? Math.round(nativeStatus.currentTime * 1000) : 0;
   const hasMoved = clipIndex !== state.position.clipIndex || timeMs !== state.position.timeMs;
-  const status = deriveStatus(state, native, hasMoved, nowMs);
+  const status = deriveStatus(state, nativeStatus, hasMoved, nowMs);
   return {
     ...state,
     status,

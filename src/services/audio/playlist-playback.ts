@@ -1,10 +1,10 @@
 import type { AudioPlaylist } from 'expo-audio';
 
 import { getClipBoundariesMs } from '../../content/clip-timing';
-import { getItemAt } from '../../domain/arrays';
 import type { Clip } from '../../domain/clip';
-import { hasPlaybackEnded, readClock, startClock, stopClock } from '../../domain/playback';
+import { hasPlaybackEnded } from '../../domain/playback';
 import type { Playback } from '../../domain/playback';
+import { INITIAL_CLOCK_STATE, readClock, startClock, stopClock } from '../../domain/stopwatch';
 import { createChangeNotifier } from './change-notifier';
 import { applyNativeStatus } from './playback-state';
 import type { PlaybackState } from './playback-state';
@@ -19,20 +19,29 @@ export function releasePlaylist(playlist: AudioPlaylist): void {
   playlist.release();
 }
 
-/**
- * Wraps `playlist`, which holds `clips`, as a paused playback, and releases it at the end. Without
- * `allowsNativeResume`, only `resume` ends a pause, although the system resumes after a call.
- */
+interface PlaylistPlaybackOptions {
+  /** If false, only `resume` ends a pause, although the system resumes after a call. */
+  allowsNativeResume: boolean;
+  /** Calls `startPlaylist` once the audio session is ready. */
+  scheduleStart: (startPlaylist: () => void) => void;
+}
+
+export interface PlaylistPlayback extends Playback {
+  /** Updates the status from the native player, after timers and events may have been lost. */
+  synchronizeState: () => void;
+}
+
+/** Wraps `playlist`, which holds `clips`, as a paused playback, and releases it at the end. */
 export function createPlaylistPlayback(
   playlist: AudioPlaylist,
   clips: readonly Clip[],
-  { allowsNativeResume }: { allowsNativeResume: boolean },
-): Playback {
+  { allowsNativeResume, scheduleStart }: PlaylistPlaybackOptions,
+): PlaylistPlayback {
   let state: PlaybackState = {
     boundariesMs: getClipBoundariesMs(clips),
     status: 'paused',
     position: { clipIndex: 0, timeMs: 0 },
-    clock: { elapsedMs: 0, runningSinceMs: null },
+    clock: INITIAL_CLOCK_STATE,
     lastProgressAtMs: performance.now(),
   };
   const notifier = createChangeNotifier();
@@ -48,9 +57,9 @@ export function createPlaylistPlayback(
 
   function readState(didJustFinish = false): PlaybackState {
     if (hasPlaybackEnded(state.status)) return state;
-    const native = playlist.currentStatus;
-    const playing = native.playing && !mustStayPaused(state);
-    return applyNativeStatus(state, { ...native, playing, didJustFinish }, performance.now());
+    const nativeStatus = playlist.currentStatus;
+    const playing = nativeStatus.playing && !mustStayPaused(state);
+    return applyNativeStatus(state, { ...nativeStatus, playing, didJustFinish }, performance.now());
   }
 
   function updateState(changes: Partial<PlaybackState>): void {
@@ -94,25 +103,9 @@ export function createPlaylistPlayback(
     }
     if (state.status !== 'paused') return;
     updateState({ status: 'loading' });
-    playlist.play();
-  }
-
-  function skipTo(clipIndex: number): void {
-    const elapsedMs = getItemAt(state.boundariesMs.slice(0, -1), clipIndex);
-    if (hasPlaybackEnded(state.status)) return;
-    const isPaused = state.status === 'paused';
-    updateState({
-      status: isPaused ? 'paused' : 'loading',
-      position: { clipIndex, timeMs: 0 },
-      clock: { elapsedMs, runningSinceMs: null },
-      lastProgressAtMs: performance.now(),
+    scheduleStart(() => {
+      if (state.status === 'loading') playlist.play();
     });
-    notifier.setSuspended(true);
-    playlist.skipTo(clipIndex);
-    notifier.setSuspended(false);
-    // `skipTo` does not rewind the current track on every platform.
-    if (playlist.currentTime > 0) void playlist.seekTo(0);
-    if (!isPaused) playlist.play();
   }
 
   function stop(): void {
@@ -121,13 +114,13 @@ export function createPlaylistPlayback(
   }
 
   return {
-    getStatus: () => readState().status,
+    getStatus: () => state.status,
     getPosition: () => readState().position,
     getElapsedMs: () => readClock(readState().clock, performance.now()),
     subscribe: notifier.subscribe,
     pause: () => runCommand(pause),
     resume: () => runCommand(resume),
-    skipTo: (clipIndex) => runCommand(() => skipTo(clipIndex)),
     stop: () => runCommand(stop),
+    synchronizeState,
   };
 }

@@ -1,30 +1,36 @@
-import { AppState } from 'react-native';
-import { addVolumeListener, getVolume, type VolumeResult } from 'react-native-volume-manager';
+import { AppState, Platform } from 'react-native';
+import { addVolumeListener, getVolume } from 'react-native-volume-manager';
 
+import { createListenerSet } from '../../domain/listener-set';
 import type { VolumeService } from './volume-service';
 
-export async function createNativeVolumeService(): Promise<VolumeService> {
-  const listeners = new Set<() => void>();
-  let mediaVolume = (await getVolume()).volume;
+/** On iOS, `getVolume` reads an off-screen slider, which is also 0 until the system populates it. */
+async function readMediaVolume(): Promise<number | null> {
+  const { volume } = await getVolume();
+  return Platform.OS === 'ios' && volume === 0 ? null : volume;
+}
 
-  // Android also reports the ring and alarm streams. iOS reports no `type`.
-  function updateVolume({ volume, type = 'music' }: VolumeResult) {
-    if (type !== 'music') return;
+export async function createNativeVolumeService(): Promise<VolumeService> {
+  const { subscribe, notifyListeners } = createListenerSet();
+  let mediaVolume = await readMediaVolume();
+  let isVolumeStale = false;
+
+  function setMediaVolume(volume: number | null): void {
     mediaVolume = volume;
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
-  addVolumeListener(updateVolume);
+  // Android also reports the ring and alarm streams. iOS reports no `type`.
+  addVolumeListener(({ volume, type = 'music' }) => {
+    if (type === 'music') setMediaVolume(volume);
+  });
   // Neither platform reports a change that happens while the app is in the background.
-  AppState.addEventListener('change', (state) => {
-    if (state === 'active') void getVolume().then(updateVolume);
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') isVolumeStale = true;
+    if (appState !== 'active' || !isVolumeStale) return;
+    isVolumeStale = false;
+    void readMediaVolume().then(setMediaVolume);
   });
 
-  return {
-    getMediaVolume: () => mediaVolume,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return { getMediaVolume: () => mediaVolume, subscribe };
 }

@@ -1,8 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
 import { POEMS } from '../../../content/poems';
 import { writeAnswer } from '../../../db/lessons';
-import { readClock, startClock, stopClock, type PlaybackClock } from '../../../domain/playback';
+import { createStopwatch } from '../../../domain/stopwatch';
 import { useIsScreenActive } from '../../../hooks/use-is-screen-active';
 import { useTransaction } from '../../../hooks/use-transaction';
 import { useServices } from '../../../services/services';
@@ -11,12 +11,12 @@ import { useServices } from '../../../services/services';
 function useResponseTimer(): () => number {
   const { clock } = useServices();
   const isScreenActive = useIsScreenActive();
-  const timerRef = useRef<PlaybackClock>({ elapsedMs: 0, runningSinceMs: null });
+  const [stopwatch] = useState(() => createStopwatch(clock.getMonotonicMs));
   useEffect(() => {
-    const updateClock = isScreenActive ? startClock : stopClock;
-    timerRef.current = updateClock(timerRef.current, clock.getMonotonicMs());
-  }, [clock, isScreenActive]);
-  return () => Math.round(readClock(timerRef.current, clock.getMonotonicMs()));
+    if (isScreenActive) stopwatch.start();
+    else stopwatch.stop();
+  }, [isScreenActive, stopwatch]);
+  return () => Math.round(stopwatch.getElapsedMs());
 }
 
 /** Returns the function that saves the answer to the question about `poemNumber`. */
