@@ -156,7 +156,7 @@ describe.each([
     const service = await launchApp();
     expoIapMock.restorePurchases.mockImplementation(() => recordPurchase(purchase));
     // Google Play lists the purchases of the account without a sync.
-    if (reactNativeMock.Platform.OS === 'android') recordPurchase(purchase);
+    if (platform === 'android') recordPurchase(purchase);
     expect(await service.restore()).toEqual({ status: 'owned', ownership: OWNERSHIP });
   });
 

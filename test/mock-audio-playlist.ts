@@ -1,4 +1,4 @@
-export type PlaylistPlatform = 'ios' | 'android' | 'web';
+type PlaylistPlatform = 'ios' | 'android' | 'web';
 
 interface MockPlaylistOptions {
   platform: PlaylistPlatform;
