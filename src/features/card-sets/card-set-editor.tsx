@@ -12,13 +12,15 @@ import { useEntitlement } from '../../hooks/use-entitlement';
 import { useTransaction } from '../../hooks/use-transaction';
 import { Button } from '../../ui/controls/button';
 import { useLayout } from '../../ui/layout/use-layout';
+import { ConfirmationSheet } from '../../ui/screen/confirmation-sheet';
 import { Header, HeaderButton } from '../../ui/screen/header';
 import { LockNotice } from '../../ui/surfaces/notice';
 import { CardSetScreenLayout } from './card-set-screen-layout';
-import { ConfirmationSheet, type DestructiveAction } from './confirmation-sheet';
 import { DraftFields } from './draft-fields';
 import { PoemSelector } from './poem-selector';
 import { useCloseScreen } from './use-close-screen';
+
+type DestructiveAction = 'discard' | 'delete';
 
 interface CardSetEditorProps {
   /** Undefined for a new set. */
@@ -129,7 +131,10 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
       {!hasRoomInBar && lockNotice}
       {pendingAction && (
         <ConfirmationSheet
-          action={pendingAction}
+          title={t(`${pendingAction}.title`)}
+          message={t(`${pendingAction}.message`)}
+          confirmLabel={t(`${pendingAction}.confirm`)}
+          cancelLabel={t(`${pendingAction}.cancel`)}
           onConfirm={confirmPendingAction}
           onCancel={() => setPendingAction(null)}
         />

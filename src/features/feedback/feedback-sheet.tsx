@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/controls/button';
 import { TextButton } from '../../ui/controls/text-button';
+import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
 import { Sheet } from '../../ui/screen/sheet';
 import { useAnnouncement } from '../../ui/text/use-announcement';
 import type { FeedbackFlow } from './use-feedback-flow';
@@ -13,10 +14,12 @@ function SheetActions({ flow }: { flow: FeedbackFlow }) {
 
   if (step === 'confirmingDiscard') {
     return (
-      <>
-        <Button label={t('keepWriting')} onPress={resumeEditing} />
-        <TextButton label={t('discard')} onPress={closeForm} />
-      </>
+      <ConfirmationActions
+        confirmLabel={t('discard')}
+        cancelLabel={t('keepWriting')}
+        onConfirm={closeForm}
+        onCancel={resumeEditing}
+      />
     );
   }
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/controls/button';
+import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
 import { FeedbackRows } from '../../ui/screen/feedback-links';
 import { Sheet } from '../../ui/screen/sheet';
 import { ListPanel } from '../../ui/surfaces/panel';
@@ -20,7 +21,6 @@ export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
     <Button label={t('pause.resume')} icon={PlayIcon} isIconFilled onPress={onResume} />
   );
 
-  // The buttons swap positions, so that a double tap on Quit cannot also confirm.
   if (isConfirmingQuit) {
     return (
       <Sheet
@@ -29,8 +29,12 @@ export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
         message={t('quit.message')}
         onClose={() => setIsConfirmingQuit(false)}
       >
-        <Button variant="secondary" label={t('quit.confirm')} onPress={onQuit} />
-        {resumeButton}
+        <ConfirmationActions
+          confirmLabel={t('quit.confirm')}
+          cancelLabel={t('pause.resume')}
+          onConfirm={onQuit}
+          onCancel={onResume}
+        />
       </Sheet>
     );
   }

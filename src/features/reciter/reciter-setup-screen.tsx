@@ -23,18 +23,19 @@ import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
 import { ContentColumn } from '../../ui/layout/content-column';
 import { useLayout } from '../../ui/layout/use-layout';
+import { ConfirmationSheet } from '../../ui/screen/confirmation-sheet';
 import { Header, HeaderButton } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { Notice } from '../../ui/surfaces/notice';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { spacing } from '../../ui/theme';
+import { LimitSheet } from './limit-sheet';
 import { playReading } from './navigation';
 import { OptionRows } from './option-rows';
 import { SetupBanner } from './setup-banner';
-import { DiscardSheet, LimitSheet } from './start-sheets';
 
 export function ReciterSetupScreen() {
-  const { t } = useTranslation('reciter');
+  const { t } = useTranslation(['reciter', 'common']);
   const { isWide, isShort, isNarrowForText } = useLayout();
   const { random } = useServices();
   const { isUnlocked } = useEntitlement();
@@ -127,7 +128,16 @@ export function ReciterSetupScreen() {
         }
       />
       {openSheet === 'limit' && <LimitSheet canResume={canResume} onClose={closeSheet} />}
-      {openSheet === 'discard' && <DiscardSheet onConfirm={startSession} onClose={closeSheet} />}
+      {openSheet === 'discard' && (
+        <ConfirmationSheet
+          title={t('discard.title')}
+          message={t('discard.message')}
+          confirmLabel={t('discard.confirm')}
+          cancelLabel={t('common:cancel')}
+          onConfirm={startSession}
+          onCancel={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

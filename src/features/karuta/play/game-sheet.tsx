@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/controls/button';
 import { Icon } from '../../../ui/controls/icon';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { ConfirmationActions } from '../../../ui/screen/confirmation-sheet';
 import { FeedbackRows } from '../../../ui/screen/feedback-links';
 import { Sheet } from '../../../ui/screen/sheet';
 import { ListPanel } from '../../../ui/surfaces/panel';
@@ -45,7 +46,6 @@ export function GameSheet({ request }: { request: GameRequest }) {
     );
   }
   if (step === 'confirmingQuit') {
-    // `cancel` lies where the pause sheet has `quitButton`, so that a double tap does not quit.
     return (
       <Sheet
         pose="thinking"
@@ -53,8 +53,12 @@ export function GameSheet({ request }: { request: GameRequest }) {
         message={t('quit.message')}
         onClose={resumeGame}
       >
-        <Button variant="secondary" label={t('quit.confirm')} onPress={quitGame} />
-        <Button label={t('quit.cancel')} onPress={resumeGame} />
+        <ConfirmationActions
+          confirmLabel={t('quit.confirm')}
+          cancelLabel={t('quit.cancel')}
+          onConfirm={quitGame}
+          onCancel={resumeGame}
+        />
       </Sheet>
     );
   }

@@ -15,14 +15,13 @@ import { useServices } from '../../../services/services';
 import { TatamiEdge } from '../../../ui/art/tatami';
 import { Button } from '../../../ui/controls/button';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
-import { TextButton } from '../../../ui/controls/text-button';
 import { ToggleRow } from '../../../ui/controls/toggle-row';
 import { Columns } from '../../../ui/layout/columns';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { ConfirmationSheet } from '../../../ui/screen/confirmation-sheet';
 import { Header } from '../../../ui/screen/header';
 import { Screen } from '../../../ui/screen/screen';
-import { Sheet } from '../../../ui/screen/sheet';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
 import { RulesButton } from '../rules-button';
@@ -113,15 +112,14 @@ export function SetupScreen() {
         }
       />
       {isConfirmingDiscard && (
-        <Sheet
-          pose="thinking"
+        <ConfirmationSheet
           title={t('setup.discardTitle')}
           message={t('setup.discardMessage')}
-          onClose={closeSheet}
-        >
-          <Button label={t('setup.discard')} onPress={startGame} />
-          <TextButton label={t('common:cancel')} onPress={closeSheet} />
-        </Sheet>
+          confirmLabel={t('setup.discard')}
+          cancelLabel={t('common:cancel')}
+          onConfirm={startGame}
+          onCancel={closeSheet}
+        />
       )}
     </Screen>
   );

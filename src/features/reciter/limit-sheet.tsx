@@ -42,24 +42,3 @@ export function LimitSheet({ canResume, onClose }: { canResume: boolean; onClose
     </Sheet>
   );
 }
-
-export function DiscardSheet({
-  onConfirm,
-  onClose,
-}: {
-  onConfirm: () => void;
-  onClose: () => void;
-}) {
-  const { t } = useTranslation(['reciter', 'common']);
-  return (
-    <Sheet
-      pose="thinking"
-      title={t('discard.title')}
-      message={t('discard.message')}
-      onClose={onClose}
-    >
-      <Button label={t('discard.confirm')} onPress={onConfirm} />
-      <TextButton label={t('common:cancel')} onPress={onClose} />
-    </Sheet>
-  );
-}
