@@ -26,17 +26,17 @@ testScreenStates([
   {
     name: 'flashcards-pause',
     path,
-    async prepare(page, { flashcards: { setup, play } }) {
+    async prepare(page, { common, flashcards: { setup, play } }) {
       await getButton(page, setup.start).click();
-      await getButton(page, play.pause).click();
+      await getButton(page, common.pause).click();
     },
   },
   {
     name: 'flashcards-quit',
     path,
-    async prepare(page, { flashcards: { setup, play, pause } }) {
+    async prepare(page, { common, flashcards: { setup, play, pause } }) {
       await getButton(page, setup.start).click();
-      await getButton(page, play.pause).click();
+      await getButton(page, common.pause).click();
       await getButton(page, pause.quit).click();
     },
   },

@@ -96,16 +96,16 @@ testScreenStates([
   {
     name: 'pause',
     path: MATCH_PATH,
-    async prepare(page, { karuta }) {
+    async prepare(page, { common, karuta }) {
       await reachReading(page, 1);
-      await getButton(page, karuta.play.pause).click();
+      await getButton(page, common.pause).click();
     },
   },
   {
     name: 'karuta-quit',
     path: DRILL_PATH,
-    async prepare(page, { karuta }) {
-      await getButton(page, karuta.play.pause).click();
+    async prepare(page, { common, karuta }) {
+      await getButton(page, common.pause).click();
       await getButton(page, karuta.pause.quit).click();
     },
   },

@@ -47,8 +47,8 @@ testScreenStates([
     name: 'monk-flip-pause',
     path: PLAY_PATH,
     scenarios: ['monkFlipPrincess'],
-    async prepare(page, { monkFlip }) {
-      await getButton(page, monkFlip.pause.open).tap();
+    async prepare(page, { common, monkFlip }) {
+      await getButton(page, common.pause).tap();
       await getButton(page, monkFlip.pause.leave).waitFor();
     },
   },

@@ -1,12 +1,9 @@
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../ui/controls/button';
 import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
-import { FeedbackRows } from '../../ui/screen/feedback-links';
+import { PauseMenu } from '../../ui/screen/pause-menu';
 import { Sheet } from '../../ui/screen/sheet';
-import { ListPanel } from '../../ui/surfaces/panel';
 
 interface PauseSheetProps {
   poemNumber: number;
@@ -15,11 +12,8 @@ interface PauseSheetProps {
 }
 
 export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
-  const { t } = useTranslation('flashcards');
+  const { t } = useTranslation(['flashcards', 'common']);
   const [isConfirmingQuit, setIsConfirmingQuit] = useState(false);
-  const resumeButton = (
-    <Button label={t('pause.resume')} icon={PlayIcon} isIconFilled onPress={onResume} />
-  );
 
   if (isConfirmingQuit) {
     return (
@@ -39,15 +33,13 @@ export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
     );
   }
   return (
-    <Sheet title={t('pause.title')} message={t('pause.message')} onClose={onResume}>
-      <ListPanel>
-        <FeedbackRows poemNumber={poemNumber} />
-      </ListPanel>
-      {resumeButton}
-      <Button
-        variant="secondary"
-        label={t('pause.quit')}
-        onPress={() => setIsConfirmingQuit(true)}
+    <Sheet title={t('common:paused')} message={t('pause.message')} onClose={onResume}>
+      <PauseMenu
+        poemNumber={poemNumber}
+        resumeLabel={t('pause.resume')}
+        quitLabel={t('pause.quit')}
+        onResume={onResume}
+        onQuit={() => setIsConfirmingQuit(true)}
       />
     </Sheet>
   );

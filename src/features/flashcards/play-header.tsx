@@ -1,4 +1,3 @@
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,8 @@ import { TatamiEdge } from '../../ui/art/tatami';
 import { ProgressBar } from '../../ui/indicators/progress-bar';
 import { useLayout } from '../../ui/layout/use-layout';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
-import { Header, HeaderButton } from '../../ui/screen/header';
+import { Header } from '../../ui/screen/header';
+import { PauseButton } from '../../ui/screen/pause-menu';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
@@ -64,7 +64,7 @@ export function PlayHeader({ run, stopwatch, onPause }: PlayHeaderProps) {
   const cardCount = run.poemNumbers.length;
   return (
     <Header
-      leading={<HeaderButton label={t('play.pause')} icon={PauseIcon} onPress={onPause} />}
+      leading={<PauseButton onPress={onPause} />}
       center={
         <Quantity
           value={getCardIndex(run) + 1}

@@ -3,6 +3,8 @@ export const common = {
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
+  pause: 'Pause',
+  paused: 'Paused',
   retry: 'Try again',
   goHome: 'Go to Home',
   locked: 'Locked',

@@ -26,9 +26,8 @@ export const flashcards = {
     announcement: 'Answer: {{answer}}. Next card: {{cardText}}',
     missed: 'Not sure',
     recalled: 'Got it',
-    pause: 'Pause',
   },
-  pause: { title: 'Paused', message: 'The timer is stopped.', resume: 'Resume', quit: 'Quit' },
+  pause: { message: 'The timer is stopped.', resume: 'Resume', quit: 'Quit' },
   quit: {
     title: 'Quit these flashcards?',
     message: 'This time will not be recorded.',

@@ -96,7 +96,6 @@ export const karuta = {
     guideAction: 'Got it',
   },
   play: {
-    pause: 'Pause',
     matchTitle: '{{name}}',
     totalCards: '/ {{cardCount}}',
     field: 'Field',
@@ -121,7 +120,7 @@ export const karuta = {
     answer: 'Right',
     opponentTake: 'Taken',
   },
-  pause: { title: 'Paused', resume: 'Resume', quit: 'Quit game' },
+  pause: { resume: 'Resume', quit: 'Quit game' },
   quit: {
     title: 'Quit this game?',
     message: 'It will not be recorded.',

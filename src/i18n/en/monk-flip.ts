@@ -60,7 +60,7 @@ export const monkFlip = {
     extraFlip: '{{sentence}} Flip again!',
     cardAnnouncement: '{{authorEnglish}}.',
   },
-  pause: { open: 'Pause', title: 'Paused', leave: 'Save and leave' },
+  pause: { leave: 'Save and leave' },
   ranking: {
     title: 'Ranking',
     winner: 'Winner!',

@@ -6,6 +6,8 @@ export const common: Japanese<typeof english> = {
   back: 'もどる',
   close: 'とじる',
   cancel: 'キャンセル',
+  pause: '一時停止',
+  paused: 'ひと休み',
   retry: 'もういちど ためす',
   goHome: 'ホームへ',
   locked: '購入でひらきます',

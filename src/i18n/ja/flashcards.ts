@@ -28,10 +28,8 @@ export const flashcards: Japanese<typeof english> = {
     announcement: 'こたえは、{{answer}}。つぎの札、{{cardText}}',
     missed: 'わからない',
     recalled: '言えた',
-    pause: '一時停止',
   },
   pause: {
-    title: 'ひと休み',
     message: 'タイマーは 止まっています。',
     resume: '札流しをつづける',
     quit: '札流しをやめる',

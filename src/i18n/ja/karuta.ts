@@ -91,7 +91,6 @@ export const karuta: Japanese<typeof english> = {
     guideAction: 'わかりました',
   },
   play: {
-    pause: '一時停止',
     matchTitle: '{{name}}と対戦',
     totalCards: '/ {{cardCount}}枚',
     field: '場の札',
@@ -116,7 +115,7 @@ export const karuta: Japanese<typeof english> = {
     answer: '正解',
     opponentTake: '相手の札',
   },
-  pause: { title: 'ひと休み', resume: 'かるたをつづける', quit: 'かるたをやめる' },
+  pause: { resume: 'かるたをつづける', quit: 'かるたをやめる' },
   quit: {
     title: 'ここで やめますか？',
     message: 'とちゅうの結果は のこりません。',

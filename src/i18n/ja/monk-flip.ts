@@ -56,7 +56,7 @@ export const monkFlip: Japanese<typeof english> = {
     extraFlip: '{{sentence}}\nもう1枚 めくれます！',
     cardAnnouncement: '{{authorKana}}、{{cardKind}}。',
   },
-  pause: { open: 'ひと休みする', title: 'ひと休み', leave: 'つづきは あとで' },
+  pause: { leave: 'つづきは あとで' },
   ranking: {
     title: '坊主めくりの結果',
     winner: '優勝！',

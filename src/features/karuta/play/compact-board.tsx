@@ -9,7 +9,7 @@ import { Header } from '../../../ui/screen/header';
 import { colors, spacing } from '../../../ui/theme';
 import { PANEL_GAP, type FieldLayout } from './board-layout';
 import { Field } from './field';
-import { CardCounter, GameFeedbackButton, GameProgressBar, PauseButton } from './header-parts';
+import { CardCounter, GameFeedbackButton, GameProgressBar, GamePauseButton } from './header-parts';
 
 interface CompactBoardProps {
   /** Replaces the card counter and the progress bar. */
@@ -40,7 +40,7 @@ export function CompactBoard({
       <Header
         title={title}
         center={showsProgress && <CardCounter />}
-        leading={<PauseButton />}
+        leading={<GamePauseButton />}
         trailing={<GameFeedbackButton />}
       />
       <View style={styles.scene}>

@@ -1,11 +1,10 @@
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { useTranslation } from 'react-i18next';
 
 import { isDeadReading } from '../../../domain/karuta/reading';
 import { countPlayedCards } from '../../../domain/karuta/takes';
 import { ProgressBar } from '../../../ui/indicators/progress-bar';
 import { FeedbackHeaderButton } from '../../../ui/screen/feedback-links';
-import { HeaderButton } from '../../../ui/screen/header';
+import { PauseButton } from '../../../ui/screen/pause-menu';
 import { Quantity } from '../../../ui/text/quantity';
 import {
   useGameActor,
@@ -15,16 +14,9 @@ import {
   useTakes,
 } from './game-actor';
 
-export function PauseButton() {
-  const { t } = useTranslation('karuta');
+export function GamePauseButton() {
   const actor = useGameActor();
-  return (
-    <HeaderButton
-      label={t('play.pause')}
-      icon={PauseIcon}
-      onPress={() => actor.send({ type: 'pause' })}
-    />
-  );
+  return <PauseButton onPress={() => actor.send({ type: 'pause' })} />;
 }
 
 export function GameFeedbackButton() {

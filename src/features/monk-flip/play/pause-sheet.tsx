@@ -1,11 +1,8 @@
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui/controls/button';
-import { FeedbackRows } from '../../../ui/screen/feedback-links';
 import { navigateBack } from '../../../ui/screen/navigate-back';
+import { PauseMenu } from '../../../ui/screen/pause-menu';
 import { Sheet } from '../../../ui/screen/sheet';
-import { ListPanel } from '../../../ui/surfaces/panel';
 
 interface PauseSheetProps {
   /** The face-up card, or null before the first flip. */
@@ -14,14 +11,16 @@ interface PauseSheetProps {
 }
 
 export function PauseSheet({ poemNumber, onResume }: PauseSheetProps) {
-  const { t } = useTranslation('monkFlip');
+  const { t } = useTranslation(['monkFlip', 'common']);
   return (
-    <Sheet title={t('pause.title')} onClose={onResume}>
-      <ListPanel>
-        <FeedbackRows poemNumber={poemNumber} />
-      </ListPanel>
-      <Button label={t('setup.resume')} icon={PlayIcon} isIconFilled onPress={onResume} />
-      <Button variant="secondary" label={t('pause.leave')} onPress={navigateBack} />
+    <Sheet title={t('common:paused')} onClose={onResume}>
+      <PauseMenu
+        poemNumber={poemNumber}
+        resumeLabel={t('setup.resume')}
+        quitLabel={t('pause.leave')}
+        onResume={onResume}
+        onQuit={navigateBack}
+      />
     </Sheet>
   );
 }

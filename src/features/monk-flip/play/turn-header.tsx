@@ -1,4 +1,3 @@
-import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { TatamiEdge } from '../../../ui/art/tatami';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { AnimatedView } from '../../../ui/motion/animated-view';
-import { Header, HeaderButton } from '../../../ui/screen/header';
+import { Header } from '../../../ui/screen/header';
+import { PauseButton } from '../../../ui/screen/pause-menu';
 import { Text } from '../../../ui/text/text';
 import { durationsMs, spacing } from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
@@ -83,7 +83,7 @@ export const TurnHeader = memo(function TurnHeader({ game, profiles, onPause }: 
   return (
     <Header
       center={caption}
-      leading={<HeaderButton icon={PauseIcon} label={t('pause.open')} onPress={onPause} />}
+      leading={<PauseButton onPress={onPause} />}
       trailing={<RulesButton origin="game" />}
     >
       <View
