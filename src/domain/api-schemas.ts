@@ -45,7 +45,7 @@ export const FEEDBACK_TOPICS = [
   'author',
 ] as const;
 
-/** Counts code points without surrounding whitespace. Hermes cannot segment graphemes. */
+/** Counts code points without surrounding whitespace. */
 export function countFeedbackCharacters(text: string): number {
   return Array.from(text.trim()).length;
 }

@@ -1,6 +1,10 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { CustomCardSet } from './card-sets';
 import { formatPoemRanges, parsePoemRanges } from './poem-ranges';
+import { trimName } from './user-text';
 
+/** In grapheme clusters. */
 export const MAX_CARD_SET_NAME_LENGTH = 20;
 
 /** The fields of the custom set editor, as typed. */
@@ -17,8 +21,8 @@ export function createCardSetDraft(cardSet: CustomCardSet | undefined): CardSetD
 }
 
 export function parseCardSetDraft(draft: CardSetDraft, defaultName: string) {
-  const name = draft.name.trim() || defaultName;
-  const isNameTooLong = [...name].length > MAX_CARD_SET_NAME_LENGTH;
+  const name = trimName(draft.name) || defaultName;
+  const isNameTooLong = countGraphemes(name) > MAX_CARD_SET_NAME_LENGTH;
   const { poemNumbers, invalidParts } = parsePoemRanges(draft.rangesText);
   return {
     name,
