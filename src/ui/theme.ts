@@ -96,3 +96,18 @@ export const durationsMs = {
 } as const;
 
 export const SIDE_RAIL_WIDTH = 88;
+
+/** The bar of a `Header`, without the top inset. */
+export const HEADER_HEIGHT = 52;
+
+/** The footer of a `Screen` with one button, without the bottom inset. */
+export const FOOTER_HEIGHT = 76;
+
+/** A wide `ContentColumn`, with its margins. */
+export const MAX_CONTENT_WIDTH = 1080;
+
+/** The gap that keeps cards and panels clear of the fold. */
+export const FOLD_GUTTER = 22;
+
+/** A wide window that is lower than this is a phone in landscape. */
+export const LANDSCAPE_PHONE_HEIGHT_THRESHOLD = 500;

@@ -67,6 +67,7 @@ export function CoursesScreen() {
             <CardSetGrid
               cardSets={filterCardSetsByKind(cardSets, kind)}
               minTileWidth={minTileWidth}
+              column="end"
               renderTile={renderTile}
             />
             {kind === 'color' && !context.isUnlocked && (

@@ -1,15 +1,15 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { TATAMI_EDGE_HEIGHT } from '../../ui/art/tatami';
 import { getCardHeight } from '../../ui/cards/card-geometry';
+import { PROGRESS_BAR_HEIGHT } from '../../ui/indicators/progress-bar';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
 import { useTextScale } from '../../ui/text/text-scale';
-import { spacing } from '../../ui/theme';
+import { FOOTER_HEIGHT, HEADER_HEIGHT, spacing } from '../../ui/theme';
 
 export const STACK_DEPTH = 12;
 
-const HEADER_BAR_HEIGHT = 56 + TATAMI_EDGE_HEIGHT;
-const FOOTER_HEIGHT = 76 + TATAMI_EDGE_HEIGHT;
+const HEADER_BAR_HEIGHT = HEADER_HEIGHT + PROGRESS_BAR_HEIGHT + TATAMI_EDGE_HEIGHT;
+const FOOTER_BAR_HEIGHT = FOOTER_HEIGHT + TATAMI_EDGE_HEIGHT;
 const INSTRUCTION_HEIGHT = 28;
 const PREVIOUS_ANSWER_HEIGHT = 52;
 const MIN_CARD_WIDTH = 110;
@@ -18,19 +18,18 @@ const MAX_CARD_WIDTH_FRACTION = 0.7;
 
 /** Sizes the card to the space that the other parts leave. Below its minimum, the mat scrolls. */
 export function usePlayMetrics() {
-  const { width, height, isWide, isShort } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { width, isShort, isSideBySide } = useLayout();
+  const { safeHeight } = useContentSize();
   const textScale = useTextScale();
-  const isSideBySide = isWide || width > height;
   const timerRowHeight = isShort ? 46 : 88;
   const previousAnswerHeight = PREVIOUS_ANSWER_HEIGHT * textScale;
 
-  const headerHeight = insets.top + HEADER_BAR_HEIGHT + timerRowHeight;
+  const headerHeight = HEADER_BAR_HEIGHT + timerRowHeight;
   const controlsHeight = isSideBySide
     ? 0
-    : INSTRUCTION_HEIGHT * textScale + previousAnswerHeight + FOOTER_HEIGHT;
+    : INSTRUCTION_HEIGHT * textScale + previousAnswerHeight + FOOTER_BAR_HEIGHT;
   const marginHeight = STACK_DEPTH + (isShort ? spacing.xl : 2 * spacing.xl);
-  const maxCardHeight = height - headerHeight - controlsHeight - marginHeight - insets.bottom;
+  const maxCardHeight = safeHeight - headerHeight - controlsHeight - marginHeight;
   const fittedWidth = Math.min(
     MAX_CARD_WIDTH,
     (isSideBySide ? width / 2 : width) * MAX_CARD_WIDTH_FRACTION,

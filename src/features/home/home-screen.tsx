@@ -11,8 +11,9 @@ import { getSuggestion } from '../../domain/home/suggestion';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useToday } from '../../hooks/use-today';
 import { useServices } from '../../services/services';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { Screen } from '../../ui/screen/screen';
-import { spacing } from '../../ui/theme';
+import { FOLD_GUTTER, spacing } from '../../ui/theme';
 import { Guide } from './guide';
 import { HomeHeader } from './home-header';
 import { HomeScene, StatusBarBackground } from './home-scene';
@@ -21,7 +22,6 @@ import { SuggestionButtons } from './suggestion-buttons';
 import { TodayPanel } from './today-panel';
 import { useHomeLayout } from './use-home-layout';
 
-const FOLD_GUTTER = 22;
 const TWO_PANE_MARGIN = spacing.lg;
 
 export function HomeScreen() {
@@ -30,7 +30,8 @@ export function HomeScreen() {
   const summary = useDatabaseQuery(
     useCallback((database: Database) => readHomeSummary(database, today), [today]),
   );
-  const { hasTwoPanes, foldOffset } = useHomeLayout();
+  const { hasTwoPanes } = useHomeLayout();
+  const { foldOffset } = useContentSize();
 
   const sceneName = getSceneName(today, summary.seasonalDecor);
   const { progressByPoem, isUnlocked, unfinishedLesson } = summary;

@@ -1,7 +1,5 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
-import { SIDE_RAIL_WIDTH } from '../../ui/theme';
 
 /** Positions in the SVG units of `art/scenes`. */
 const SCENE_FORMATS = {
@@ -34,20 +32,16 @@ const MIN_TWO_PANE_WIDTH = 760;
 
 export function useHomeLayout() {
   const { width, height, isWide } = useLayout();
-  const insets = useSafeAreaInsets();
-  const contentLeft = insets.left + (isWide ? SIDE_RAIL_WIDTH : 0);
-  const contentWidth = width - contentLeft - insets.right;
+  const { safeWidth } = useContentSize();
 
-  const regularSceneHeight = (SCENE_GROUND_Y * contentWidth) / SCENE_FORMATS.regular.width;
+  const regularSceneHeight = (SCENE_GROUND_Y * safeWidth) / SCENE_FORMATS.regular.width;
   const sceneFormat =
     isWide && regularSceneHeight > height / 2 ? SCENE_FORMATS.wide : SCENE_FORMATS.regular;
 
   return {
     sceneFormat,
     /** The dp per SVG unit of the scene. */
-    sceneScale: contentWidth / sceneFormat.width,
+    sceneScale: safeWidth / sceneFormat.width,
     hasTwoPanes: width >= MIN_TWO_PANE_WIDTH && width > height,
-    /** The distance from the left edge of the content to the middle of the display. */
-    foldOffset: width / 2 - contentLeft,
   };
 }

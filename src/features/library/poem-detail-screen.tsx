@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { POEMS } from '../../content/poems';
 import type { Poem } from '../../domain/poem';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { Header } from '../../ui/screen/header';
@@ -23,8 +23,8 @@ function replacePoem(poemNumber: number): void {
 }
 
 function ValidPoemScreen({ poem }: { poem: Poem }) {
-  const { width, isWide } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const { safeWidth } = useContentSize();
   const title = usePoemTitle(poem.number);
   const recitation = usePoemRecitation(poem.number);
 
@@ -53,7 +53,7 @@ function ValidPoemScreen({ poem }: { poem: Poem }) {
     >
       <PoemDetail
         poem={poem}
-        width={width - insets.left - insets.right}
+        width={safeWidth}
         layout={isWide ? 'poemBesideText' : 'singleColumn'}
         playback={recitation.playback}
         onOpenPoem={openPoemDetail}

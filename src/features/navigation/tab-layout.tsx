@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
+import { CoveredEdgeContext } from '../../ui/layout/covered-edge';
 import { useLayout } from '../../ui/layout/use-layout';
-import { CoveredEdgeContext } from '../../ui/screen/screen';
 import { TabBar, TABS } from './tab-bar';
 
 export function TabLayout() {

@@ -1,7 +1,7 @@
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
-import { SIDE_RAIL_WIDTH } from '../../ui/theme';
 
-const MIN_REGULAR_COLUMN_WIDTH = 370;
+const MIN_REGULAR_COLUMN_WIDTH = 338;
 
 const NARROW_METRICS = { sealSize: 32, daySize: 30, fontSize: 12, maxTextScale: 1 };
 const REGULAR_METRICS = { sealSize: 40, daySize: 32, fontSize: 12, maxTextScale: 1.3 };
@@ -9,8 +9,8 @@ const TABLET_METRICS = { sealSize: 56, daySize: 48, fontSize: 16, maxTextScale: 
 
 /** Returns the sizes at which a row of seals, days or poems fits the width of its panel. */
 export function useGridMetrics() {
-  const { width, isWide, isTablet } = useLayout();
+  const { isTablet } = useLayout();
+  const { columnWidth } = useContentSize();
   if (isTablet) return TABLET_METRICS;
-  const columnWidth = isWide ? (width - SIDE_RAIL_WIDTH) / 2 : width;
   return columnWidth < MIN_REGULAR_COLUMN_WIDTH ? NARROW_METRICS : REGULAR_METRICS;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Waves } from '../../ui/art/waves';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
 import { CloseButton } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
@@ -24,33 +25,35 @@ interface UnlockLayoutProps {
 
 /** Sets the art above `children`, or beside them in a wide or landscape window. */
 export function UnlockLayout({ hasNotice, hasRabbit, children }: UnlockLayoutProps) {
-  const { width, height, isWide } = useLayout();
+  const { isSideBySide } = useLayout();
+  const { safeWidth, safeHeight } = useContentSize();
   const insets = useSafeAreaInsets();
   const textScale = useTextScale();
 
-  const isSplit = isWide || width > height;
-  const safeWidth = width - insets.left - insets.right;
-  const safeHeight = height - insets.top - insets.bottom;
   const offerHeight = (OFFER_HEIGHT + (hasNotice ? NOTICE_HEIGHT : 0)) * textScale;
-  const artWidth = isSplit ? Math.min(PANE_MAX_WIDTH, safeWidth / 2 - spacing.xl) : safeWidth;
-  const artHeight = Math.max(0, safeHeight - (isSplit ? 2 * spacing.xxl : offerHeight));
+  const artWidth = isSideBySide ? Math.min(PANE_MAX_WIDTH, safeWidth / 2 - spacing.xl) : safeWidth;
+  const artHeight = Math.max(0, safeHeight - (isSideBySide ? 2 * spacing.xxl : offerHeight));
   const fittedHeight = Math.min(artHeight, (artWidth - spacing.xl) / CARD_FAN_ASPECT_RATIO);
 
   return (
-    <Screen tone={isSplit ? 'night' : 'indigo'} contentWidth="full" backdrop={isSplit && <Waves />}>
+    <Screen
+      tone={isSideBySide ? 'night' : 'indigo'}
+      contentWidth="full"
+      backdrop={isSideBySide && <Waves />}
+    >
       <View style={[styles.closeButton, { top: insets.top + spacing.xxs }]}>
         <CloseButton />
       </View>
-      <View style={[styles.panes, isSplit && styles.splitPanes, { paddingTop: insets.top }]}>
-        <View style={isSplit ? styles.splitPane : [styles.art, { minHeight: artHeight }]}>
-          {!isSplit && (
+      <View style={[styles.panes, isSideBySide && styles.splitPanes, { paddingTop: insets.top }]}>
+        <View style={isSideBySide ? styles.splitPane : [styles.art, { minHeight: artHeight }]}>
+          {!isSideBySide && (
             <View style={[styles.sky, { top: -insets.top }]}>
               <Waves />
             </View>
           )}
           <CardFan height={Math.max(MIN_FAN_HEIGHT, fittedHeight)} hasRabbit={hasRabbit} />
         </View>
-        <View style={isSplit ? [styles.splitPane, styles.offerPanel] : styles.offer}>
+        <View style={isSideBySide ? [styles.splitPane, styles.offerPanel] : styles.offer}>
           {children}
         </View>
       </View>

@@ -3,30 +3,32 @@ import { StyleSheet, View } from 'react-native';
 
 import { createRange } from '../../domain/arrays';
 import type { CardSet } from '../../domain/card-sets';
-import { useLayout } from '../layout/use-layout';
+import { useContentSize } from '../layout/use-content-size';
 import { useTextScale } from '../text/text-scale';
-import { breakpoints, SIDE_RAIL_WIDTH, spacing } from '../theme';
+import { spacing } from '../theme';
 
 const COLUMN_GAP = 6;
-
-/** Returns the least width that one of `Columns` has in this window. */
-function useMinColumnWidth(): number {
-  const { width, isWide } = useLayout();
-  if (!isWide) return width - 2 * spacing.md;
-  return (Math.min(width - SIDE_RAIL_WIDTH, breakpoints.tablet) - 3 * spacing.xl) / 2;
-}
 
 interface CardSetGridProps {
   cardSets: readonly CardSet[];
   /** At text scale 1. */
   minTileWidth: number;
+  /** The one of `Columns` that holds the grid. */
+  column?: 'start' | 'end';
   renderTile: (cardSet: CardSet) => ReactNode;
 }
 
 /** Sets tiles of equal width in as few rows as fit in one of `Columns`. */
-export function CardSetGrid({ cardSets, minTileWidth, renderTile }: CardSetGridProps) {
+export function CardSetGrid({
+  cardSets,
+  minTileWidth,
+  column = 'start',
+  renderTile,
+}: CardSetGridProps) {
+  const { columnWidth, endColumnWidth } = useContentSize();
+  const gridWidth = column === 'start' ? columnWidth : endColumnWidth;
   const tilePitch = minTileWidth * useTextScale() + COLUMN_GAP;
-  const maxColumnCount = Math.max(1, Math.floor((useMinColumnWidth() + COLUMN_GAP) / tilePitch));
+  const maxColumnCount = Math.max(1, Math.floor((gridWidth + COLUMN_GAP) / tilePitch));
   const rowCount = Math.ceil(cardSets.length / maxColumnCount);
   const columnCount = Math.ceil(cardSets.length / rowCount);
 

@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../theme';
 
+export const PROGRESS_BAR_HEIGHT = 4;
+
 /** The gold bar under an indigo header. It is decorative, since the header states the count. */
 export function ProgressBar({ fraction }: { fraction: number }) {
   return (
@@ -13,10 +15,14 @@ export function ProgressBar({ fraction }: { fraction: number }) {
 
 const styles = StyleSheet.create({
   track: {
-    height: 4,
+    height: PROGRESS_BAR_HEIGHT,
     marginHorizontal: spacing.lg,
     borderRadius: radii.round,
     backgroundColor: colors.inverseBorder,
   },
-  fill: { height: 4, borderRadius: radii.round, backgroundColor: colors.onInverseAccent },
+  fill: {
+    height: PROGRESS_BAR_HEIGHT,
+    borderRadius: radii.round,
+    backgroundColor: colors.onInverseAccent,
+  },
 });

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { spacing } from '../theme';
+import { COLUMN_GAP, useContentSize } from './use-content-size';
 
 interface ColumnsProps {
   start: ReactNode;
@@ -13,9 +14,10 @@ interface ColumnsProps {
 
 /** Stacks `start` above `end` on a phone, and sets them side by side on a wide screen. */
 export function Columns({ start, end }: ColumnsProps) {
+  const { columnWidth } = useContentSize();
   return (
     <View style={styles.columns}>
-      <View style={styles.column}>{start}</View>
+      <View style={[styles.column, { maxWidth: columnWidth }]}>{start}</View>
       <View style={styles.column}>{end}</View>
     </View>
   );
@@ -24,7 +26,7 @@ export function Columns({ start, end }: ColumnsProps) {
 const styles = StyleSheet.create({
   columns: {
     flexDirection: { compact: 'column', wide: 'row' },
-    gap: { compact: spacing.sm, wide: spacing.xl },
+    gap: { compact: spacing.sm, wide: COLUMN_GAP },
   },
   column: {
     flexGrow: { compact: 0, wide: 1 },

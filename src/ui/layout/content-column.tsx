@@ -3,7 +3,7 @@ import './unistyles';
 import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { spacing } from '../theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../theme';
 
 /** `narrow` suits one column of text or controls, and `wide` suits `Columns`. */
 export type ContentWidth = 'narrow' | 'wide';
@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: { compact: spacing.md, wide: spacing.xl },
   },
   narrow: { maxWidth: 600 },
-  wide: { maxWidth: 1080 },
+  wide: { maxWidth: MAX_CONTENT_WIDTH },
 });

@@ -1,22 +1,26 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useTextScale } from '../text/text-scale';
-import { breakpoints } from '../theme';
+import { breakpoints, LANDSCAPE_PHONE_HEIGHT_THRESHOLD } from '../theme';
 
-const SHORT_HEIGHT = 700;
-const NARROW_TEXT_WIDTH = 310;
+const SHORT_HEIGHT_THRESHOLD = 700;
+const NARROW_TEXT_WIDTH_THRESHOLD = 310;
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
+  const isWide = width >= breakpoints.wide;
   return {
     width,
     height,
     /** An unfolded phone or a tablet. */
-    isWide: width >= breakpoints.wide,
+    isWide,
     isTablet: width >= breakpoints.tablet,
-    isShort: height < SHORT_HEIGHT,
+    isShort: height < SHORT_HEIGHT_THRESHOLD,
+    isLandscapePhone: isWide && height < LANDSCAPE_PHONE_HEIGHT_THRESHOLD,
+    /** Two panes fit better beside each other than stacked. */
+    isSideBySide: isWide || width > height,
     /** The text is so large for the window that side-by-side labels must stack. */
-    isNarrowForText: width / textScale < NARROW_TEXT_WIDTH,
+    isNarrowForText: width / textScale < NARROW_TEXT_WIDTH_THRESHOLD,
   };
 }

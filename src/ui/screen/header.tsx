@@ -9,7 +9,7 @@ import { Waves } from '../art/waves';
 import type { IconGlyph } from '../controls/icon';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../text/text';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { colors, HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../theme';
 import { navigateBack } from './navigate-back';
 import { ScreenToneContext } from './screen';
 
@@ -84,7 +84,7 @@ export function Header({
 const styles = StyleSheet.create({
   indigo: { backgroundColor: colors.inverseSurface },
   bar: {
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,

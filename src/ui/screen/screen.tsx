@@ -6,15 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Texture } from '../art/texture';
 import { ContentColumn, type ContentWidth } from '../layout/content-column';
+import { CoveredEdgeContext } from '../layout/covered-edge';
 import { colors, spacing } from '../theme';
 
 /** `washi` is for study, `indigo` is washi under an indigo header, and `night` is all indigo. */
 type ScreenTone = 'washi' | 'indigo' | 'night';
 
 export const ScreenToneContext = createContext<ScreenTone>('washi');
-
-/** The safe-area edge that the tab bar or the side rail already covers. */
-export const CoveredEdgeContext = createContext<'bottom' | 'left' | null>(null);
 
 interface ScreenProps {
   children: ReactNode;

@@ -1,20 +1,23 @@
 import type { GameRules } from '../../../domain/karuta/rules';
 import { TEXTURE_SIZES } from '../../../ui/art/texture-sizes';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
-import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
+import {
+  FOLD_GUTTER,
+  HEADER_HEIGHT,
+  LANDSCAPE_PHONE_HEIGHT_THRESHOLD,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../../ui/theme';
 
 /** Leaves room for the label above a marked card. */
 export const FIELD_PADDING = { top: 28, bottom: 16 };
 export const WIDE_BAR_HEIGHT = 84;
 export const PANEL_GAP = spacing.xs;
 
-const COMPACT_BAR_HEIGHT = 52;
 const EDGE_HEIGHT = TEXTURE_SIZES['tatami-edge'].height;
 const MAX_COLUMN_COUNT = 4;
 const MAX_CARD_WIDTH = 230;
-const FOLD_GUTTER = 22;
 const COMPACT_GUTTER = 6;
-const MAX_LANDSCAPE_PHONE_HEIGHT = 500;
 
 /** The heights of the parts above the field, by the height that the field leaves for them. */
 const COMPACT_TIERS = [
@@ -41,7 +44,7 @@ export interface FieldLayout {
 /** On a wide screen the count is even, so that no card lies across the fold. */
 export function countFieldColumns(fieldSize: number, { isWide, height }: WindowLayout): number {
   if (!isWide) return fieldSize > MAX_COLUMN_COUNT ? Math.ceil(fieldSize / 2) : fieldSize;
-  const hasTwoColumns = fieldSize <= MAX_COLUMN_COUNT && height > MAX_LANDSCAPE_PHONE_HEIGHT;
+  const hasTwoColumns = fieldSize <= MAX_COLUMN_COUNT && height >= LANDSCAPE_PHONE_HEIGHT_THRESHOLD;
   return hasTwoColumns ? 2 : MAX_COLUMN_COUNT;
 }
 
@@ -77,7 +80,7 @@ export function layOutWideBoard({ fieldSize }: GameRules, area: WindowLayout) {
 
 /** `area` is the window without its safe-area insets. `upperHeight` is what the field leaves. */
 export function layOutCompactBoard({ fieldSize }: GameRules, area: WindowLayout) {
-  const contentHeight = area.height - COMPACT_BAR_HEIGHT - 2 * EDGE_HEIGHT;
+  const contentHeight = area.height - HEADER_HEIGHT - 2 * EDGE_HEIGHT;
   const field = layOutField(fieldSize, area, contentHeight - SMALLEST_TIER.minHeight);
   const upperHeight = contentHeight - field.height;
   const tier = COMPACT_TIERS.find(({ minHeight }) => upperHeight >= minHeight) ?? SMALLEST_TIER;

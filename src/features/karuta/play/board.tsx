@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Screen } from '../../../ui/screen/screen';
 import { TextScaleProvider, useTextScale } from '../../../ui/text/text-scale';
@@ -17,9 +17,9 @@ const MAX_TEXT_SCALE = { regular: 1.3, short: 1.1 };
 
 function BoardContent() {
   const rules = useGameRules();
-  const { width, height, isWide } = useLayout();
-  const { top, right, bottom, left } = useSafeAreaInsets();
-  const area = { width: width - left - right, height: height - top - bottom, isWide };
+  const { isWide } = useLayout();
+  const { safeWidth, safeHeight } = useContentSize();
+  const area = { width: safeWidth, height: safeHeight, isWide };
 
   if (isWide) return <WideBoard width={area.width} {...layOutWideBoard(rules, area)} />;
   const layout = layOutCompactBoard(rules, area);

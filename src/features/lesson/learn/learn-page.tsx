@@ -13,15 +13,15 @@ import { TakingCard } from '../../../ui/cards/taking-card';
 import { TextButton } from '../../../ui/controls/text-button';
 import { Touchable } from '../../../ui/controls/touchable';
 import { ContentColumn } from '../../../ui/layout/content-column';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { spacing } from '../../../ui/theme';
-import { useContentSize } from '../use-content-size';
+import { FOOTER_HEIGHT, spacing } from '../../../ui/theme';
 import { CardFront } from './card-front';
 import { LowerVersePanel, UpperVersePanel } from './verse-panels';
 
-const FOOTER_AND_MARGINS_HEIGHT = 96;
+const FOOTER_AND_MARGINS_HEIGHT = FOOTER_HEIGHT + spacing.lg;
 const MAX_CARD_WIDTH = 420;
 const MIN_CARD_WIDTHS = { front: 220, back: 150 };
 /** The typical height of the panel and the links under each face, at text scale 1. */
@@ -29,13 +29,11 @@ const DETAILS_HEIGHTS = { ja: { front: 178, back: 276 }, en: { front: 232, back:
 
 function useCardWidth(face: 'front' | 'back'): number {
   const { isWide } = useLayout();
-  const { width, height } = useContentSize();
+  const { columnWidth, height } = useContentSize();
   const detailsHeight = DETAILS_HEIGHTS[useLanguage()][face] * useTextScale();
   const maxHeight = height - FOOTER_AND_MARGINS_HEIGHT - (isWide ? spacing.md : detailsHeight);
   const fittedWidth = Math.max(MIN_CARD_WIDTHS[face], maxHeight / getCardHeight(1));
-  return Math.floor(
-    Math.min(MAX_CARD_WIDTH, isWide ? (width - spacing.xl) / 2 : width, fittedWidth),
-  );
+  return Math.floor(Math.min(MAX_CARD_WIDTH, columnWidth, fittedWidth));
 }
 
 interface LearnPageProps {

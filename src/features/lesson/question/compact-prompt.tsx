@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../ui/controls/icon-button';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
 import { RubyVerse } from '../../../ui/poem/ruby-verse';
@@ -12,7 +13,6 @@ import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { Romanization } from '../romanization';
-import { useContentSize } from '../use-content-size';
 import { DecidingSyllables, type PromptProps } from './prompt-parts';
 
 const LISTEN_BUTTON_SIZE = 52;

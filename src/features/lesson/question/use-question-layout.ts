@@ -2,17 +2,15 @@ import { CHOICE_COUNT } from '../../../domain/lesson/lesson';
 import { useLanguage } from '../../../i18n/use-language';
 import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
-import { useContentSize } from '../use-content-size';
+import { FOLD_GUTTER, MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
 import { isSingleVerse, type ChoiceContent } from './question-formats';
 
 export const FIELD_PADDING = spacing.md;
-/** Keeps every card clear of the fold. */
-export const FOLD_GAP = 22;
 
-const WIDE_GRID = { columnCount: CHOICE_COUNT, gap: FOLD_GAP };
+const WIDE_GRID = { columnCount: CHOICE_COUNT, gap: FOLD_GUTTER };
 const COMPACT_GRIDS = {
   upper: { columnCount: 2, gap: spacing.lg },
   lower: { columnCount: 2, gap: spacing.lg },
@@ -22,7 +20,6 @@ const COMPACT_GRIDS = {
 const MIN_CARD_WIDTH = 96;
 /** Its ruby makes an upper verse hard to read on a smaller card. */
 const MIN_UPPER_CARD_WIDTH = 124;
-const WIDE_PROMPT_MIN_WINDOW_HEIGHT = 500;
 const WIDE_PROMPT = { heightFraction: 0.38, minHeight: 150, maxHeight: 340 };
 
 /** Typical heights at text scale 1. The screen scrolls when the content is taller. */
@@ -36,8 +33,8 @@ const ESTIMATED_HEIGHTS = {
 
 /** False for a phone in landscape, where the wide prompt would fill the whole screen. */
 export function useHasWidePrompt(): boolean {
-  const { isWide, height } = useLayout();
-  return isWide && height >= WIDE_PROMPT_MIN_WINDOW_HEIGHT;
+  const { isWide, isLandscapePhone } = useLayout();
+  return isWide && !isLandscapePhone;
 }
 
 /** Returns the height of the prompt's panel on a wide screen. */

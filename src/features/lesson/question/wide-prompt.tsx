@@ -6,19 +6,19 @@ import { Character } from '../../../ui/art/character';
 import { CardBack } from '../../../ui/cards/card-back';
 import { Button } from '../../../ui/controls/button';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Panel } from '../../../ui/surfaces/panel';
 import { SpeechBubble } from '../../../ui/surfaces/speech-bubble';
 import { Text } from '../../../ui/text/text';
-import { spacing } from '../../../ui/theme';
+import { FOLD_GUTTER, spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { Romanization } from '../romanization';
-import { useContentSize } from '../use-content-size';
 import { getRabbitName } from './answer-feedback';
 import { DecidingSyllables, type PromptProps } from './prompt-parts';
-import { FOLD_GAP, useWidePromptHeight } from './use-question-layout';
+import { useWidePromptHeight } from './use-question-layout';
 
 /** Fractions of the width of one half of the screen. */
 const RABBIT_HEIGHT_FRACTION = 0.42;
@@ -77,7 +77,7 @@ function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
 export function WidePrompt(props: PromptProps) {
   const { poem, type, isCorrect, audio } = props;
   const { t } = useTranslation('lesson');
-  const halfWidth = (useContentSize().width - FOLD_GAP) / 2;
+  const halfWidth = (useContentSize().width - FOLD_GUTTER) / 2;
   const rabbitHeight = Math.min(useWidePromptHeight(), halfWidth * RABBIT_HEIGHT_FRACTION);
   const verse = getPrintedVerse(props);
   return (
@@ -100,7 +100,7 @@ export function WidePrompt(props: PromptProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: FOLD_GAP, paddingBottom: spacing.xxs },
+  row: { flexDirection: 'row', gap: FOLD_GUTTER, paddingBottom: spacing.xxs },
   guide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   speech: { flex: 1, gap: spacing.sm },
   meaningPanel: { justifyContent: 'center', padding: spacing.xl },

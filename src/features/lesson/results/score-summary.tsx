@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Character } from '../../../ui/art/character';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { FlowerCircle } from '../../../ui/results/flower-circle';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { spacing } from '../../../ui/theme';
-import { useContentSize } from '../use-content-size';
 
 const MAX_CIRCLE_SIZE = 200;
 const RABBIT_HEIGHT_RATIO = 1.1;

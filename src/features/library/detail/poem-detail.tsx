@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Playback } from '../../../domain/playback';
 import type { Poem } from '../../../domain/poem';
+import { COLUMN_GAP, getContentWidth } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { FeedbackRows } from '../../../ui/screen/feedback-links';
 import { ListPanel } from '../../../ui/surfaces/panel';
@@ -14,9 +15,6 @@ import { ReferenceTabs } from './reference-tabs';
 import { SameOpeningPanel } from './same-opening-panel';
 import { SimilarTakingCardsPanel } from './similar-taking-cards-panel';
 import { StudyRecordPanel } from './study-record-panel';
-
-const MAX_CONTENT_WIDTH = 1032;
-const COLUMN_GAP = spacing.xl;
 
 interface PoemDetailProps {
   poem: Poem;
@@ -39,7 +37,7 @@ export const PoemDetail = memo(function PoemDetail({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [poem]);
 
-  const contentWidth = Math.min(MAX_CONTENT_WIDTH, width - 2 * (isWide ? spacing.xl : spacing.md));
+  const contentWidth = getContentWidth(width, isWide);
   const poemWidth = layout === 'poemBesideText' ? (contentWidth - COLUMN_GAP) / 2 : contentWidth;
 
   const overview = (

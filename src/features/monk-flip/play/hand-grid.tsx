@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getItemAt } from '../../../domain/arrays';
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { spacing } from '../../../ui/theme';
 import type { PlayerProfile } from '../player-profiles';
@@ -29,12 +29,9 @@ export const HandGrid = memo(function HandGrid({
   game: MonkFlipGame;
   profiles: PlayerProfile[];
 }) {
-  const { width, isShort } = useLayout();
-  const insets = useSafeAreaInsets();
-  const { tileWidth, hasTwoRows } = layOutTiles(
-    width - insets.left - insets.right - 2 * GRID_MARGIN,
-    profiles.length,
-  );
+  const { isShort } = useLayout();
+  const { safeWidth } = useContentSize();
+  const { tileWidth, hasTwoRows } = layOutTiles(safeWidth - 2 * GRID_MARGIN, profiles.length);
   const largestHandCount = Math.max(...game.players.map(({ handCount }) => handCount));
 
   return (
