@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { getMsUntilMidnight, toCalendarDate, type CalendarDate } from '../domain/calendar-date';
 import { useServices } from '../services/services';
+import { subscribeToAppState } from './subscribe-to-app-state';
 
 /** Returns the local date, and refreshes at midnight and on return to the foreground. */
 export function useToday(): CalendarDate {
@@ -17,10 +17,10 @@ export function useToday(): CalendarDate {
         midnightTimer = setTimeout(refreshAndSchedule, getMsUntilMidnight(clock.getCurrentTime()));
       }
       refreshAndSchedule();
-      const subscription = AppState.addEventListener('change', refreshAndSchedule);
+      const unsubscribe = subscribeToAppState(refreshAndSchedule);
       return () => {
         clearTimeout(midnightTimer);
-        subscription.remove();
+        unsubscribe();
       };
     },
     [clock],

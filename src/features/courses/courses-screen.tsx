@@ -2,17 +2,12 @@ import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { POEMS } from '../../content/poems';
-import { readProgressByPoem } from '../../db/poem-progress';
 import { getItemAt } from '../../domain/arrays';
 import { filterCardSetsByKind, type CardSet } from '../../domain/card-sets';
 import { findNextCourse } from '../../domain/home/next-course';
 import { FREE_POEM_COUNT } from '../../domain/locks';
 import { useCardSets } from '../../hooks/use-card-sets';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
-import { useEntitlement } from '../../hooks/use-entitlement';
-import { useToday } from '../../hooks/use-today';
-import { useServices } from '../../services/services';
+import { useStudyContext } from '../../hooks/use-study-context';
 import { CardSetGrid } from '../../ui/card-sets/card-set-grid';
 import { Columns } from '../../ui/layout/columns';
 import { Screen } from '../../ui/screen/screen';
@@ -33,13 +28,7 @@ const SECTIONS = [
 export function CoursesScreen() {
   const { t } = useTranslation(['courses', 'common']);
   const cardSets = useCardSets();
-  const context = {
-    poems: POEMS,
-    progressByPoem: useDatabaseQuery(readProgressByPoem),
-    isUnlocked: useEntitlement().isUnlocked,
-    today: useToday(),
-    random: useServices().random,
-  };
+  const context = useStudyContext();
   const numberedCourses = filterCardSetsByKind(cardSets, 'numbered');
   const currentCourse = findNextCourse(cardSets, context) ?? getItemAt(numberedCourses, 0);
   const renderTile = (course: CardSet) => <CourseTile course={course} context={context} />;

@@ -7,6 +7,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { POEMS } from '../../content/poems';
 import { feedbackDraftSchema } from '../../domain/api-schemas';
+import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
 import { Columns } from '../../ui/layout/columns';
@@ -24,7 +25,6 @@ import { TopicPicker } from './topic-picker';
 import { useFeedbackDraft } from './use-feedback-draft';
 import { useFeedbackFlow } from './use-feedback-flow';
 import { useFieldScroll } from './use-field-scroll';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { WritingHint } from './writing-hint';
 
 export function FeedbackScreen() {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter } from 'react-native';
 
 import { doubleTapButton } from '../../../test/double-tap';
+import { emitKeyboardEvent } from '../../../test/keyboard';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW } from '../../../test/window';
 
@@ -22,11 +22,6 @@ async function renderFilledForm(options: Parameters<typeof renderApp>[0] = {}) {
   const { services } = await renderApp({ url: '/feedback', ...options });
   await enterText(MESSAGE);
   return services.feedback;
-}
-
-async function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide') {
-  const endCoordinates = { screenX: 0, screenY: 308, width: 320, height: 260 };
-  await act(() => DeviceEventEmitter.emit(eventName, { endCoordinates }));
 }
 
 describe('draft', () => {

@@ -6,11 +6,11 @@ import {
   MAX_FEEDBACK_CHARACTERS,
   type FeedbackDraft,
 } from '../../domain/api-schemas';
+import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { TextField } from '../../ui/controls/text-field';
 import { useLayout } from '../../ui/layout/use-layout';
 import { SectionHeader } from '../../ui/text/section-header';
 import { spacing } from '../../ui/theme';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 const FIELD_HEIGHT = 160;
 const TALL_FIELD_HEIGHT = 380;

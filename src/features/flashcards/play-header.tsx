@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCardIndex, getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
 import type { Stopwatch } from '../../domain/stopwatch';
+import { useBestFlashcardTimeMs } from '../../hooks/use-best-flashcard-time-ms';
 import { TatamiEdge } from '../../ui/art/tatami';
 import { ProgressBar } from '../../ui/indicators/progress-bar';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -14,7 +15,6 @@ import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { Duration } from './duration';
-import { useBestTimeMs } from './use-best-time-ms';
 import { usePlayMetrics } from './use-play-metrics';
 
 const TICK_INTERVAL_MS = 100;
@@ -37,7 +37,7 @@ const TimerRow = memo(function TimerRow({ stopwatch, poemNumbers }: TimerRowProp
   const { t } = useTranslation('flashcards');
   const { isShort } = useLayout();
   const { timerRowHeight } = usePlayMetrics();
-  const bestTimeMs = useBestTimeMs(poemNumbers);
+  const bestTimeMs = useBestFlashcardTimeMs(poemNumbers);
   return (
     <View style={[styles.timerRow, { minHeight: timerRowHeight }]}>
       <ElapsedTime stopwatch={stopwatch} size={isShort ? 26 : 52} />

@@ -7,7 +7,7 @@ import { clamp } from 'react-native-reanimated';
 import { getGreeting } from '../../domain/home/greeting';
 import type { SceneName } from '../../domain/home/scene';
 import type { Suggestion } from '../../domain/home/suggestion';
-import { subscribeToAppState } from '../../hooks/use-is-screen-active';
+import { subscribeToAppState } from '../../hooks/subscribe-to-app-state';
 import { useLanguage } from '../../i18n/use-language';
 import { useServices } from '../../services/services';
 import { Character, CHARACTER_ASPECT_RATIO } from '../../ui/art/character';

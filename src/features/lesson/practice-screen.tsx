@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import type { CardSet } from '../../domain/card-sets';
 import { planPracticeLesson, selectSeenPoemNumbers } from '../../domain/lesson/lesson-plans';
+import { useStudyContext } from '../../hooks/use-study-context';
 import { CourseGuard } from './course-guard';
 import { LessonScreen } from './lesson-screen';
 import { LessonStarter } from './lesson-starter';
-import { useStudyContext } from './use-study-context';
 
 function PracticeStarter({ course, onStart }: { course: CardSet; onStart: () => void }) {
   const context = useStudyContext();

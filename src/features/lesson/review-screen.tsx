@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { planReviewLesson, selectDuePoemNumbers } from '../../domain/lesson/lesson-plans';
+import { useStudyContext } from '../../hooks/use-study-context';
 import { LessonScreen } from './lesson-screen';
 import { LessonStarter } from './lesson-starter';
 import { NothingDueScreen } from './nothing-due-screen';
-import { useStudyContext } from './use-study-context';
 
 function ReviewStarter({ onStart }: { onStart: () => void }) {
   const context = useStudyContext();

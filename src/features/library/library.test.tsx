@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProgress } from '../../../dev/sample-records';
 import type { Scenario } from '../../../dev/scenarios/scenario';
+import { emitKeyboardEvent } from '../../../test/keyboard';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindow } from '../../../test/window';
 import { getClipDurationMs } from '../../content/clip-timing';
@@ -19,11 +19,6 @@ function getListedPoemNumbers(): number[] {
 
 async function typeQuery(text: string): Promise<void> {
   await fireEvent.changeText(screen.getByRole('searchbox'), text);
-}
-
-async function emitKeyboardEvent(name: 'keyboardDidShow' | 'keyboardDidHide'): Promise<void> {
-  const endCoordinates = { screenX: 0, screenY: 308, width: 320, height: 260 };
-  await act(() => DeviceEventEmitter.emit(name, { endCoordinates }));
 }
 
 function createDueDateScenario(dueDate: string): Scenario {

@@ -4,11 +4,11 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { readStreakDayCount } from '../../db/daily-logs';
 import type { Database } from '../../db/database';
 import { readMonthSummary } from '../../db/progress-summary';
-import { parseCalendarDate, type CalendarDate } from '../../domain/calendar-date';
+import { parseCalendarDate } from '../../domain/calendar-date';
 import { getMonthStart } from '../../domain/progress-calendar';
+import { useStreakDayCount } from '../../hooks/use-daily-log';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useToday } from '../../hooks/use-today';
 import { useLanguage } from '../../i18n/use-language';
@@ -22,11 +22,9 @@ import { MonthGrid } from './month-grid';
 
 const MARKED_STATUSES = ['goalMet', 'studied'] as const;
 
-function Streak({ today }: { today: CalendarDate }) {
+function Streak() {
   const { t } = useTranslation('progress');
-  const count = useDatabaseQuery(
-    useCallback((database: Database) => readStreakDayCount(database, today), [today]),
-  );
+  const count = useStreakDayCount();
   return (
     <View accessible role="img" aria-label={t('calendar.streak', { count })} style={styles.streak}>
       <Quantity
@@ -87,7 +85,7 @@ export function CalendarPanel() {
             onPress={() => setMonthOffset(monthOffset + 1)}
           />
         </View>
-        <Streak today={today} />
+        <Streak />
       </View>
       <MonthGrid monthStart={monthStart} monthName={monthName} today={today} logs={logs} />
       {logs.length > 0 ? (

@@ -2,7 +2,6 @@ import { shallowEqual, useActorRef } from '@xstate/react';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
 import { updateReciterSession } from '../../db/reciter-sessions';
 import { toCalendarDate } from '../../domain/calendar-date';
@@ -12,6 +11,7 @@ import {
   type ReciterActor,
 } from '../../domain/reciter/reciter-machine';
 import type { ReciterSession } from '../../domain/reciter/session';
+import { subscribeToAppState } from '../../hooks/subscribe-to-app-state';
 import { useTransaction } from '../../hooks/use-transaction';
 import { useServices } from '../../services/services';
 
@@ -60,12 +60,7 @@ export function useReciter(session: ReciterSession): ReciterActor {
   useRoutePlayback(actor);
 
   // With the screen off, timers stop and track events can be lost.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () =>
-      actor.send({ type: 'synchronize' }),
-    );
-    return () => subscription.remove();
-  }, [actor]);
+  useEffect(() => subscribeToAppState(() => actor.send({ type: 'synchronize' })), [actor]);
 
   return actor;
 }

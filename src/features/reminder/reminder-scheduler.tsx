@@ -1,11 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readDailyLog } from '../../db/daily-logs';
-import type { Database } from '../../db/database';
 import { writeReminderFailure } from '../../db/reminder';
 import { buildReminderSchedule, REMINDER_STATE, type ReminderFailure } from '../../domain/reminder';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useTodayLog } from '../../hooks/use-daily-log';
 import { useIsForeground } from '../../hooks/use-is-screen-active';
 import { useSettings, useSettingsSection } from '../../hooks/use-settings';
 import { useToday } from '../../hooks/use-today';
@@ -23,9 +21,7 @@ export function ReminderScheduler() {
   const today = useToday();
   const [{ reminderTime }] = useSettings();
   const [{ failure: storedFailure }] = useSettingsSection(REMINDER_STATE);
-  const isGoalMet = useDatabaseQuery(
-    useCallback((database: Database) => readDailyLog(database, today).goalMet, [today]),
-  );
+  const isGoalMet = useTodayLog().goalMet;
 
   async function replaceReminders(): Promise<ReminderFailure> {
     await reminder.cancelReminders();

@@ -1,13 +1,10 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Database } from '../../../db/database';
-import { readBestFlashcardTimeMs } from '../../../db/flashcard-results';
 import { resolveRules } from '../../../domain/karuta/rules';
+import { useBestFlashcardTimeMs } from '../../../hooks/use-best-flashcard-time-ms';
 import { useSelectedCardSet } from '../../../hooks/use-card-sets';
-import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { Decoration } from '../../../ui/art/decoration';
 import { LinkRow } from '../../../ui/controls/list-row';
 import { useLayout } from '../../../ui/layout/use-layout';
@@ -78,12 +75,7 @@ function GameRow({ mode, poemCount }: { mode: 'solo' | 'drill'; poemCount: numbe
 }
 
 function FlashcardsRow({ poemNumbers }: { poemNumbers: readonly number[] }) {
-  const bestTimeMs = useDatabaseQuery(
-    useCallback(
-      (database: Database) => readBestFlashcardTimeMs(database, poemNumbers),
-      [poemNumbers],
-    ),
-  );
+  const bestTimeMs = useBestFlashcardTimeMs(poemNumbers);
   return <PracticeRow activity="flashcards" bestScore={bestTimeMs} path="/flashcards" />;
 }
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import type { CardSet } from '../../../domain/card-sets';
 import { planNewLesson, selectNewPoemNumbers } from '../../../domain/lesson/lesson-plans';
+import { useStudyContext } from '../../../hooks/use-study-context';
 import { CourseGuard } from '../course-guard';
 import { useLessonStart } from '../use-lesson-start';
-import { useStudyContext } from '../use-study-context';
 import { LearnSteps } from './learn-steps';
 import { PracticeOffer } from './practice-offer';
 

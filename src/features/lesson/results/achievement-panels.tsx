@@ -1,13 +1,9 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { readDailyLog, readStreakDayCount } from '../../../db/daily-logs';
-import type { Database } from '../../../db/database';
-import type { CalendarDate } from '../../../domain/calendar-date';
 import type { TitleId } from '../../../domain/study/titles';
-import { useDatabaseQuery } from '../../../hooks/use-database-query';
+import { useStreakDayCount, useTodayLog } from '../../../hooks/use-daily-log';
 import { useSettings } from '../../../hooks/use-settings';
 import { Icon } from '../../../ui/controls/icon';
 import { ProgressRing } from '../../../ui/indicators/progress-ring';
@@ -34,18 +30,11 @@ export function TitlePanel({ titleId }: { titleId: TitleId }) {
   );
 }
 
-export function GoalPanel({ today }: { today: CalendarDate }) {
+export function GoalPanel() {
   const { t } = useTranslation('lesson');
   const [{ dailyGoal }] = useSettings();
-  const { answerCount, goalMet, streakDayCount } = useDatabaseQuery(
-    useCallback(
-      (database: Database) => ({
-        ...readDailyLog(database, today),
-        streakDayCount: readStreakDayCount(database, today),
-      }),
-      [today],
-    ),
-  );
+  const { answerCount, goalMet } = useTodayLog();
+  const streakDayCount = useStreakDayCount();
   return (
     <Panel accessible style={styles.panel}>
       <ProgressRing fraction={goalMet ? 1 : answerCount / dailyGoal} size={38} strokeWidth={5}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { countCorrectAnswers, type LessonSession } from '../../../domain/lesson/lesson';
 import { getLevelChanges } from '../../../domain/lesson/level-changes';
+import { useStudyContext } from '../../../hooks/use-study-context';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
 import { ResultsBackdrop } from '../../../ui/results/results-backdrop';
@@ -12,7 +13,6 @@ import { Screen } from '../../../ui/screen/screen';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
 import { DoubleTapGuard } from '../double-tap-guard';
-import { useStudyContext } from '../use-study-context';
 import { GoalPanel, TitlePanel } from './achievement-panels';
 import { LevelChangeRow } from './level-change-row';
 import { ScoreSummary } from './score-summary';
@@ -50,7 +50,7 @@ export function ResultsScreen({ lesson }: { lesson: LessonSession }) {
               {earnedTitleIds.map((titleId) => (
                 <TitlePanel key={titleId} titleId={titleId} />
               ))}
-              <GoalPanel today={today} />
+              <GoalPanel />
             </>
           }
           end={

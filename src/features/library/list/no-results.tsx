@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useIsKeyboardVisible } from '../../../hooks/use-is-keyboard-visible';
 import { Button } from '../../../ui/controls/button';
 import { EmptyState } from '../../../ui/surfaces/empty-state';
 import { Notice } from '../../../ui/surfaces/notice';
 import { spacing } from '../../../ui/theme';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 export interface NoResultsActions {
   onClearFilters: () => void;

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Season } from '../../../domain/poem';
 import type { StudyStatus } from '../../../domain/study/progress';
+import { useIsKeyboardVisible } from '../../../hooks/use-is-keyboard-visible';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { TabHeader } from '../../../ui/screen/tab-header';
@@ -14,7 +15,6 @@ import { ControlBar } from './control-bar';
 import { LevelFilter, SeasonFilter } from './filter-chips';
 import { PoemList } from './poem-list';
 import { SearchField, type SearchFieldHandle } from './search-field';
-import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 import { useSearchQuery } from './use-search-query';
 
 /** At a text scale of 1. */
