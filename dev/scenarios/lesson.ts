@@ -4,7 +4,7 @@ import { readProgressByPoem, writePoemProgress } from '../../src/db/poem-progres
 import { getItemAt } from '../../src/domain/arrays';
 import type { Question, QuestionType } from '../../src/domain/lesson/lesson';
 import { ALL_POEM_NUMBERS } from '../../src/domain/poem';
-import type { PoemProgress } from '../../src/domain/study/progress';
+import { getLevel, type PoemProgress } from '../../src/domain/study/progress';
 import { createProgress } from '../sample-records';
 import type { Scenario } from './scenario';
 
@@ -36,7 +36,7 @@ export function createSampleLesson({
       poemNumber,
       type,
       choices: [getItemAt(distractorNumbers, 0), poemNumber, ...distractorNumbers.slice(1)],
-      initialLevel: progressByPoem.get(poemNumber)?.level ?? 0,
+      initialLevel: getLevel(progressByPoem.get(poemNumber)),
       selectedPoemNumber: null,
       isCorrect: null,
       responseTimeMs: null,

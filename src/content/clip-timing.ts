@@ -1,11 +1,7 @@
 import timingJson from '../../assets/audio/timing.json';
-import type { Clip, PoemClip, Verse } from '../domain/clip';
-import {
-  FIRST_PHRASE_INDEXES,
-  countStartedMoras,
-  findPhraseIndex,
-  poemTimingSchema,
-} from '../domain/recitation-timing';
+import type { Clip, PoemClip } from '../domain/clip';
+import { PHRASE_INDEXES, type Verse } from '../domain/poem-text/phrases';
+import { countStartedMoras, findPhraseIndex, poemTimingSchema } from '../domain/recitation-timing';
 import type { PoemTiming, VerseTiming } from '../domain/recitation-timing';
 import { getPoem } from './poems';
 
@@ -62,7 +58,7 @@ export function getClipBoundariesMs(clips: readonly Clip[]): number[] {
 /** Returns the index in the poem, 0 to 4, of the phrase that is read at `timeMs` of `clip`. */
 export function getPhraseIndex(clip: PoemClip, timeMs: number): number {
   const clipTimeMs = Math.min(timeMs, getClipDurationMs(clip));
-  return FIRST_PHRASE_INDEXES[getVerse(clip)] + findPhraseIndex(getVerseTiming(clip), clipTimeMs);
+  return PHRASE_INDEXES[getVerse(clip)][0] + findPhraseIndex(getVerseTiming(clip), clipTimeMs);
 }
 
 /** Counts the moras of `clip` that have begun at `timeMs`. A lower verse counts from 0 again. */

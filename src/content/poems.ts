@@ -20,3 +20,8 @@ export function getPoem(poemNumber: number): Poem {
 export function getPoemText(poemNumber: number): PoemText {
   return poemNumber === PREFACE_POEM_NUMBER ? PREFACE_POEM : getPoem(poemNumber);
 }
+
+/** Returns the poem whose number is exactly the route `parameter`. */
+export function findPoemByParameter(parameter: unknown): Poem | undefined {
+  return POEMS.find(({ number }) => String(number) === parameter);
+}

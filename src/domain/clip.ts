@@ -1,7 +1,7 @@
+import { VERSES, type Verse } from './poem-text/phrases';
+
 /** 850 ms plus the silence at the edges of two verse clips is a pause of 1 s. */
 export const SILENCE_DURATIONS_MS = [500, 850, 5000, 10_000] as const;
-
-export type Verse = 'upper' | 'lower';
 
 /** A `deciding` clip is the upper verse, cut at the end of its deciding syllables. */
 export interface PoemClip {
@@ -20,4 +20,8 @@ export type Clip = PoemClip | SilenceClip;
 export function getClipName(clip: Clip): string {
   if (clip.kind === 'silence') return `silence-${clip.durationMs}`;
   return `${String(clip.poemNumber).padStart(3, '0')}-${clip.kind}`;
+}
+
+export function getPoemClips(poemNumber: number): PoemClip[] {
+  return VERSES.map((kind) => ({ kind, poemNumber }));
 }

@@ -12,6 +12,10 @@ export function removeLockedPoems(poemNumbers: readonly number[], isUnlocked: bo
   return poemNumbers.filter((poemNumber) => !isPoemLocked(poemNumber, isUnlocked));
 }
 
+export function countLockedPoems(poemNumbers: readonly number[], isUnlocked: boolean): number {
+  return poemNumbers.filter((poemNumber) => isPoemLocked(poemNumber, isUnlocked)).length;
+}
+
 /** Returns the poems of `cardSet` that the user may use for `activity`. */
 export function getActivityPoemNumbers(
   cardSet: CardSet,

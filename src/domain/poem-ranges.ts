@@ -1,12 +1,9 @@
 import { ALL_POEM_NUMBERS, poemNumberSchema } from './poem';
-import { formatKanjiNumeral } from './poem-text/kanji-numerals';
+import { parseNumeral } from './poem-text/kanji-numerals';
 
 const NUMBER_AFFIXES = /\bnos?\.?(?= ?\d)|#|第|番目?|まで/g;
 const RANGE_SIGN = / ?(?:[-\u2010-\u2015\u2212\u30FC\u301C~]|から|\bto\b) ?/g;
 const SEPARATOR = /[ ,、。・;/&と]|\band\b|\.(?!\d)/;
-const NUMBERS_BY_KANJI = new Map(
-  ALL_POEM_NUMBERS.map((poemNumber) => [formatKanjiNumeral(poemNumber), poemNumber]),
-);
 
 export interface InvalidPart {
   text: string;
@@ -16,10 +13,6 @@ export interface InvalidPart {
 /** Returns the numbers from `first` to `last`, both included. */
 export function createPoemRange(first: number, last: number): number[] {
   return ALL_POEM_NUMBERS.slice(first - 1, last);
-}
-
-function parseNumeral(text: string): number | undefined {
-  return /^\d+$/.test(text) ? Number(text) : NUMBERS_BY_KANJI.get(text);
 }
 
 function parseRange(text: string): number[] | InvalidPart['reason'] {

@@ -20,8 +20,6 @@ export const poemTimingSchema = z.object({
 export type VerseTiming = z.infer<typeof verseTimingSchema>;
 export type PoemTiming = z.infer<typeof poemTimingSchema>;
 
-export const FIRST_PHRASE_INDEXES = { upper: 0, lower: 3 } as const;
-
 /** Returns the index within the verse. Edge silence belongs to the first or the last phrase. */
 export function findPhraseIndex(timing: VerseTiming, timeMs: number): number {
   const phraseIndex = timing.moraEndTimesMs.findIndex((endTimesMs) =>

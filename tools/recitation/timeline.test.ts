@@ -1,5 +1,5 @@
 import { createRange } from '../../src/domain/arrays';
-import type { Verse } from '../../src/domain/clip';
+import type { Verse } from '../../src/domain/poem-text/phrases';
 import { buildTimeline } from './timeline';
 
 function formatDurations(poemNumber: number, verse: Verse): string {

@@ -1,8 +1,8 @@
 import { getPoem, getPoemText } from '../../src/content/poems';
 import { getItemAt } from '../../src/domain/arrays';
-import type { Verse } from '../../src/domain/clip';
 import { splitMoras } from '../../src/domain/moras';
 import { PREFACE_POEM_NUMBER } from '../../src/domain/poem';
+import type { Verse } from '../../src/domain/poem-text/phrases';
 import { FOURTH_PHRASE_BREAKS } from './fourth-phrase-breaks';
 import { CONSONANT_DURATIONS_MS, convertToPhonemes } from './phonemes';
 import type { MoraPhonemes, Phoneme } from './phonemes';

@@ -2,7 +2,7 @@ import type { CardSet } from '../card-sets';
 import { isCourseLocked, removeLockedPoems } from '../locks';
 import { ALL_POEM_NUMBERS } from '../poem';
 import { shuffleItems } from '../random';
-import { filterByStudyStatus, getDuePoemNumbers } from '../study/progress';
+import { filterByStudyStatus, getDuePoemNumbers, getLevel } from '../study/progress';
 import type { LessonPlan } from './lesson';
 import { generateQuestions, type StudyContext } from './questions';
 
@@ -51,12 +51,12 @@ export function findNextReview(context: StudyContext) {
 /** Poems not answered today come first, then the lowest level, with ties at random. */
 function sortForPractice(course: CardSet, context: StudyContext): number[] {
   const { progressByPoem, today, random } = context;
-  const getLevel = (poemNumber: number) => progressByPoem.get(poemNumber)?.level ?? 0;
+  const getPoemLevel = (poemNumber: number) => getLevel(progressByPoem.get(poemNumber));
   const isSeenToday = (poemNumber: number) => progressByPoem.get(poemNumber)?.lastSeen === today;
   return shuffleItems(selectSeenPoemNumbers(course, context), random).sort(
     (first, second) =>
       Number(isSeenToday(first)) - Number(isSeenToday(second)) ||
-      getLevel(first) - getLevel(second),
+      getPoemLevel(first) - getPoemLevel(second),
   );
 }
 

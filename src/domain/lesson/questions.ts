@@ -3,7 +3,7 @@ import type { CalendarDate } from '../calendar-date';
 import { isPoemLocked } from '../locks';
 import type { Poem } from '../poem';
 import { shuffleItems, type RandomSource } from '../random';
-import type { ProgressByPoem } from '../study/progress';
+import { getLevel, type ProgressByPoem } from '../study/progress';
 import { selectChoices } from './choices';
 import { QUESTION_TYPES, type Question, type QuestionType } from './lesson';
 
@@ -67,7 +67,7 @@ export function generateQuestions(
       poemNumber,
       type: selectQuestionType(poemNumber, questions, random),
       choices: selectChoices(poem, candidatePoems, seenPoemNumbers, random),
-      initialLevel: progressByPoem.get(poemNumber)?.level ?? 0,
+      initialLevel: getLevel(progressByPoem.get(poemNumber)),
       selectedPoemNumber: null,
       isCorrect: null,
       responseTimeMs: null,

@@ -1,7 +1,8 @@
 import { getItemAt } from '../arrays';
 import type { PoemText } from '../poem';
 
-export type Verse = 'upper' | 'lower';
+export const VERSES = ['upper', 'lower'] as const;
+export type Verse = (typeof VERSES)[number];
 export type VerseSelection = Verse | 'both';
 
 export const PHRASE_INDEXES = {

@@ -1,5 +1,4 @@
-import { ALL_POEM_NUMBERS } from '../poem';
-import { formatKanjiNumeral } from '../poem-text/kanji-numerals';
+import { parseNumeral } from '../poem-text/kanji-numerals';
 import { normalizeText, splitWords, toSearchKey } from './search-key';
 
 /** Longer than any poem or translation together with its number and author. */
@@ -11,19 +10,11 @@ const NUMBER_SUFFIX = /([\d一二三四五六七八九十百])\s*(?:[番首][目
 /** Kana and the Latin letters after them, or full-width Latin letters. */
 const COMPOSITION_ENDING = /(?:[ぁ-ん][a-z]*|[\uff41-\uff5a])$/;
 
-const NUMBERS_BY_KANJI_NUMERAL = new Map(
-  ALL_POEM_NUMBERS.map((poemNumber) => [formatKanjiNumeral(poemNumber), poemNumber]),
-);
-
 export interface SearchTerm {
   /** Normalized words, separated by a space. */
   text: string;
   key: string;
   poemNumber: number | undefined;
-}
-
-function parseNumeral(text: string): number | undefined {
-  return /^\d+$/.test(text) ? Number(text) : NUMBERS_BY_KANJI_NUMERAL.get(text);
 }
 
 /** Ignores the characters of `query` after `MAX_QUERY_LENGTH`. */

@@ -1,4 +1,4 @@
-import { FIRST_PHRASE_INDEXES } from '../recitation-timing';
+import { PHRASE_INDEXES } from '../poem-text/phrases';
 import { NODES_PER_PHRASE } from './phrase-spellings';
 import { joinTerms, type SearchTerm } from './query';
 import type { SearchEntry } from './search-entry';
@@ -27,8 +27,8 @@ export interface SearchResult {
 
 function rankStartNode(node: number): number {
   const phrasePosition = node / NODES_PER_PHRASE;
-  if (phrasePosition === FIRST_PHRASE_INDEXES.upper) return RANKS.upperVerseStart;
-  if (phrasePosition === FIRST_PHRASE_INDEXES.lower) return RANKS.lowerVerseStart;
+  if (phrasePosition === PHRASE_INDEXES.upper[0]) return RANKS.upperVerseStart;
+  if (phrasePosition === PHRASE_INDEXES.lower[0]) return RANKS.lowerVerseStart;
   return Number.isInteger(phrasePosition) ? RANKS.phraseStart : RANKS.insidePhrase;
 }
 

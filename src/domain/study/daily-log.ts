@@ -26,3 +26,7 @@ export function addAnswerToLog(log: DailyLog, isCorrect: boolean, dailyGoal: num
 export function getStreakEndDate(todayLog: DailyLog): CalendarDate {
   return todayLog.goalMet ? todayLog.date : addCalendarDays(todayLog.date, -1);
 }
+
+export function getGoalFraction({ answerCount, goalMet }: DailyLog, dailyGoal: number): number {
+  return goalMet ? 1 : answerCount / dailyGoal;
+}

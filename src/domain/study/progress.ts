@@ -61,6 +61,10 @@ export function applyAnswer(previous: PoemProgress | undefined, answer: Answer):
   };
 }
 
+export function getLevel(progress: PoemProgress | undefined): number {
+  return progress?.level ?? 0;
+}
+
 export function getStudyStatus(progress: PoemProgress | undefined): StudyStatus {
   if (!progress) return 'new';
   return progress.level === MAX_LEVEL ? 'memorized' : 'learning';

@@ -1,4 +1,4 @@
-import { router, usePreventRemove } from 'expo-router';
+import { usePreventRemove } from 'expo-router';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,10 +88,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
   // Above the keyboard of a small screen, a notice in the bar would cover the fields.
   const hasRoomInBar = isWide || !(isShort || isNarrowForText);
   const lockNotice = poemNumbers.some((poemNumber) => isPoemLocked(poemNumber, isUnlocked)) && (
-    <LockNotice
-      message={t('editor.partlyLocked', { freeCount: FREE_POEM_COUNT })}
-      onPress={() => router.navigate('/unlock')}
-    />
+    <LockNotice message={t('editor.partlyLocked', { freeCount: FREE_POEM_COUNT })} />
   );
 
   return (

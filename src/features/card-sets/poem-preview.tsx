@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
+import { getAuthorName } from '../../domain/poem-text/author-name';
 import { getPhrases } from '../../domain/poem-text/phrases';
 import { useLanguage } from '../../i18n/use-language';
 import { PoetAvatar } from '../../ui/poem/poet-avatar';
+import { Romanization } from '../../ui/poem/romanization';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
@@ -13,7 +15,7 @@ import { spacing } from '../../ui/theme';
 /** Shows which poem a number of the grid stands for. */
 export const PoemPreview = memo(function PoemPreview({ poemNumber }: { poemNumber: number }) {
   const { t } = useTranslation('poem');
-  const isEnglish = useLanguage() === 'en';
+  const language = useLanguage();
   const poem = getPoem(poemNumber);
 
   return (
@@ -21,7 +23,7 @@ export const PoemPreview = memo(function PoemPreview({ poemNumber }: { poemNumbe
       <PoetAvatar poem={poem} size={44} />
       <View style={styles.texts}>
         <Text variant="label" size={13} color="textSecondary">
-          {t('number', { poemNumber })}　{isEnglish ? poem.authorEnglish : poem.author}
+          {t('number', { poemNumber })}　{getAuthorName(poem, language)}
         </Text>
         <View style={styles.verse}>
           {getPhrases(poem, 'kanji', 'upper').map((phrase, index) => (
@@ -30,11 +32,7 @@ export const PoemPreview = memo(function PoemPreview({ poemNumber }: { poemNumbe
             </Text>
           ))}
         </View>
-        {isEnglish && (
-          <Text variant="micro" color="textSecondary">
-            {getPhrases(poem, 'romanized', 'upper').join(' ')}
-          </Text>
-        )}
+        <Romanization poem={poem} verse="upper" separator=" " variant="micro" />
       </View>
     </Panel>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CardSet } from '../../domain/card-sets';
@@ -19,10 +18,7 @@ export function SelectionNotice({ cardSet, availableCount, isUsable }: Selection
 
   if (availableCount < cardSet.poemNumbers.length) {
     return (
-      <LockNotice
-        message={t(isUsable ? 'picker.partlyLocked' : 'picker.tooFewFree', limits)}
-        onPress={() => router.navigate('/unlock')}
-      />
+      <LockNotice message={t(isUsable ? 'picker.partlyLocked' : 'picker.tooFewFree', limits)} />
     );
   }
   if (isUsable) return null;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -60,10 +59,7 @@ export function CoursesScreen() {
               renderTile={renderTile}
             />
             {kind === 'color' && !context.isUnlocked && (
-              <LockNotice
-                message={t('colorLimit', { freeCount: FREE_POEM_COUNT })}
-                onPress={() => router.navigate('/unlock')}
-              />
+              <LockNotice message={t('colorLimit', { freeCount: FREE_POEM_COUNT })} />
             )}
           </Fragment>
         ))}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { getCourseBounds, type NumberedCourse } from '../../domain/card-sets';
 import { selectNewPoemNumbers } from '../../domain/lesson/lesson-plans';
 import type { StudyContext } from '../../domain/lesson/questions';
-import { filterByStudyStatus } from '../../domain/study/progress';
+import { filterByStudyStatus, getLevel } from '../../domain/study/progress';
 import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { Button } from '../../ui/controls/button';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -43,7 +43,7 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
           </View>
           <View style={styles.levels}>
             {course.poemNumbers.map((poemNumber) => {
-              const backgroundColor = levelColors[progressByPoem.get(poemNumber)?.level ?? 0];
+              const backgroundColor = levelColors[getLevel(progressByPoem.get(poemNumber))];
               return <View key={poemNumber} style={[styles.level, { backgroundColor }]} />;
             })}
           </View>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CustomCourse } from '../../domain/card-sets';
 import { selectDuePoemNumbers } from '../../domain/lesson/lesson-plans';
 import type { StudyContext } from '../../domain/lesson/questions';
-import { removeLockedPoems } from '../../domain/locks';
+import { countLockedPoems } from '../../domain/locks';
 import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { CustomCardSetRow } from '../../ui/card-sets/custom-card-set-row';
 import { Icon, type IconGlyph } from '../../ui/controls/icon';
@@ -28,8 +28,7 @@ function RowIcon({ glyph }: { glyph: IconGlyph }) {
 function CustomCourseRow({ course, context }: { course: CustomCourse; context: StudyContext }) {
   const { t } = useTranslation('courses');
   const { counts, isLocked, label, openCourse } = useCourseLink(course, context);
-  const lockedCount =
-    counts.poemCount - removeLockedPoems(course.poemNumbers, context.isUnlocked).length;
+  const lockedCount = countLockedPoems(course.poemNumbers, context.isUnlocked);
 
   return (
     <CustomCardSetRow

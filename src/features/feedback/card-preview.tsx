@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../domain/poem';
+import { getAuthorName } from '../../domain/poem-text/author-name';
 import { useSettings } from '../../hooks/use-settings';
 import { useLanguage } from '../../i18n/use-language';
 import { ReadingCard } from '../../ui/cards/reading-card';
 import { TakingCard } from '../../ui/cards/taking-card';
 import { useLayout } from '../../ui/layout/use-layout';
 import { PoemLines } from '../../ui/poem/poem-lines';
+import { Romanization } from '../../ui/poem/romanization';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
@@ -20,9 +22,9 @@ export const CardPreview = memo(function CardPreview({ poem }: { poem: Poem }) {
   const { t } = useTranslation('poem');
   const [{ noVoicingMarks }] = useSettings();
   const { isTablet, isShort, isNarrowForText } = useLayout();
-  const isEnglish = useLanguage() === 'en';
+  const language = useLanguage();
 
-  const author = isEnglish ? poem.authorEnglish : poem.author;
+  const author = getAuthorName(poem, language);
   const showsBothCards = isTablet && !isShort;
 
   return (
@@ -41,11 +43,7 @@ export const CardPreview = memo(function CardPreview({ poem }: { poem: Poem }) {
           {`${t('number', { poemNumber: poem.number })}  ${author}`}
         </Text>
         <PoemLines poem={poem} fontSize={16} />
-        {isEnglish && (
-          <Text variant="micro" color="textSecondary">
-            {poem.romanization}
-          </Text>
-        )}
+        <Romanization poem={poem} verse="both" variant="micro" />
       </View>
     </Panel>
   );

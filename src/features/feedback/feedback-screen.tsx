@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { POEMS } from '../../content/poems';
+import { findPoemByParameter } from '../../content/poems';
 import { feedbackDraftSchema } from '../../domain/api-schemas';
 import { useIsKeyboardVisible } from '../../hooks/use-is-keyboard-visible';
 import { Button } from '../../ui/controls/button';
@@ -33,7 +33,7 @@ export function FeedbackScreen() {
   const isKeyboardVisible = useIsKeyboardVisible();
   const { poemNumber } = useLocalSearchParams();
   const { draft, availableKinds, reportedPoem, setKind, setTopics, setText } = useFeedbackDraft(
-    POEMS.find(({ number }) => String(number) === poemNumber),
+    findPoemByParameter(poemNumber),
   );
   const flow = useFeedbackFlow(draft);
   const {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { TakingCard } from '../../ui/cards/taking-card';
 import { Icon } from '../../ui/controls/icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
+import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { SectionHeader } from '../../ui/text/section-header';
 import { Text } from '../../ui/text/text';
@@ -32,7 +32,7 @@ function AnswerRow({
   return (
     <Touchable
       label={`${poem.decidingUpper}, ${getModernReading(poem, 'lower')}`}
-      onPress={() => router.navigate(`/poems/${poem.number}`)}
+      onPress={() => openPoemDetail(poem.number)}
       style={styles.row}
     >
       <TakingCard poem={poem} width={40} noVoicingMarks={noVoicingMarks} accessible={false} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +37,6 @@ export function FlashcardSetup({ onStart }: { onStart: (poemNumbers: readonly nu
       {lockedCount > 0 && (
         <LockNotice
           message={hasCards ? t('setup.lockedCards', { count: lockedCount }) : t('setup.lockedSet')}
-          onPress={() => router.navigate('/unlock')}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { DailyLog } from '../../domain/study/daily-log';
+import { getGoalFraction, type DailyLog } from '../../domain/study/daily-log';
 import { ProgressRing } from '../../ui/indicators/progress-ring';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
@@ -28,7 +28,7 @@ export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
       style={styles.goal}
     >
       <ProgressRing
-        fraction={goalMet ? 1 : answerCount / dailyGoal}
+        fraction={getGoalFraction(todayLog, dailyGoal)}
         size={ringSize}
         strokeWidth={ringSize * 0.11}
       >

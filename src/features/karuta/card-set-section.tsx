@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,7 +31,7 @@ export function CardSetSection() {
       )}
       {availableCount < poemCount && (
         <View style={styles.notice}>
-          <LockNotice message={t('hub.lockedPoems')} onPress={() => router.navigate('/unlock')} />
+          <LockNotice message={t('hub.lockedPoems')} />
         </View>
       )}
     </>

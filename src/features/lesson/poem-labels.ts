@@ -3,10 +3,6 @@ import { toRomaji } from 'wanakana';
 import type { Language } from '../../domain/language';
 import type { Poem } from '../../domain/poem';
 
-export function getAuthorName(poem: Poem, language: Language): string {
-  return language === 'ja' ? poem.author : poem.authorEnglish;
-}
-
 /** English romanizes the sound, since the conventional spelling keeps は where わ is heard. */
 export function formatDecidingSyllables(poem: Poem, language: Language): string {
   if (language === 'ja') return poem.decidingUpper;

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
+import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Screen } from '../../ui/screen/screen';
 import { PoemDetailPane } from './detail/poem-detail-pane';
 import { PoemListPane } from './list/poem-list-pane';
-import { openPoemDetail } from './open-poem-detail';
 
 const TABLET_LIST_WIDTH = 408;
 

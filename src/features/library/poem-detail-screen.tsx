@@ -1,13 +1,14 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { POEMS } from '../../content/poems';
+import { findPoemByParameter } from '../../content/poems';
 import type { Poem } from '../../domain/poem';
 import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { Header } from '../../ui/screen/header';
 import { NotFoundScreen } from '../../ui/screen/not-found-screen';
+import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Screen } from '../../ui/screen/screen';
 import { spacing } from '../../ui/theme';
 import { AdjacentPoemButton } from './detail/adjacent-poem-button';
@@ -15,7 +16,6 @@ import { PoemDetail } from './detail/poem-detail';
 import { RecitationButton, RecitationNotice } from './detail/recitation-controls';
 import { usePoemRecitation } from './detail/use-poem-recitation';
 import { usePoemTitle } from './detail/use-poem-title';
-import { openPoemDetail } from './open-poem-detail';
 
 /** Adds no screen to the stack, so that Back returns to where the user came from. */
 function replacePoem(poemNumber: number): void {
@@ -64,7 +64,7 @@ function ValidPoemScreen({ poem }: { poem: Poem }) {
 
 export function PoemDetailScreen() {
   const { poemNumber } = useLocalSearchParams();
-  const poem = POEMS.find(({ number }) => String(number) === poemNumber);
+  const poem = findPoemByParameter(poemNumber);
   return poem ? <ValidPoemScreen poem={poem} /> : <NotFoundScreen />;
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { createRange } from '../../domain/arrays';
 import { ALL_POEM_NUMBERS, POEM_COUNT } from '../../domain/poem';
 import { filterByStudyStatus, MAX_LEVEL, type ProgressByPoem } from '../../domain/study/progress';
 import { Touchable } from '../../ui/controls/touchable';
+import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Panel } from '../../ui/surfaces/panel';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
@@ -38,7 +38,7 @@ const PoemCell = memo(function PoemCell({ poemNumber, level, label, metrics }: P
     <Touchable
       label={label}
       hitSlop={CELL_MARGIN}
-      onPress={() => router.navigate(`/poems/${poemNumber}`)}
+      onPress={() => openPoemDetail(poemNumber)}
       style={[styles.cell, { backgroundColor: levelColors[level ?? 0] }]}
     >
       <Text

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { memo } from 'react';
@@ -6,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoemText } from '../../content/poems';
+import { getPoemClips } from '../../domain/clip';
 import { PREFACE_POEM_NUMBER } from '../../domain/poem';
+import { getAuthorName } from '../../domain/poem-text/author-name';
 import type { ReciterCard } from '../../domain/reciter/session';
 import { useRecitation } from '../../hooks/use-recitation';
 import { useLanguage } from '../../i18n/use-language';
@@ -14,6 +15,8 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
 import { Tag } from '../../ui/indicators/tag';
 import { PoemLines } from '../../ui/poem/poem-lines';
+import { Romanization } from '../../ui/poem/romanization';
+import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Notice } from '../../ui/surfaces/notice';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
@@ -29,17 +32,14 @@ export const ReadListRow = memo(function ReadListRow({
   isCurrent,
 }: ReadListRowProps) {
   const { t } = useTranslation(['reciter', 'poem']);
-  const isEnglish = useLanguage() === 'en';
+  const language = useLanguage();
   const { isPlaying, hasFailed, playClips, stopClips } = useRecitation();
   const poem = getPoemText(poemNumber);
   const isPreface = poemNumber === PREFACE_POEM_NUMBER;
   const name = isPreface ? t('preface') : t('readList.cardNumber', { cardNumber: cardIndex + 1 });
 
   function playPoem() {
-    playClips([
-      { kind: 'upper', poemNumber },
-      { kind: 'lower', poemNumber },
-    ]);
+    playClips(getPoemClips(poemNumber));
   }
 
   return (
@@ -52,7 +52,7 @@ export const ReadListRow = memo(function ReadListRow({
           </Text>
           {!isPreface && (
             <Text variant="label" color="textSecondary" style={styles.author}>
-              {isEnglish ? poem.authorEnglish : poem.author}
+              {getAuthorName(poem, language)}
             </Text>
           )}
           {isCurrent && <Tag label={t('readList.current')} tone="accent" />}
@@ -68,15 +68,11 @@ export const ReadListRow = memo(function ReadListRow({
         label={poem.modernReading}
         accessibilityLanguage="ja-JP"
         disabled={isPreface}
-        onPress={() => router.navigate(`/poems/${poemNumber}`)}
+        onPress={() => openPoemDetail(poemNumber)}
       >
         <PoemLines poem={poem} />
       </Touchable>
-      {isEnglish && (
-        <Text variant="caption" color="textSecondary">
-          {poem.romanization}
-        </Text>
-      )}
+      <Romanization poem={poem} verse="both" />
       {hasFailed && <Notice isAlert title={t('play.failedTitle')} />}
     </Panel>
   );

@@ -46,15 +46,15 @@ export const monkFlip: Japanese<typeof english> = {
     leader: 'いま1位',
     instruction: '山札をタップして めくりましょう。',
     effects: {
-      nobleman: '札を {{cards}} もらった！',
-      emperor: '札を {{cards}} もらった！',
+      nobleman: '札を 1枚 もらった！',
+      emperor: '札を 1枚 もらった！',
       princess: '場の札を {{cards}} もらった！',
       princessWithoutPile: '場は からっぽ。姫の札を もらった！',
       monk: '札が {{cards}} 場に出た！',
       specialMonk: '全員の札が 場に出た！',
     },
     extraFlip: '{{sentence}}\nもう1枚 めくれます！',
-    cardAnnouncement: '{{authorKana}}、{{cardKind}}。',
+    cardAnnouncement: '{{author}}、{{cardKind}}。',
   },
   pause: { leave: 'つづきは あとで' },
   ranking: {

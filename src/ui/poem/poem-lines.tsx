@@ -2,11 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PoemText } from '../../domain/poem';
-import { getPhrases, type Verse } from '../../domain/poem-text/phrases';
+import { getPhrases, VERSES } from '../../domain/poem-text/phrases';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
-
-const VERSES: Verse[] = ['upper', 'lower'];
 
 interface PoemLinesProps {
   poem: PoemText;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
@@ -53,10 +54,10 @@ export function Notice({
   );
 }
 
-/** Says what the purchase would open here. */
-export function LockNotice({ message, onPress }: { message: string; onPress: () => void }) {
+/** Says what the purchase would open here, and links to Unlock. */
+export function LockNotice({ message }: { message: string }) {
   return (
-    <Touchable label={message} onPress={() => onPress()} style={styles.notice}>
+    <Touchable label={message} onPress={() => router.navigate('/unlock')} style={styles.notice}>
       <LockBadge />
       <NoticeText message={message} />
       <Icon glyph={CaretRightIcon} color="secondary" size={18} />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { Tag } from '../../../ui/indicators/tag';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { DecidingText } from '../../../ui/poem/deciding-text';
+import { openPoemDetail } from '../../../ui/screen/open-poem-detail';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
@@ -36,7 +36,7 @@ function TakeRow({ take, noVoicingMarks }: { take: Take; noVoicingMarks: boolean
   return (
     <Touchable
       label={`${getModernReading(poem, 'upper')}, ${describeTake(take, t)}`}
-      onPress={() => router.navigate(`/poems/${poem.number}`)}
+      onPress={() => openPoemDetail(poem.number)}
       style={styles.row}
     >
       <TakingCard

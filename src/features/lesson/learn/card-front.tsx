@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Playback } from '../../../domain/playback';
 import type { Poem } from '../../../domain/poem';
-import { formatKanjiNumeral } from '../../../domain/poem-text/kanji-numerals';
+import { formatPoemNumeral } from '../../../domain/poem-text/kanji-numerals';
 import { useActivePhraseIndex } from '../../../hooks/use-active-phrase-index';
 import { useLanguage } from '../../../i18n/use-language';
 import { CardFrame } from '../../../ui/cards/card-frame';
@@ -30,7 +30,7 @@ interface CardFrontProps {
 /** The upper verse with its deciding syllables marked, above the poet's portrait. */
 export const CardFront = memo(function CardFront({ poem, width, playback }: CardFrontProps) {
   const { t } = useTranslation('learn');
-  const numeral = useLanguage() === 'ja' ? formatKanjiNumeral(poem.number) : poem.number;
+  const numeral = formatPoemNumeral(poem.number, useLanguage());
   const activePhraseIndex = useActivePhraseIndex(playback, [
     { kind: 'upper', poemNumber: poem.number },
   ]);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CardSet } from '../../../domain/card-sets';
-import { removeLockedPoems } from '../../../domain/locks';
+import { countLockedPoems } from '../../../domain/locks';
 import { useEntitlement } from '../../../hooks/use-entitlement';
 import { getCardSetName } from '../../../i18n/card-set-name';
 import { Button } from '../../../ui/controls/button';
@@ -17,8 +17,7 @@ export function PracticeOffer({ course }: { course: CardSet }) {
   const { t } = useTranslation(['learn', 'lesson']);
   const { t: tPoem } = useTranslation('poem');
   const { isUnlocked } = useEntitlement();
-  const lockedCount =
-    course.poemNumbers.length - removeLockedPoems(course.poemNumbers, isUnlocked).length;
+  const lockedCount = countLockedPoems(course.poemNumbers, isUnlocked);
   const title = (
     <Text
       role="heading"
@@ -44,12 +43,7 @@ export function PracticeOffer({ course }: { course: CardSet }) {
       }
     >
       <EmptyState pose="cheering" title={t('allSeen.title')} message={t('allSeen.message')} />
-      {lockedCount > 0 && (
-        <LockNotice
-          message={t('lockedPoems', { count: lockedCount })}
-          onPress={() => router.navigate('/unlock')}
-        />
-      )}
+      {lockedCount > 0 && <LockNotice message={t('lockedPoems', { count: lockedCount })} />}
     </Screen>
   );
 }

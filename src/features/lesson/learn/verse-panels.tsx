@@ -8,12 +8,12 @@ import { getPhrases } from '../../../domain/poem-text/phrases';
 import { useLanguage } from '../../../i18n/use-language';
 import { Character } from '../../../ui/art/character';
 import { DecidingText } from '../../../ui/poem/deciding-text';
+import { Romanization } from '../../../ui/poem/romanization';
 import { Divider, Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { formatDecidingSyllables } from '../poem-labels';
 import { PoemMeaning } from '../poem-meaning';
-import { Romanization } from '../romanization';
 
 export const UpperVersePanel = memo(function UpperVersePanel({ poem }: { poem: Poem }) {
   const { t } = useTranslation('learn');

@@ -5,10 +5,11 @@ import { getItemAt } from '../../../domain/arrays';
 import type { Language } from '../../../domain/language';
 import type { Question } from '../../../domain/lesson/lesson';
 import type { Poem } from '../../../domain/poem';
+import { getAuthorName } from '../../../domain/poem-text/author-name';
 import { getPhrases, type Verse } from '../../../domain/poem-text/phrases';
 import { findSimilarTakingCards } from '../../../domain/similar-cards';
 import type { CharacterName } from '../../../ui/art/character';
-import { formatDecidingSyllables, getAuthorName } from '../poem-labels';
+import { formatDecidingSyllables } from '../poem-labels';
 import { QUESTION_FORMATS, type ChoiceContent } from './question-formats';
 
 /** The spelling in which the choices print each verse. */

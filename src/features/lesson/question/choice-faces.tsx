@@ -11,10 +11,10 @@ import { TakingCard } from '../../../ui/cards/taking-card';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { PoemLines } from '../../../ui/poem/poem-lines';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { Romanization } from '../../../ui/poem/romanization';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Text } from '../../../ui/text/text';
 import { colors, shadows, spacing } from '../../../ui/theme';
-import { Romanization } from '../romanization';
 import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
 /** Fractions of the card's width. */

@@ -10,7 +10,7 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { AnswerMark } from '../../../ui/indicators/answer-mark';
 import { AnimatedView } from '../../../ui/motion/animated-view';
 import { SHAKE, useAnimation } from '../../../ui/motion/use-animation';
-import { Romanization } from '../romanization';
+import { Romanization } from '../../../ui/poem/romanization';
 import type { Answer } from './answer-feedback';
 import { AuthorTile, LowerVerseCard, PoemTile, UpperVerseCard } from './choice-faces';
 import { isSingleVerse, type ChoiceContent } from './question-formats';

@@ -6,13 +6,13 @@ import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
+import { Romanization } from '../../../ui/poem/romanization';
 import { RubyVerse } from '../../../ui/poem/ruby-verse';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
-import { Romanization } from '../romanization';
 import { DecidingSyllables, type PromptProps } from './prompt-parts';
 
 const LISTEN_BUTTON_SIZE = 52;

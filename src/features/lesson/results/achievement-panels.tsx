@@ -2,6 +2,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getGoalFraction } from '../../../domain/study/daily-log';
 import type { TitleId } from '../../../domain/study/titles';
 import { useStreakDayCount, useTodayLog } from '../../../hooks/use-daily-log';
 import { useSettings } from '../../../hooks/use-settings';
@@ -33,11 +34,12 @@ export function TitlePanel({ titleId }: { titleId: TitleId }) {
 export function GoalPanel() {
   const { t } = useTranslation('lesson');
   const [{ dailyGoal }] = useSettings();
-  const { answerCount, goalMet } = useTodayLog();
+  const todayLog = useTodayLog();
+  const { answerCount, goalMet } = todayLog;
   const streakDayCount = useStreakDayCount();
   return (
     <Panel accessible style={styles.panel}>
-      <ProgressRing fraction={goalMet ? 1 : answerCount / dailyGoal} size={38} strokeWidth={5}>
+      <ProgressRing fraction={getGoalFraction(todayLog, dailyGoal)} size={38} strokeWidth={5}>
         {goalMet && <Icon glyph={CheckIcon} color="success" size={18} />}
       </ProgressRing>
       <View style={styles.goalTexts}>

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import { getPoemClips } from '../../../domain/clip';
 import type { Playback } from '../../../domain/playback';
 import type { Poem } from '../../../domain/poem';
 import { getDecidingLengths } from '../../../domain/poem-text/deciding-syllables';
@@ -12,7 +13,6 @@ import { PoetPortrait } from '../../../ui/poem/poet-portrait';
 import { VerticalAuthorName } from '../../../ui/poem/vertical-author-name';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { spacing } from '../../../ui/theme';
-import { getPoemClips } from './use-poem-recitation';
 
 /** From this width on, the portrait stands beside the poem instead of below it. */
 const MIN_LANDSCAPE_WIDTH = 520;

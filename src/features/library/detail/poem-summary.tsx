@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
-import { getPhrases } from '../../../domain/poem-text/phrases';
-import { useLanguage } from '../../../i18n/use-language';
+import { getPhrases, VERSES } from '../../../domain/poem-text/phrases';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { getReadingAccessibilityProps } from '../../../ui/poem/reading-accessibility';
+import { Romanization } from '../../../ui/poem/romanization';
 import { Text, TextSpan } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
-
-const VERSES = ['upper', 'lower'] as const;
 
 function SourceText({ poem }: { poem: Poem }) {
   const { t } = useTranslation('poemDetail');
@@ -30,7 +28,6 @@ function SourceText({ poem }: { poem: Poem }) {
 /** The deciding syllables, the source and the readings. */
 export const PoemSummary = memo(function PoemSummary({ poem }: { poem: Poem }) {
   const { t } = useTranslation(['poemDetail', 'poem']);
-  const isEnglish = useLanguage() === 'en';
 
   return (
     <View style={styles.summary}>
@@ -66,11 +63,7 @@ export const PoemSummary = memo(function PoemSummary({ poem }: { poem: Poem }) {
           </View>
         ))}
       </View>
-      {isEnglish && (
-        <Text variant="caption" size={14} color="textSecondary">
-          {poem.romanization}
-        </Text>
-      )}
+      <Romanization poem={poem} verse="both" size={14} />
     </View>
   );
 });

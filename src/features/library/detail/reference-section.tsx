@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPoemReference } from '../../../content/references';
 import type { Poem } from '../../../domain/poem';
+import { getSpokenAuthorName } from '../../../domain/poem-text/author-name';
 import { useLanguage } from '../../../i18n/use-language';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { Divider } from '../../../ui/surfaces/panel';
@@ -46,7 +47,7 @@ export function ReferenceText({ name, poem }: ReferenceProps) {
                 {poem.author}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {language === 'en' ? poem.authorEnglish : poem.authorKana}
+                {getSpokenAuthorName(poem, language)}
               </Text>
             </View>
           </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { readProgressByPoem } from '../../../db/poem-progress';
-import { getStudyStatus } from '../../../domain/study/progress';
+import { getLevel, getStudyStatus } from '../../../domain/study/progress';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { useToday } from '../../../hooks/use-today';
 import { formatDueDate } from '../../../i18n/due-date';
@@ -27,7 +27,7 @@ export const StudyRecordPanel = memo(function StudyRecordPanel({
     <Panel style={styles.panel}>
       <DetailHeading title={t('title')} />
       <View style={styles.row}>
-        <LevelDots level={progress?.level ?? 0} />
+        <LevelDots level={getLevel(progress)} />
         <Text variant="bodyBold" style={styles.status}>
           {progress ? tPoem(`statuses.${getStudyStatus(progress)}`) : t('notStudied')}
         </Text>

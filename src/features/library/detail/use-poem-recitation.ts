@@ -1,16 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import type { PoemClip } from '../../../domain/clip';
+import { getPoemClips } from '../../../domain/clip';
 import { useRecitation } from '../../../hooks/use-recitation';
 
 export type PoemRecitation = ReturnType<typeof usePoemRecitation>;
-
-export function getPoemClips(poemNumber: number): PoemClip[] {
-  return [
-    { kind: 'upper', poemNumber },
-    { kind: 'lower', poemNumber },
-  ];
-}
 
 /** Plays both verses on request, and stops when `poemNumber` changes. */
 export function usePoemRecitation(poemNumber: number) {

@@ -5,7 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { getPoemReference } from '../../../content/references';
 import type { Poem, Season, Theme } from '../../../domain/poem';
-import { MAX_LEVEL, type PoemProgress } from '../../../domain/study/progress';
+import { getAuthorName, getSpokenAuthorName } from '../../../domain/poem-text/author-name';
+import { getLevel, MAX_LEVEL, type PoemProgress } from '../../../domain/study/progress';
 import { useLanguage } from '../../../i18n/use-language';
 import { Decoration } from '../../../ui/art/decoration';
 import { Icon } from '../../../ui/controls/icon';
@@ -58,7 +59,8 @@ export const PoemRow = memo(function PoemRow({
   onOpenPoem,
 }: PoemRowProps) {
   const { t } = useTranslation(['library', 'poem']);
-  const isEnglish = useLanguage() === 'en';
+  const language = useLanguage();
+  const isEnglish = language === 'en';
   const motif = poem.seasons[0] ?? poem.themes[0];
   const numberAffix = (
     <Text variant="heading" size={12} color="secondary">
@@ -67,7 +69,7 @@ export const PoemRow = memo(function PoemRow({
   );
   const label = t('rowLabel', {
     poemNumber: poem.number,
-    author: isEnglish ? poem.authorEnglish : poem.authorKana,
+    author: getSpokenAuthorName(poem, language),
     reading: isEnglish ? poem.romanization : poem.modernReading,
     studyState: progress ? t('poem:level', { level: progress.level }) : t('poem:statuses.new'),
   });
@@ -91,12 +93,12 @@ export const PoemRow = memo(function PoemRow({
             {!isEnglish && numberAffix}
           </Text>
           <Text variant="label" color="textSecondary" style={styles.author}>
-            {isEnglish ? poem.authorEnglish : poem.author}
+            {getAuthorName(poem, language)}
           </Text>
           <View aria-hidden style={[styles.indicators, isEnglish && styles.fullLine]}>
             {motif && <MotifLabel motif={motif} />}
             <View style={[styles.iconLabel, styles.level]}>
-              <LevelIndicator level={progress?.level ?? 0} />
+              <LevelIndicator level={getLevel(progress)} />
             </View>
           </View>
         </View>

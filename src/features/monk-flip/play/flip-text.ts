@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 
 import { getPoem } from '../../../content/poems';
 import { getItemAt } from '../../../domain/arrays';
+import type { Language } from '../../../domain/language';
 import { getPileCountChange } from '../../../domain/monk-flip/flip';
 import type { Flip, MonkFlipGame } from '../../../domain/monk-flip/game';
+import { getSpokenAuthorName } from '../../../domain/poem-text/author-name';
 import type { PlayerProfile } from '../player-profiles';
 
 type Translate = TFunction<['monkFlip', 'poem']>;
@@ -27,18 +29,15 @@ export function describeTurn(game: MonkFlipGame, profiles: PlayerProfile[], t: T
 export function createFlipAnnouncement(
   game: MonkFlipGame,
   profiles: PlayerProfile[],
+  language: Language,
   t: Translate,
 ): string {
   const { lastFlip } = game;
   if (!lastFlip) return describeTurn(game, profiles, t);
-  const { authorEnglish, authorKana } = getPoem(lastFlip.poemNumber);
+  const author = getSpokenAuthorName(getPoem(lastFlip.poemNumber), language);
   return [
     `${getItemAt(profiles, lastFlip.playerIndex).name}:`,
-    t('play.cardAnnouncement', {
-      authorEnglish,
-      authorKana,
-      cardKind: t(`cardKinds.${lastFlip.cardKind}`),
-    }),
+    t('play.cardAnnouncement', { author, cardKind: t(`cardKinds.${lastFlip.cardKind}`) }),
     describeEffect(lastFlip, t).sentence,
     describeTurn(game, profiles, t),
   ].join(' ');

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { useScreenAwake } from '../../../hooks/use-screen-awake';
+import { useLanguage } from '../../../i18n/use-language';
 import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Screen } from '../../../ui/screen/screen';
@@ -38,7 +39,7 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
   // The hands, the pile and the next name change only once the card is face up.
   const revealedGame = useDelayedValue(game, durationsMs.flip);
   useScreenAwake();
-  useAnnouncement(createFlipAnnouncement(game, profiles, t), { isQueued: true });
+  useAnnouncement(createFlipAnnouncement(game, profiles, useLanguage(), t), { isQueued: true });
 
   const isLarge = isWide && !isShort;
   const isCompact = isShort && !isWide;

@@ -1,10 +1,10 @@
-import type { Poem } from '../../domain/poem';
+import type { PoemText } from '../../domain/poem';
 import { getPhrases, type VerseSelection } from '../../domain/poem-text/phrases';
 import { useLanguage } from '../../i18n/use-language';
-import { Text, type TextProps } from '../../ui/text/text';
+import { Text, type TextProps } from '../text/text';
 
 interface RomanizationProps extends TextProps {
-  poem: Poem;
+  poem: PoemText;
   verse: VerseSelection;
   separator?: string;
 }
