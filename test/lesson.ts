@@ -4,7 +4,7 @@ import type { Database } from '../src/db/database';
 import { readUnfinishedLesson } from '../src/db/lessons';
 import { getItemAt } from '../src/domain/arrays';
 import { countAnsweredQuestions } from '../src/domain/lesson/lesson';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../src/features/lesson/double-tap-guard';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/ui/controls/double-tap-guard';
 import { advanceTime, pressControl } from './render-app';
 
 /** An answer is saved after the frame that draws its mark. */

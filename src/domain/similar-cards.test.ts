@@ -2,7 +2,7 @@ import { getPoem, POEMS } from '../content/poems';
 import {
   findSameOpeningCards,
   findSimilarTakingCards,
-  splitOpening,
+  splitAtDifference,
   type SimilarCard,
 } from './similar-cards';
 
@@ -49,7 +49,7 @@ test.each([
   [83, 4, { prefix: 'よのなか', differingKana: 'よ', suffix: '' }],
   [39, 2, { prefix: 'あさ', differingKana: 'じ', suffix: 'うの' }],
 ])('splits the opening of poem %i at index %i', (poemNumber, differenceIndex, expected) => {
-  expect(splitOpening({ poem: getPoem(poemNumber), differenceIndex })).toEqual(expected);
+  expect(splitAtDifference({ poem: getPoem(poemNumber), differenceIndex })).toEqual(expected);
 });
 
 describe('similar taking cards', () => {

@@ -38,7 +38,7 @@ export function findSameOpeningCards(poem: Poem, poems: readonly Poem[]): Simila
 }
 
 /** Splits the modern reading around the differing sound, up to the end of that sound's phrase. */
-export function splitOpening({ poem, differenceIndex }: SimilarCard) {
+export function splitAtDifference({ poem, differenceIndex }: SimilarCard) {
   const { deciding, rest } = splitUpperKana(poem, differenceIndex + 1);
   return {
     prefix: deciding.slice(0, -1),

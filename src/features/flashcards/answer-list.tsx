@@ -1,21 +1,15 @@
-import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
 import type { FlashcardAnswer } from '../../domain/flashcards';
-import { getModernReading } from '../../domain/poem-text/phrases';
 import { useSettings } from '../../hooks/use-settings';
-import { TakingCard } from '../../ui/cards/taking-card';
-import { Icon } from '../../ui/controls/icon';
-import { Touchable } from '../../ui/controls/touchable';
-import { useLayout } from '../../ui/layout/use-layout';
-import { openPoemDetail } from '../../ui/screen/open-poem-detail';
+import { formatSeconds } from '../../i18n/format-seconds';
+import { PoemResultRow } from '../../ui/results/poem-result-row';
 import { ListPanel } from '../../ui/surfaces/panel';
+import { Duration } from '../../ui/text/duration';
 import { SectionHeader } from '../../ui/text/section-header';
-import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
-import { Duration } from './duration';
-import { PoemOpening } from './poem-opening';
 
 function AnswerRow({
   answer,
@@ -24,28 +18,20 @@ function AnswerRow({
   answer: FlashcardAnswer;
   noVoicingMarks: boolean;
 }) {
-  const { isNarrowForText } = useLayout();
-  const poem = getPoem(answer.poemNumber);
+  const { t } = useTranslation('flashcards');
+  const outcomeLabel = answer.isRecalled
+    ? `${formatSeconds(answer.responseTimeMs)} ${t('results.totalUnit')}`
+    : t('play.missed');
   const duration = answer.isRecalled && (
     <Duration durationMs={answer.responseTimeMs} size={22} color="accentText" />
   );
   return (
-    <Touchable
-      label={`${poem.decidingUpper}, ${getModernReading(poem, 'lower')}`}
-      onPress={() => openPoemDetail(poem.number)}
-      style={styles.row}
-    >
-      <TakingCard poem={poem} width={40} noVoicingMarks={noVoicingMarks} accessible={false} />
-      <View style={styles.texts}>
-        <PoemOpening poem={poem} />
-        <Text variant="caption" color="textSecondary">
-          {poem.lower}
-        </Text>
-        {isNarrowForText && duration}
-      </View>
-      {!isNarrowForText && duration}
-      {!answer.isRecalled && <Icon glyph={CaretRightIcon} color="textSecondary" size={18} />}
-    </Touchable>
+    <PoemResultRow
+      poem={getPoem(answer.poemNumber)}
+      noVoicingMarks={noVoicingMarks}
+      outcomeLabel={outcomeLabel}
+      trailing={duration}
+    />
   );
 }
 
@@ -66,6 +52,4 @@ export function AnswerList({ title, answers }: { title: string; answers: Flashca
 
 const styles = StyleSheet.create({
   list: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 10 },
-  texts: { flex: 1 },
 });

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBestFlashcardTimeMs } from '../../hooks/use-best-flashcard-time-ms';
 import { ListRow } from '../../ui/controls/list-row';
+import { Duration } from '../../ui/text/duration';
 import { Text } from '../../ui/text/text';
-import { Duration } from './duration';
 
 export function BestTimeRow({ poemNumbers }: { poemNumbers: readonly number[] }) {
   const { t } = useTranslation('flashcards');

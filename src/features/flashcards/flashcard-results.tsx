@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   buildFlashcardResult,
@@ -11,14 +10,16 @@ import {
 import { ListRow } from '../../ui/controls/list-row';
 import { Columns } from '../../ui/layout/columns';
 import { useLayout } from '../../ui/layout/use-layout';
-import { ResultsBackdrop } from '../../ui/results/results-backdrop';
-import { Screen } from '../../ui/screen/screen';
+import { ResultsLayout } from '../../ui/results/results-layout';
 import { ListPanel } from '../../ui/surfaces/panel';
+import { Duration } from '../../ui/text/duration';
 import { AnswerList } from './answer-list';
 import { BestTimeRow } from './best-time-row';
-import { Duration } from './duration';
 import { ResultsActions } from './results-actions';
 import { ResultsSummary } from './results-summary';
+
+/** Covers one tap too many at the pace of a fast run. */
+const EXTRA_ANSWER_TIMEOUT_MS = 600;
 
 interface FlashcardResultsProps {
   run: FlashcardRun;
@@ -41,7 +42,6 @@ export function FlashcardResults({
 }: FlashcardResultsProps) {
   const { t } = useTranslation('flashcards');
   const { isWide } = useLayout();
-  const insets = useSafeAreaInsets();
   const result = buildFlashcardResult(run);
   const missedCount = result.missedPoemNumbers.length;
   const isFullSet = run.poemNumbers.length === fullSetPoemNumbers.length;
@@ -49,9 +49,9 @@ export function FlashcardResults({
   const averageTimeMs = result.totalTimeMs / run.poemNumbers.length;
 
   return (
-    <Screen
-      header={<View style={{ height: insets.top }} />}
-      backdrop={<ResultsBackdrop isCelebration={missedCount === 0} />}
+    <ResultsLayout
+      isCelebration={missedCount === 0}
+      guardTimeoutMs={EXTRA_ANSWER_TIMEOUT_MS}
       footer={
         <ResultsActions
           missedCount={missedCount}
@@ -83,7 +83,7 @@ export function FlashcardResults({
           }
         />
       </View>
-    </Screen>
+    </ResultsLayout>
   );
 }
 

@@ -6,7 +6,6 @@ import { setAppState } from '../../../test/app-state';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import type { Database } from '../../db/database';
 import { flashcardResultsTable } from '../../db/schema/flashcard-results';
-import { durationsMs } from '../../ui/theme';
 
 const url = '/flashcards';
 /** The lower verses of poems 83 and 93. */
@@ -24,7 +23,7 @@ async function answerCard(responseTimeMs: number, buttonName = 'Got it') {
 }
 
 async function pressResultsButton(buttonName: string) {
-  await advanceTime(durationsMs.celebration);
+  await advanceTime(600);
   await pressControl(buttonName);
 }
 

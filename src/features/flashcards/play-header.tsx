@@ -11,10 +11,10 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { Header } from '../../ui/screen/header';
 import { PauseButton } from '../../ui/screen/pause-menu';
+import { Duration } from '../../ui/text/duration';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
-import { Duration } from './duration';
 import { usePlayMetrics } from './use-play-metrics';
 
 const TICK_INTERVAL_MS = 100;

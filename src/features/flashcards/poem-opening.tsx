@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 
-import { getItemAt } from '../../domain/arrays';
 import type { Poem } from '../../domain/poem';
-import { splitUpperKana } from '../../domain/poem-text/deciding-syllables';
-import { getPhrases } from '../../domain/poem-text/phrases';
+import { splitOpening } from '../../domain/poem-text/reading-text';
 import { useLanguage } from '../../i18n/use-language';
 import { DecidingText } from '../../ui/poem/deciding-text';
 import { Text } from '../../ui/text/text';
@@ -13,14 +11,13 @@ const SHRINKING_STYLE = { flexShrink: 1 };
 /** The upper verse, up to the end of the phrase in which its deciding syllables end. */
 export function PoemOpening({ poem }: { poem: Poem }) {
   const language = useLanguage();
-  const { deciding, rest } = splitUpperKana(poem);
-  const phraseCount = deciding.split(' ').length;
+  const { deciding, rest, romanization } = splitOpening(poem, poem.decidingLength, 1);
   return (
     <View style={SHRINKING_STYLE}>
-      <DecidingText deciding={deciding} rest={getItemAt(rest.split(' '), 0)} />
+      <DecidingText deciding={deciding} rest={rest} />
       {language === 'en' && (
         <Text variant="micro" color="textSecondary">
-          {getPhrases(poem, 'romanized').slice(0, phraseCount).join(' ')}
+          {romanization}
         </Text>
       )}
     </View>

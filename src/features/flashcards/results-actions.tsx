@@ -1,13 +1,10 @@
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/controls/button';
 import { ButtonRow } from '../../ui/controls/button-row';
 import { useLayout } from '../../ui/layout/use-layout';
 import { navigateBack } from '../../ui/screen/navigate-back';
-import { durationsMs, spacing } from '../../ui/theme';
 
 interface ResultsActionsProps {
   missedCount: number;
@@ -25,15 +22,8 @@ export function ResultsActions({
   const { t } = useTranslation('flashcards');
   const { isNarrowForText } = useLayout();
 
-  // These buttons replace the answer buttons, where one tap too many would dismiss the results.
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsTouches(true), durationsMs.celebration);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
-    <View style={[styles.actions, !acceptsTouches && styles.inert]}>
+    <>
       {missedCount > 0 && (
         <Button label={t('results.retryMissed', { count: missedCount })} onPress={onRetryMissed} />
       )}
@@ -46,11 +36,6 @@ export function ResultsActions({
           onPress={onPlayFullSet}
         />
       </ButtonRow>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
-  inert: { pointerEvents: 'none' },
-});

@@ -3,23 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FlashcardResult } from '../../domain/flashcards';
 import { formatSeconds } from '../../i18n/format-seconds';
-import { Character } from '../../ui/art/character';
-import { useLayout } from '../../ui/layout/use-layout';
-import { FlowerCircle } from '../../ui/results/flower-circle';
+import { ScoreSummary } from '../../ui/results/score-summary';
 import { Text } from '../../ui/text/text';
 import { useAnnouncement } from '../../ui/text/use-announcement';
 import { spacing } from '../../ui/theme';
 
-const TIME_SIZE_RATIO = 0.21;
-
-function getIllustrationSize(layout: ReturnType<typeof useLayout>): number {
-  if (layout.isShort || layout.isNarrowForText) return 140;
-  return layout.isTablet ? 230 : 156;
-}
-
 export function ResultsSummary({ heading, result }: { heading: string; result: FlashcardResult }) {
   const { t } = useTranslation('flashcards');
-  const size = getIllustrationSize(useLayout());
   const cardCount = result.poemNumbers.length;
   const recalledCount = cardCount - result.missedPoemNumbers.length;
   const seconds = formatSeconds(result.totalTimeMs);
@@ -31,28 +21,17 @@ export function ResultsSummary({ heading, result }: { heading: string; result: F
       <Text role="heading" variant="title" align="center" maxScale={1.15}>
         {heading}
       </Text>
-      <View style={styles.illustrations}>
-        <Character
-          name={recalledCount === cardCount ? 'rabbit-cheering' : 'rabbit-greeting'}
-          height={size}
-        />
-        <FlowerCircle size={size} label={summary}>
-          <Text variant="label" size={12} color="textSecondary" maxScale={1}>
-            {t('results.recalledCount', { recalledCount, cardCount })}
-          </Text>
-          <Text variant="score" size={size * TIME_SIZE_RATIO} color="primary" maxScale={1}>
-            {seconds}
-          </Text>
-          <Text variant="label" color="textSecondary" maxScale={1}>
-            {t('results.totalUnit')}
-          </Text>
-        </FlowerCircle>
-      </View>
+      <ScoreSummary
+        pose={recalledCount === cardCount ? 'cheering' : 'greeting'}
+        label={summary}
+        caption={t('results.recalledCount', { recalledCount, cardCount })}
+        score={seconds}
+        unit={t('results.totalUnit')}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs },
-  illustrations: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { GameMode } from '../../domain/karuta/rules';
 import { isPlayerTake, type Take } from '../../domain/karuta/takes';
+import { formatSeconds } from '../../i18n/format-seconds';
 
 export type ScoreUnit = 'points' | 'seconds' | 'cards';
 
@@ -16,7 +17,7 @@ const THOUSANDS_BOUNDARY = /\B(?=\d{3}$)/;
 /** A `value` in seconds is given in ms. Null has two hyphens, since one dash reads as 一. */
 export function formatScore(value: number | null, unit: ScoreUnit): string {
   if (value === null) return '--';
-  if (unit === 'seconds') return (value / 1000).toFixed(1);
+  if (unit === 'seconds') return formatSeconds(value);
   return String(value).replace(THOUSANDS_BOUNDARY, ',');
 }
 

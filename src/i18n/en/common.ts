@@ -7,6 +7,7 @@ export const common = {
   paused: 'Paused',
   retry: 'Try again',
   goHome: 'Go to Home',
+  secondsUnit: 's',
   locked: 'Locked',
   reportCardError: 'Report an error in this card',
   sendFeedback: 'Send bug/request',

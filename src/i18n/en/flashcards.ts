@@ -1,6 +1,5 @@
 export const flashcards = {
   title: 'Timed flashcards',
-  secondsUnit: 's',
   bestTime: 'Best time',
   noBestTime: 'None yet',
   bestTimeRule: 'Counts when you recall every card',

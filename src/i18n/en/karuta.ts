@@ -1,3 +1,5 @@
+import { common } from './common';
+
 export const karuta = {
   title: 'Karuta',
   you: 'You',
@@ -10,7 +12,7 @@ export const karuta = {
     drill: 'Deciding syllables only',
     flashcards: 'See it, then say it',
   },
-  units: { points: 'pts', seconds: 's', cards: 'cards' },
+  units: { points: 'pts', seconds: common.secondsUnit, cards: 'cards' },
   quantity: '{{value}} {{unit}}',
   matchRecord: 'Won\u00a0{{winCount}}, Lost\u00a0{{lossCount}}',
   matchRecordWithDraws: 'Won\u00a0{{winCount}}, Lost\u00a0{{lossCount}}, Drew\u00a0{{drawCount}}',

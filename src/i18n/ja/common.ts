@@ -10,6 +10,7 @@ export const common: Japanese<typeof english> = {
   paused: 'ひと休み',
   retry: 'もういちど ためす',
   goHome: 'ホームへ',
+  secondsUnit: '秒',
   locked: '購入でひらきます',
   reportCardError: 'この札の誤りを報告',
   sendFeedback: 'ご意見・不具合を送る',

@@ -3,7 +3,6 @@ import type { Japanese } from '../japanese';
 
 export const flashcards: Japanese<typeof english> = {
   title: '札流し',
-  secondsUnit: '秒',
   bestTime: '自己ベスト',
   noBestTime: 'まだなし',
   bestTimeRule: 'すべて言えたとき',

@@ -1,5 +1,6 @@
 import type { karuta as english } from '../en/karuta';
 import type { Japanese } from '../japanese';
+import { common } from './common';
 
 export const karuta: Japanese<typeof english> = {
   title: 'かるた',
@@ -9,7 +10,7 @@ export const karuta: Japanese<typeof english> = {
   best: '自己ベスト',
   modes: { solo: 'ひとりで札取り', drill: '決まり字の特訓', flashcards: '札流し' },
   summaries: { solo: 'はやいほど高得点', drill: '聞いて すぐ取る', flashcards: '見て すぐ言う' },
-  units: { points: '点', seconds: '秒', cards: '枚' },
+  units: { points: '点', seconds: common.secondsUnit, cards: '枚' },
   quantity: '{{value}}{{unit}}',
   matchRecord: '{{winCount}}勝 {{lossCount}}敗',
   matchRecordWithDraws: '{{winCount}}勝 {{lossCount}}敗 {{drawCount}}分',

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
+import { revealPhrases } from '../../../domain/poem-text/reading-text';
 import { Decoration } from '../../../ui/art/decoration';
 import { Mist } from '../../../ui/art/mist';
 import { Text } from '../../../ui/text/text';
-import { revealPhrases } from '../reading-text';
 import { CountdownNumeral, useCountdownSeconds } from './countdown';
 import { useGameSelector, useScoredOutcome } from './game-actor';
 import { useRevealedMoraCount } from './use-revealed-mora-count';

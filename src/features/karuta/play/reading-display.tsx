@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
 import type { Reading } from '../../../domain/karuta/reading';
+import { revealPhrases, splitOpening } from '../../../domain/poem-text/reading-text';
 import { useLanguage } from '../../../i18n/use-language';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
-import { revealPhrases, splitOpening } from '../reading-text';
 import { CountdownNumeral, useCountdownSeconds } from './countdown';
 import { useGameSelector, useScoredOutcome } from './game-actor';
 import { getCompetitionNote } from './outcome-text';

@@ -1,7 +1,5 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Database } from '../../../db/database';
 import { readKarutaResult } from '../../../db/karuta-results';
@@ -15,17 +13,16 @@ import { rankWorstTakes, selectFollowUpTakes } from '../../../domain/karuta/take
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { Columns } from '../../../ui/layout/columns';
 import { useLayout } from '../../../ui/layout/use-layout';
-import { ResultsBackdrop } from '../../../ui/results/results-backdrop';
+import { ResultsLayout } from '../../../ui/results/results-layout';
 import { NotFoundScreen } from '../../../ui/screen/not-found-screen';
-import { Screen } from '../../../ui/screen/screen';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { useResultsParams } from '../routes';
 import { formatScoreWithUnit, SCORE_UNITS } from '../score-format';
 import { useBestScore } from '../use-records';
 import { MatchSummary } from './match-summary';
+import { PracticeSummary } from './practice-summary';
 import { FollowUpButton, NavigationButtons } from './results-buttons';
-import { ScoreSummary } from './score-summary';
 import { TakeChart } from './take-chart';
 import { TakeList } from './take-list';
 
@@ -49,7 +46,6 @@ interface ResultsProps {
 
 function Results({ resultId, result, poemNumbers }: ResultsProps) {
   const { t } = useTranslation('karuta');
-  const insets = useSafeAreaInsets();
   const { isShort, isNarrowForText } = useLayout();
   const { mode, opponent, takes } = result;
   const previousBestScore = useBestScore(result, resultId);
@@ -61,9 +57,8 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
   const navigationButtons = <NavigationButtons request={{ mode, opponent, poemNumbers }} />;
   const hasTallFooter = !isShort && !isNarrowForText;
   return (
-    <Screen
-      header={<View style={{ height: insets.top }} />}
-      backdrop={<ResultsBackdrop isCelebration={outcome === 'win' || outcome === 'newBest'} />}
+    <ResultsLayout
+      isCelebration={outcome === 'win' || outcome === 'newBest'}
       footer={
         <>
           <FollowUpButton takes={takes} />
@@ -80,7 +75,7 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
             {opponent ? (
               <MatchSummary result={result} opponent={opponent} />
             ) : (
-              <ScoreSummary result={result} />
+              <PracticeSummary result={result} />
             )}
             {outcome === 'finished' && <RecordNote result={result} bestScore={previousBestScore} />}
             {!hasTallFooter && navigationButtons}
@@ -91,7 +86,7 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
           <TakeList takes={mode === 'drill' ? rankWorstTakes(takes) : selectFollowUpTakes(takes)} />
         }
       />
-    </Screen>
+    </ResultsLayout>
   );
 }
 

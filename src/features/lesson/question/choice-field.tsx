@@ -6,7 +6,7 @@ import { getPoem } from '../../../content/poems';
 import { createRange } from '../../../domain/arrays';
 import { CHOICE_COUNT, type Question } from '../../../domain/lesson/lesson';
 import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
-import { DoubleTapGuard } from '../double-tap-guard';
+import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { getAnswer } from './answer-feedback';
 import { Choice } from './choice';
 import { QUESTION_FORMATS } from './question-formats';

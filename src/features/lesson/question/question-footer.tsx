@@ -8,13 +8,13 @@ import { useLanguage } from '../../../i18n/use-language';
 import { Character } from '../../../ui/art/character';
 import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { Button } from '../../../ui/controls/button';
+import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { colors, radii, spacing } from '../../../ui/theme';
-import { DoubleTapGuard } from '../double-tap-guard';
 import { getAnswer, getFeedbackText, getRabbitName, type Answer } from './answer-feedback';
 
 const RABBIT_HEIGHT = 104;

@@ -18,7 +18,7 @@ import { readLatestLesson } from '../../../db/lessons';
 import { writeSettings } from '../../../db/settings';
 import type { QuestionType } from '../../../domain/lesson/lesson';
 import { GENERAL_SETTINGS, type Settings } from '../../../domain/settings';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../double-tap-guard';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../ui/controls/double-tap-guard';
 
 const CORRECT_CARD = /^わがころもでは/;
 const SIMILAR_CARD = /^わがころもでに/;

@@ -1,27 +1,23 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { countCorrectAnswers, type LessonSession } from '../../../domain/lesson/lesson';
 import { getLevelChanges } from '../../../domain/lesson/level-changes';
 import { useStudyContext } from '../../../hooks/use-study-context';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
-import { ResultsBackdrop } from '../../../ui/results/results-backdrop';
-import { Screen } from '../../../ui/screen/screen';
+import { ResultsLayout } from '../../../ui/results/results-layout';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
-import { DoubleTapGuard } from '../double-tap-guard';
 import { GoalPanel, TitlePanel } from './achievement-panels';
+import { LessonSummary } from './lesson-summary';
 import { LevelChangeRow } from './level-change-row';
-import { ScoreSummary } from './score-summary';
 
 const MIN_CELEBRATED_CORRECT_SHARE = 0.6;
 
 export function ResultsScreen({ lesson }: { lesson: LessonSession }) {
   const { t } = useTranslation(['lesson', 'common']);
-  const insets = useSafeAreaInsets();
   const { progressByPoem, today } = useStudyContext();
   const { questions, earnedTitleIds } = lesson;
   const correctCount = countCorrectAnswers(questions);
@@ -29,20 +25,15 @@ export function ResultsScreen({ lesson }: { lesson: LessonSession }) {
     earnedTitleIds.length > 0 || correctCount / questions.length >= MIN_CELEBRATED_CORRECT_SHARE;
 
   return (
-    <Screen
-      header={<View style={{ height: insets.top }} />}
-      backdrop={<ResultsBackdrop isCelebration={isCelebration} />}
-      footer={
-        <DoubleTapGuard>
-          <Button label={t('common:goHome')} onPress={() => router.dismissTo('/')} />
-        </DoubleTapGuard>
-      }
+    <ResultsLayout
+      isCelebration={isCelebration}
+      footer={<Button label={t('common:goHome')} onPress={() => router.dismissTo('/')} />}
     >
       <View style={styles.content}>
         <Columns
           start={
             <>
-              <ScoreSummary
+              <LessonSummary
                 correctCount={correctCount}
                 questionCount={questions.length}
                 isCelebration={isCelebration}
@@ -65,7 +56,7 @@ export function ResultsScreen({ lesson }: { lesson: LessonSession }) {
           }
         />
       </View>
-    </Screen>
+    </ResultsLayout>
   );
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { POEMS } from '../../../content/poems';
 import type { Poem } from '../../../domain/poem';
 import { getModernReading, getPhrases } from '../../../domain/poem-text/phrases';
-import { findSameOpeningCards, splitOpening } from '../../../domain/similar-cards';
+import { findSameOpeningCards, splitAtDifference } from '../../../domain/similar-cards';
 import type { SimilarCard } from '../../../domain/similar-cards';
 import { Icon } from '../../../ui/controls/icon';
 import { Touchable } from '../../../ui/controls/touchable';
@@ -19,7 +19,7 @@ import { DetailHeading } from './detail-heading';
 const OPENING_FONT_SIZE = 17;
 
 function Opening({ card, name }: { card: SimilarCard; name: string }) {
-  const { prefix, differingKana, suffix } = splitOpening(card);
+  const { prefix, differingKana, suffix } = splitAtDifference(card);
   return (
     <View style={styles.opening}>
       <View style={styles.kanaLine}>
@@ -72,7 +72,7 @@ export const SameOpeningPanel = memo(function SameOpeningPanel({
           label={t('sameOpening.rowLabel', {
             poemNumber: card.poem.number,
             reading: getModernReading(card.poem, 'upper'),
-            kana: splitOpening(card).differingKana,
+            kana: splitAtDifference(card).differingKana,
           })}
           onPress={() => onOpenPoem(card.poem.number)}
           style={styles.row}

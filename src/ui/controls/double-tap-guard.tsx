@@ -9,9 +9,10 @@ export const DOUBLE_TAP_TIMEOUT_MS = 350;
  */
 export function DoubleTapGuard({
   stepIndex = 0,
+  timeoutMs = DOUBLE_TAP_TIMEOUT_MS,
   style,
   ...viewProps
-}: ViewProps & { stepIndex?: number }) {
+}: ViewProps & { stepIndex?: number; timeoutMs?: number }) {
   const [enabledStepIndex, setEnabledStepIndex] = useState<number | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setEnabledStepIndex(stepIndex), DOUBLE_TAP_TIMEOUT_MS);

@@ -1,7 +1,7 @@
-import { splitMoras } from '../../domain/moras';
-import type { Poem } from '../../domain/poem';
-import { splitUpperKana } from '../../domain/poem-text/deciding-syllables';
-import { getModernReading, getPhrases } from '../../domain/poem-text/phrases';
+import { splitMoras } from '../moras';
+import type { Poem } from '../poem';
+import { splitUpperKana } from './deciding-syllables';
+import { getModernReading, getPhrases } from './phrases';
 
 /** Returns the phrases of the verse that holds mora number `moraCount`, up to that mora. */
 export function revealPhrases(poem: Poem, moraCount: number): string[] {

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DoubleTapGuard } from '../controls/double-tap-guard';
+import { Screen } from '../screen/screen';
+import { spacing } from '../theme';
+import { ResultsBackdrop } from './results-backdrop';
+
+interface ResultsLayoutProps {
+  isCelebration: boolean;
+  footer: ReactNode;
+  /** How long `footer` ignores touches, when that is longer than a double tap. */
+  guardTimeoutMs?: number;
+  children: ReactNode;
+}
+
+/** A results screen, which the last tap of the activity cannot dismiss. */
+export function ResultsLayout({
+  isCelebration,
+  footer,
+  guardTimeoutMs,
+  children,
+}: ResultsLayoutProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen
+      header={<View style={{ height: insets.top }} />}
+      backdrop={<ResultsBackdrop isCelebration={isCelebration} />}
+      footer={
+        <DoubleTapGuard timeoutMs={guardTimeoutMs} style={styles.footer}>
+          {footer}
+        </DoubleTapGuard>
+      }
+    >
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.xs },
+});
