@@ -1,21 +1,18 @@
 import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { filterCardSetsByKind, type CardSetActivity } from '../../domain/card-sets';
-import { Character } from '../../ui/art/character';
 import { CustomCardSetRow } from '../../ui/card-sets/custom-card-set-row';
 import { Button } from '../../ui/controls/button';
 import { LockBadge } from '../../ui/indicators/lock-badge';
+import { SelectionMark } from '../../ui/indicators/selection-mark';
 import { Columns } from '../../ui/layout/columns';
 import { EmptyState } from '../../ui/surfaces/empty-state';
 import { ListPanel } from '../../ui/surfaces/panel';
-import { SpeechBubble } from '../../ui/surfaces/speech-bubble';
+import { RabbitHint } from '../../ui/surfaces/rabbit-hint';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
 import type { PickerListProps } from './picker-option';
-import { SelectionMark } from './selection-mark';
 
 interface CustomOptionsProps extends PickerListProps {
   activity: CardSetActivity;
@@ -62,19 +59,11 @@ export function CustomOptions({ activity, cardSets, getOption }: CustomOptionsPr
       end={
         <>
           {createButton}
-          <View style={styles.hint}>
-            <Character name="rabbit-reading" height={112} />
-            <SpeechBubble style={styles.bubble}>
-              <Text variant="label">{t('picker.customUses')}</Text>
-            </SpeechBubble>
-          </View>
+          <RabbitHint pose="reading" rabbitHeight={112}>
+            <Text variant="label">{t('picker.customUses')}</Text>
+          </RabbitHint>
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bubble: { flex: 1 },
-});

@@ -9,13 +9,13 @@ import { CardSetGrid } from '../../ui/card-sets/card-set-grid';
 import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { LockBadge } from '../../ui/indicators/lock-badge';
+import { SelectionMark } from '../../ui/indicators/selection-mark';
 import { Columns } from '../../ui/layout/columns';
 import { useLayout } from '../../ui/layout/use-layout';
 import { panelSurface } from '../../ui/surfaces/panel';
 import { SectionHeader } from '../../ui/text/section-header';
 import { colors, radii, spacing } from '../../ui/theme';
 import type { PickerListProps, PickerOption } from './picker-option';
-import { SelectionMark } from './selection-mark';
 
 const ICON_SIZES = { picture: 50, numeral: 34 };
 const TABLET_ICON_SIZES = { picture: 92, numeral: 52 };

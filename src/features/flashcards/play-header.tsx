@@ -8,11 +8,11 @@ import { useBestFlashcardTimeMs } from '../../hooks/use-best-flashcard-time-ms';
 import { TatamiEdge } from '../../ui/art/tatami';
 import { ProgressBar } from '../../ui/indicators/progress-bar';
 import { useLayout } from '../../ui/layout/use-layout';
+import { CardCounter } from '../../ui/screen/card-counter';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { Header } from '../../ui/screen/header';
 import { PauseButton } from '../../ui/screen/pause-menu';
 import { Duration } from '../../ui/text/duration';
-import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { usePlayMetrics } from './use-play-metrics';
@@ -60,19 +60,11 @@ interface PlayHeaderProps {
 }
 
 export function PlayHeader({ run, stopwatch, onPause }: PlayHeaderProps) {
-  const { t } = useTranslation('flashcards');
   const cardCount = run.poemNumbers.length;
   return (
     <Header
       leading={<PauseButton onPress={onPause} />}
-      center={
-        <Quantity
-          value={getCardIndex(run) + 1}
-          unit={t('play.cardTotal', { cardCount })}
-          color="onInverse"
-          unitColor="onInverseMuted"
-        />
-      }
+      center={<CardCounter cardNumber={getCardIndex(run) + 1} cardCount={cardCount} />}
       trailing={<FeedbackHeaderButton poemNumber={getCurrentPoemNumber(run)} />}
     >
       <ProgressBar fraction={run.answers.length / cardCount} />

@@ -1,5 +1,5 @@
 import { TATAMI_EDGE_HEIGHT } from '../../ui/art/tatami';
-import { getCardHeight } from '../../ui/cards/card-geometry';
+import { getCardWidth } from '../../ui/cards/card-geometry';
 import { PROGRESS_BAR_HEIGHT } from '../../ui/indicators/progress-bar';
 import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -33,7 +33,7 @@ export function usePlayMetrics() {
   const fittedWidth = Math.min(
     MAX_CARD_WIDTH,
     (isSideBySide ? width / 2 : width) * MAX_CARD_WIDTH_FRACTION,
-    maxCardHeight / getCardHeight(1),
+    getCardWidth(maxCardHeight),
   );
 
   return {

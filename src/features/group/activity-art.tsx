@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getPoem, PREFACE_POEM } from '../../content/poems';
+import { PREFACE_POEM } from '../../content/poems';
 import { EXAMPLE_POEM_NUMBERS } from '../../domain/monk-flip/example-cards';
 import { Character } from '../../ui/art/character';
 import { Decoration } from '../../ui/art/decoration';
 import { Mist } from '../../ui/art/mist';
 import { Tatami } from '../../ui/art/tatami';
 import { Waves } from '../../ui/art/waves';
-import { ReadingCard } from '../../ui/cards/reading-card';
+import { ReadingCardFan } from '../../ui/cards/reading-card-fan';
 import { VerticalPoem } from '../../ui/poem/vertical-poem';
 import { colors } from '../../ui/theme';
 
@@ -21,17 +21,7 @@ const FANNED_CARDS = [
 export function MonkFlipArt({ height }: { height: number }) {
   return (
     <Tatami style={[styles.mat, { height }]}>
-      {FANNED_CARDS.map(({ poemNumber, width, x, y, rotate }) => (
-        <View
-          key={poemNumber}
-          style={[
-            styles.overlay,
-            { transform: [{ translateX: x * height }, { translateY: y * height }, { rotate }] },
-          ]}
-        >
-          <ReadingCard poem={getPoem(poemNumber)} width={width * height} />
-        </View>
-      ))}
+      <ReadingCardFan cards={FANNED_CARDS} unitLength={height} />
     </Tatami>
   );
 }

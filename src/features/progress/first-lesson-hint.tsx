@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Character } from '../../ui/art/character';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
 import { useLayout } from '../../ui/layout/use-layout';
-import { SpeechBubble } from '../../ui/surfaces/speech-bubble';
+import { RabbitHint } from '../../ui/surfaces/rabbit-hint';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
 
 export function FirstLessonHint() {
   const { t } = useTranslation('progress');
@@ -16,14 +14,11 @@ export function FirstLessonHint() {
   return (
     <Columns
       start={
-        <View style={styles.guide}>
-          <Character name="rabbit-greeting" height={isNarrowForText ? 72 : 96} />
-          <SpeechBubble style={styles.bubble}>
-            <Text variant="label" size={15}>
-              {t('empty.message')}
-            </Text>
-          </SpeechBubble>
-        </View>
+        <RabbitHint pose="greeting" rabbitHeight={isNarrowForText ? 72 : 96}>
+          <Text variant="label" size={15}>
+            {t('empty.message')}
+          </Text>
+        </RabbitHint>
       }
       end={
         <View style={styles.action}>
@@ -35,7 +30,5 @@ export function FirstLessonHint() {
 }
 
 const styles = StyleSheet.create({
-  guide: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  bubble: { flex: 1 },
   action: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -15,7 +15,7 @@ import { useAnnouncement } from '../../ui/text/use-announcement';
 import { openReadList } from './navigation';
 
 export function FinishedView({ session }: { session: ReciterSession }) {
-  const { t } = useTranslation('reciter');
+  const { t } = useTranslation(['reciter', 'poem']);
   const { isShort } = useLayout();
   const cardCount = session.poemNumbers.length;
   useAnnouncement(t('finished.title'));
@@ -39,7 +39,7 @@ export function FinishedView({ session }: { session: ReciterSession }) {
         {!isShort && (
           <Quantity
             value={cardCount}
-            unit={t('cardTotal', { cardCount })}
+            unit={t('poem:cardTotal', { cardCount })}
             size={48}
             color="primary"
             unitColor="textSecondary"

@@ -1,26 +1,14 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   AUTO_ADVANCE_SECONDS,
   READING_ORDERS,
   type ReciterOptions,
 } from '../../domain/reciter/options';
-import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { ChoiceRow } from '../../ui/controls/choice-row';
 import { ToggleRow } from '../../ui/controls/toggle-row';
 import { Divider } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
-
-function OptionGroup({ title, children }: { title: string; children: ReactNode }) {
-  return (
-    <View style={styles.group}>
-      <Text variant="bodyBold">{title}</Text>
-      {children}
-    </View>
-  );
-}
 
 interface OptionRowsProps {
   options: ReciterOptions;
@@ -33,17 +21,16 @@ export function OptionRows({ options, canChangePreface = true, onChange }: Optio
   const { t } = useTranslation('reciter');
   return (
     <>
-      <OptionGroup title={t('options.readingOrder')}>
-        <SegmentedControl
-          label={t('options.readingOrder')}
-          options={READING_ORDERS.map((value) => ({ value, label: t(`options.orders.${value}`) }))}
-          selectedValue={options.readingOrder}
-          onSelect={(readingOrder) => onChange({ readingOrder })}
-        />
+      <ChoiceRow
+        label={t('options.readingOrder')}
+        options={READING_ORDERS.map((value) => ({ value, label: t(`options.orders.${value}`) }))}
+        selectedValue={options.readingOrder}
+        onSelect={(readingOrder) => onChange({ readingOrder })}
+      >
         <Text variant="caption" color="secondary" align="center">
           {t(`options.orderHints.${options.readingOrder}`)}
         </Text>
-      </OptionGroup>
+      </ChoiceRow>
       <Divider />
       {canChangePreface && (
         <>
@@ -66,21 +53,15 @@ export function OptionRows({ options, canChangePreface = true, onChange }: Optio
           <Divider />
         </>
       )}
-      <OptionGroup title={t('options.autoAdvance')}>
-        <SegmentedControl
-          label={t('options.autoAdvance')}
-          options={AUTO_ADVANCE_SECONDS.map((seconds) => ({
-            value: seconds,
-            label: seconds === 0 ? t('options.off') : t('options.seconds', { seconds }),
-          }))}
-          selectedValue={options.autoAdvanceSeconds}
-          onSelect={(autoAdvanceSeconds) => onChange({ autoAdvanceSeconds })}
-        />
-      </OptionGroup>
+      <ChoiceRow
+        label={t('options.autoAdvance')}
+        options={AUTO_ADVANCE_SECONDS.map((seconds) => ({
+          value: seconds,
+          label: seconds === 0 ? t('options.off') : t('options.seconds', { seconds }),
+        }))}
+        selectedValue={options.autoAdvanceSeconds}
+        onSelect={(autoAdvanceSeconds) => onChange({ autoAdvanceSeconds })}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { gap: spacing.xs, paddingVertical: spacing.sm },
-});

@@ -31,13 +31,13 @@ interface ListProps {
 }
 
 function ListSummary({ session, isReversed, onReverse }: ListProps & { onReverse: () => void }) {
-  const { t } = useTranslation('reciter');
+  const { t } = useTranslation(['reciter', 'poem']);
   const orderLabel = t(isReversed ? 'readList.reversedOrder' : 'readList.order');
   return (
     <View style={styles.summary}>
       <Quantity
         value={session.readCount}
-        unit={t('cardTotal', { cardCount: session.poemNumbers.length })}
+        unit={t('poem:cardTotal', { cardCount: session.poemNumbers.length })}
         color="onInverse"
       />
       <Touchable label={orderLabel} onPress={onReverse} style={styles.orderButton}>

@@ -7,12 +7,13 @@ import { getReportablePoemNumber } from '../../domain/reciter/reading';
 import type { ReciterActor } from '../../domain/reciter/reciter-machine';
 import { getCardNumber } from '../../domain/reciter/session';
 import { ProgressBar } from '../../ui/indicators/progress-bar';
+import { CardCounter } from '../../ui/screen/card-counter';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { CloseButton, Header, HeaderButton } from '../../ui/screen/header';
 import { Text } from '../../ui/text/text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 
-function CardCounter({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
+function ReadingTitle({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
   const { t } = useTranslation('reciter');
   if (cardNumber === 0) {
     return (
@@ -29,18 +30,8 @@ function CardCounter({ cardNumber, cardCount }: { cardNumber: number; cardCount:
     );
   }
   return (
-    <View
-      accessible
-      role="heading"
-      aria-label={t('cardPosition', { cardNumber, cardCount })}
-      style={styles.counter}
-    >
-      <Text variant="score" size={32} maxScale={1} color="onInverse">
-        {cardNumber}
-      </Text>
-      <Text variant="bodyBold" maxScale={1} color="onInverseMuted">
-        {t('cardTotal', { cardCount })}
-      </Text>
+    <View style={styles.counter}>
+      <CardCounter cardNumber={cardNumber} cardCount={cardCount} />
     </View>
   );
 }
@@ -57,7 +48,7 @@ export function ReadingHeader({ actor, onOpenOptions }: ReadingHeaderProps) {
   const poemNumber = useSelector(actor, ({ context }) => getReportablePoemNumber(context));
   return (
     <Header
-      center={<CardCounter cardNumber={cardNumber} cardCount={cardCount} />}
+      center={<ReadingTitle cardNumber={cardNumber} cardCount={cardCount} />}
       leading={
         <View style={styles.leading}>
           <CloseButton />
@@ -82,10 +73,5 @@ export function ReadingHeader({ actor, onOpenOptions }: ReadingHeaderProps) {
 const styles = StyleSheet.create({
   // As wide as the two trailing buttons, which centers the counter.
   leading: { width: 2 * MIN_TOUCH_SIZE },
-  counter: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: spacing.xxs,
-    marginHorizontal: -spacing.xs,
-  },
+  counter: { marginHorizontal: -spacing.xs },
 });

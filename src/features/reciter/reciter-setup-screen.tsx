@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RULES } from '../../content/images';
 import { readReciterSession, replaceReciterSession } from '../../db/reciter-sessions';
 import { isNewReciterSessionLocked } from '../../domain/locks';
 import { RECITER_OPTIONS } from '../../domain/reciter/options';
@@ -17,7 +16,7 @@ import { useSettingsSection } from '../../hooks/use-settings';
 import { useToday } from '../../hooks/use-today';
 import { useTransaction } from '../../hooks/use-transaction';
 import { useServices } from '../../services/services';
-import { Illustration } from '../../ui/art/illustration';
+import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { CardSetRow } from '../../ui/card-sets/card-set-row';
 import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
@@ -111,9 +110,7 @@ export function ReciterSetupScreen() {
         start={
           <>
             {!isBannerInHeader && banner}
-            {isWide && !isShort && (
-              <Illustration source={RULES['scattered-play']} style={styles.diagram} />
-            )}
+            {isWide && !isShort && <RuleDiagram name="scattered-play" />}
             {isWide ? limitNotice : cardSetPanel}
           </>
         }
@@ -143,6 +140,5 @@ export function ReciterSetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  diagram: { width: '100%', aspectRatio: 4 / 3 },
   headerBanner: { paddingBottom: spacing.sm },
 });

@@ -43,7 +43,7 @@ function SessionPanel({ session, title, children }: SessionPanelProps) {
 
   function describePosition(): string {
     if (session.state === 'finished') return t('poem:cardCount', { count: cardCount });
-    return cardNumber === 0 ? t('preface') : t('cardPosition', { cardNumber, cardCount });
+    return cardNumber === 0 ? t('preface') : t('poem:cardPosition', { cardNumber, cardCount });
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
 import { OPTIONAL_RULES } from '../../domain/monk-flip/example-cards';
+import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { ListRow } from '../../ui/controls/list-row';
 import { Columns } from '../../ui/layout/columns';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -12,7 +13,6 @@ import { ListPanel } from '../../ui/surfaces/panel';
 import { SectionHeader } from '../../ui/text/section-header';
 import { Text } from '../../ui/text/text';
 import { cardKindColors, radii, spacing } from '../../ui/theme';
-import { RuleDiagram } from './rule-diagram';
 import { RuleStep } from './rule-step';
 
 const BASIC_CARD_KINDS = ['nobleman', 'princess', 'monk'] as const;

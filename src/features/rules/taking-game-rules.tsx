@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { Columns } from '../../ui/layout/columns';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { CardTypesPanel } from './card-types-panel';
-import { RuleDiagram } from './rule-diagram';
 import { RuleStep } from './rule-step';
 
 export function ScatteredRules() {

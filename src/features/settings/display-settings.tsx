@@ -5,11 +5,11 @@ import { getPoem } from '../../content/poems';
 import { getItemAt } from '../../domain/arrays';
 import { LANGUAGE_SETTINGS, TEXT_SCALES } from '../../domain/settings';
 import { useSettings } from '../../hooks/use-settings';
+import { ChoiceRow } from '../../ui/controls/choice-row';
 import { ToggleRow } from '../../ui/controls/toggle-row';
 import { PoemLines } from '../../ui/poem/poem-lines';
 import { Text } from '../../ui/text/text';
 import { colors, radii, spacing } from '../../ui/theme';
-import { ChoiceRow } from './choice-row';
 import { TitledPanel } from './titled-panel';
 
 /** In the order of `TEXT_SCALES`. */

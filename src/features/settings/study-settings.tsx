@@ -5,7 +5,7 @@ import { DAILY_GOALS } from '../../domain/settings';
 import { useSettings } from '../../hooks/use-settings';
 import { useToday } from '../../hooks/use-today';
 import { useTransaction } from '../../hooks/use-transaction';
-import { ChoiceRow } from './choice-row';
+import { ChoiceRow } from '../../ui/controls/choice-row';
 import { ReminderRows } from './reminder-rows';
 import { TitledPanel } from './titled-panel';
 

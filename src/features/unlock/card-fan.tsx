@@ -1,20 +1,19 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPoem } from '../../content/poems';
 import { Character } from '../../ui/art/character';
 import { Decoration } from '../../ui/art/decoration';
 import { Mist } from '../../ui/art/mist';
-import { ReadingCard } from '../../ui/cards/reading-card';
+import { ReadingCardFan } from '../../ui/cards/reading-card-fan';
 
 // Every length in this file is a multiple of the width of the middle card.
 const FAN = { width: 2.5, height: 1.72 };
 const MOON_SIZE = 1.72;
 /** A monk, a nobleman and a princess, from back to front. */
 const CARDS = [
-  { poemNumber: 86, width: 0.78, offsetX: -0.76, bottom: 0.11, rotation: '-8deg' },
-  { poemNumber: 33, width: 0.78, offsetX: 0.76, bottom: 0.11, rotation: '8deg' },
-  { poemNumber: 57, width: 1, offsetX: 0, bottom: 0, rotation: '0deg' },
+  { poemNumber: 86, width: 0.78, x: -0.76, y: -0.11, rotate: '-8deg' },
+  { poemNumber: 33, width: 0.78, x: 0.76, y: -0.11, rotate: '8deg' },
+  { poemNumber: 57, width: 1, x: 0, y: 0, rotate: '0deg' },
 ];
 
 export const CARD_FAN_ASPECT_RATIO = FAN.width / FAN.height;
@@ -36,20 +35,7 @@ export const CardFan = memo(function CardFan({ height, hasRabbit }: CardFanProps
       </View>
       <Mist width={0.75 * unit} style={{ top: '21%', right: '74%' }} />
       <Mist width={0.75 * unit} style={{ top: '10%', left: '73%' }} />
-      {CARDS.map(({ poemNumber, width, offsetX, bottom, rotation }) => (
-        <View
-          key={poemNumber}
-          style={[
-            styles.layer,
-            {
-              bottom: bottom * unit,
-              transform: [{ translateX: offsetX * unit }, { rotate: rotation }],
-            },
-          ]}
-        >
-          <ReadingCard poem={getPoem(poemNumber)} width={Math.round(width * unit)} />
-        </View>
-      ))}
+      <ReadingCardFan cards={CARDS} unitLength={unit} cardStyle={styles.card} />
       {hasRabbit && <Character name="rabbit-cheering" height={0.95 * unit} style={styles.rabbit} />}
     </View>
   );
@@ -58,6 +44,7 @@ export const CardFan = memo(function CardFan({ height, hasRabbit }: CardFanProps
 const styles = StyleSheet.create({
   fan: { alignSelf: 'center', alignItems: 'center', pointerEvents: 'none' },
   layer: { position: 'absolute' },
+  card: { bottom: 0 },
   rabbit: { position: 'absolute', right: '-1%', bottom: '-3%' },
   moonClip: { overflow: 'hidden' },
 });

@@ -18,7 +18,6 @@ export const flashcards = {
     start: 'Start flashcards',
   },
   play: {
-    cardTotal: '/ {{cardCount}}',
     instruction: 'Say the deciding syllables',
     previousCard: 'Previous',
     answerPlaceholder: 'The answer appears here',

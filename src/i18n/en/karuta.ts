@@ -99,7 +99,6 @@ export const karuta = {
   },
   play: {
     matchTitle: '{{name}}',
-    totalCards: '/ {{cardCount}}',
     field: 'Field',
     countdown: 'Look over the cards',
     listen: 'Listen…',

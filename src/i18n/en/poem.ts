@@ -4,6 +4,8 @@ export const poem = {
   poemCount_other: '{{count}} poems',
   cardCount_one: '{{count}} card',
   cardCount_other: '{{count}} cards',
+  cardPosition: 'Card {{cardNumber}} of {{cardCount}}',
+  cardTotal: '/ {{cardCount}}',
   upperVerse: 'Upper verse',
   lowerVerse: 'Lower verse',
   decidingSyllables: 'Deciding syllables',

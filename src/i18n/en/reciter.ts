@@ -1,7 +1,5 @@
 export const reciter = {
   preface: 'Prefatory poem',
-  cardPosition: 'Card {{cardNumber}} of {{cardCount}}',
-  cardTotal: '/ {{cardCount}}',
   setup: {
     title: 'Reciter Setup',
     help: 'How to play',

@@ -20,7 +20,6 @@ export const flashcards: Japanese<typeof english> = {
     start: '札流しをはじめる',
   },
   play: {
-    cardTotal: '/ {{cardCount}}枚',
     instruction: '決まり字を言って、めくります',
     previousCard: 'まえの札',
     answerPlaceholder: 'ここに こたえが出ます',

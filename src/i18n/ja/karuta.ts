@@ -93,7 +93,6 @@ export const karuta: Japanese<typeof english> = {
   },
   play: {
     matchTitle: '{{name}}と対戦',
-    totalCards: '/ {{cardCount}}枚',
     field: '場の札',
     countdown: '札を よく見てください',
     listen: 'よく聞いて…',

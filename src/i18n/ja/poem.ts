@@ -5,6 +5,8 @@ export const poem: Japanese<typeof english> = {
   number: '{{poemNumber}}番',
   poemCount_other: '{{count}}首',
   cardCount_other: '{{count}}枚',
+  cardPosition: '{{cardCount}}枚中 {{cardNumber}}枚め',
+  cardTotal: '/ {{cardCount}}枚',
   upperVerse: '上の句',
   lowerVerse: '下の句',
   decidingSyllables: '決まり字',

@@ -3,8 +3,6 @@ import type { Japanese } from '../japanese';
 
 export const reciter: Japanese<typeof english> = {
   preface: '序歌',
-  cardPosition: '{{cardCount}}枚中 {{cardNumber}}枚め',
-  cardTotal: '/ {{cardCount}}枚',
   setup: {
     title: '読み上げの準備',
     help: 'あそびかた',

@@ -23,6 +23,10 @@ export function getCardHeight(width: number): number {
   return CARD.height * width;
 }
 
+export function getCardWidth(height: number): number {
+  return height / CARD.height;
+}
+
 export function getCardFrameMetrics(width: number) {
   const borderWidth = CARD.border * width;
   return {

@@ -1,6 +1,6 @@
 import type { GameRules } from '../../../domain/karuta/rules';
 import { TEXTURE_SIZES } from '../../../ui/art/texture-sizes';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { getCardHeight, getCardWidth } from '../../../ui/cards/card-geometry';
 import {
   FOLD_GUTTER,
   HEADER_HEIGHT,
@@ -59,7 +59,7 @@ function layOutField(fieldSize: number, area: WindowLayout, maxHeight: number): 
   const fittingWidth = Math.min(
     MAX_CARD_WIDTH,
     (area.width - spacingWidth) / sizingColumnCount,
-    (maxHeight - spacingHeight) / rowCount / getCardHeight(1),
+    getCardWidth((maxHeight - spacingHeight) / rowCount),
   );
   const cardWidth = Math.max(MIN_TOUCH_SIZE, Math.floor(fittingWidth));
   return {

@@ -9,7 +9,12 @@ import { Header } from '../../../ui/screen/header';
 import { colors, spacing } from '../../../ui/theme';
 import { PANEL_GAP, type FieldLayout } from './board-layout';
 import { Field } from './field';
-import { CardCounter, GameFeedbackButton, GameProgressBar, GamePauseButton } from './header-parts';
+import {
+  GameCardCounter,
+  GameFeedbackButton,
+  GameProgressBar,
+  GamePauseButton,
+} from './header-parts';
 
 interface CompactBoardProps {
   /** Replaces the card counter and the progress bar. */
@@ -39,7 +44,7 @@ export function CompactBoard({
     <>
       <Header
         title={title}
-        center={showsProgress && <CardCounter />}
+        center={showsProgress && <GameCardCounter />}
         leading={<GamePauseButton />}
         trailing={<GameFeedbackButton />}
       />

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { isDeadReading } from '../../../domain/karuta/reading';
 import { countPlayedCards } from '../../../domain/karuta/takes';
 import { ProgressBar } from '../../../ui/indicators/progress-bar';
+import { CardCounter } from '../../../ui/screen/card-counter';
 import { FeedbackHeaderButton } from '../../../ui/screen/feedback-links';
 import { PauseButton } from '../../../ui/screen/pause-menu';
-import { Quantity } from '../../../ui/text/quantity';
 import {
   useGameActor,
   useGameRules,
@@ -24,18 +22,14 @@ export function GameFeedbackButton() {
 }
 
 /** The number advances with the next reading, whether or not that one is dead. */
-export function CardCounter() {
-  const { t } = useTranslation('karuta');
+export function GameCardCounter() {
   const { cardCount } = useGameRules();
   const outcome = useScoredOutcome();
   const isCurrentCardCounted = outcome !== null && !isDeadReading(outcome.reading);
   return (
-    <Quantity
-      value={countPlayedCards(useTakes()) + (isCurrentCardCounted ? 0 : 1)}
-      unit={t('play.totalCards', { cardCount })}
-      size={30}
-      color="onInverse"
-      unitColor="onInverseMuted"
+    <CardCounter
+      cardNumber={countPlayedCards(useTakes()) + (isCurrentCardCounted ? 0 : 1)}
+      cardCount={cardCount}
     />
   );
 }

@@ -21,7 +21,7 @@ import { CardCount, CardPile } from './card-pile';
 import { Field } from './field';
 import { useGameRules, useTakes } from './game-actor';
 import { GameCharacter } from './game-character';
-import { CardCounter, GameFeedbackButton, GamePauseButton } from './header-parts';
+import { GameCardCounter, GameFeedbackButton, GamePauseButton } from './header-parts';
 import { ReadingDisplay } from './reading-display';
 import { TallyBadge } from './tally-badge';
 
@@ -114,7 +114,7 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
         <View style={styles.bar}>
           <View style={styles.barSide}>
             <GamePauseButton />
-            <CardCounter />
+            <GameCardCounter />
           </View>
           <View style={[styles.display, { width: displayWidth }]}>
             <ReadingDisplay

@@ -1,12 +1,11 @@
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createRange } from '../../../domain/arrays';
 import { FIELD_SIZES, KARUTA_SETTINGS } from '../../../domain/karuta/rules';
 import { useSettingsSection } from '../../../hooks/use-settings';
-import { Icon } from '../../../ui/controls/icon';
 import { Touchable } from '../../../ui/controls/touchable';
+import { SelectionMark } from '../../../ui/indicators/selection-mark';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Notice } from '../../../ui/surfaces/notice';
 import { Text } from '../../../ui/text/text';
@@ -61,11 +60,7 @@ export function FieldSizePicker({ selectedSize, shrunkSize }: FieldSizePickerPro
               <Text variant="bodyBold" align="center">
                 {label}
               </Text>
-              {isSelected && (
-                <View style={styles.check}>
-                  <Icon glyph={CheckIcon} color="onSecondary" size={14} />
-                </View>
-              )}
+              {isSelected && <SelectionMark isSelected style={styles.selectionMark} />}
             </Touchable>
           );
         })}
@@ -88,14 +83,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   selectedOption: { borderColor: colors.secondary, backgroundColor: colors.secondaryMuted },
-  check: {
-    position: 'absolute',
-    top: -8,
-    left: -8,
-    padding: spacing.xxs,
-    borderRadius: 7,
-    backgroundColor: colors.success,
-  },
+  selectionMark: { position: 'absolute', top: -10, left: -10 },
   mat: {
     height: 66,
     alignItems: 'center',

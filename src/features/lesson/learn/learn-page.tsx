@@ -7,7 +7,7 @@ import type { Poem } from '../../../domain/poem';
 import { getModernReading } from '../../../domain/poem-text/phrases';
 import { useSettings } from '../../../hooks/use-settings';
 import { useLanguage } from '../../../i18n/use-language';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { FlipCard } from '../../../ui/cards/flip-card';
 import { TakingCard } from '../../../ui/cards/taking-card';
 import { TextButton } from '../../../ui/controls/text-button';
@@ -32,7 +32,7 @@ function useCardWidth(face: 'front' | 'back'): number {
   const { columnWidth, height } = useContentSize();
   const detailsHeight = DETAILS_HEIGHTS[useLanguage()][face] * useTextScale();
   const maxHeight = height - FOOTER_AND_MARGINS_HEIGHT - (isWide ? spacing.md : detailsHeight);
-  const fittedWidth = Math.max(MIN_CARD_WIDTHS[face], maxHeight / getCardHeight(1));
+  const fittedWidth = Math.max(MIN_CARD_WIDTHS[face], getCardWidth(maxHeight));
   return Math.floor(Math.min(MAX_CARD_WIDTH, columnWidth, fittedWidth));
 }
 

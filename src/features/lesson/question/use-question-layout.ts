@@ -1,7 +1,7 @@
 import { CHOICE_COUNT } from '../../../domain/lesson/lesson';
 import { useLanguage } from '../../../i18n/use-language';
 import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { useTextScale } from '../../../ui/text/text-scale';
@@ -68,7 +68,7 @@ export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
 
   const maxWidth = Math.floor((useContentSize().width + gap) / columnCount - gap);
   const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + gap) / rowCount - gap;
-  const fittedWidth = Math.floor((rowHeight - romanizationHeight) / getCardHeight(1));
+  const fittedWidth = Math.floor(getCardWidth(rowHeight - romanizationHeight));
   const minWidth = content === 'upper' ? MIN_UPPER_CARD_WIDTH : MIN_CARD_WIDTH;
   const cardWidth = Math.min(maxWidth, Math.max(minWidth, fittedWidth));
   const columnWidth = isSingleVerse(content) && !isRomanized ? cardWidth : maxWidth;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
-import { Touchable } from '../../../ui/controls/touchable';
-import { Text } from '../../../ui/text/text';
-import { colors, MIN_TOUCH_SIZE, spacing } from '../../../ui/theme';
+import { TabList } from '../../../ui/controls/tab-list';
+import { spacing } from '../../../ui/theme';
 import { REFERENCE_SECTION_NAMES, ReferenceText } from './reference-section';
 import type { ReferenceSectionName } from './reference-section';
 
@@ -15,26 +14,11 @@ export const ReferenceTabs = memo(function ReferenceTabs({ poem }: { poem: Poem 
 
   return (
     <View style={styles.container}>
-      <View role="tablist" style={styles.tabList}>
-        {REFERENCE_SECTION_NAMES.map((name) => {
-          const isSelected = name === selectedName;
-          const label = t(`sections.${name}`);
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={label}
-              aria-selected={isSelected}
-              onPress={() => setSelectedName(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Text variant="label" color={isSelected ? 'secondary' : 'textSecondary'}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
+      <TabList
+        tabs={REFERENCE_SECTION_NAMES.map((value) => ({ value, label: t(`sections.${value}`) }))}
+        selectedValue={selectedName}
+        onSelect={setSelectedName}
+      />
       <View style={styles.tabPanel}>
         <ReferenceText name={selectedName} poem={poem} />
       </View>
@@ -44,21 +28,5 @@ export const ReferenceTabs = memo(function ReferenceTabs({ poem }: { poem: Poem 
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, marginTop: -spacing.xs },
-  tabList: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  tab: {
-    flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderBottomWidth: 3,
-    borderColor: 'transparent',
-  },
-  selectedTab: { borderColor: colors.secondary },
   tabPanel: { gap: spacing.xs, paddingHorizontal: spacing.xxs },
 });

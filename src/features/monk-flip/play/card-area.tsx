@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 import { Deck } from './deck';
@@ -37,7 +37,7 @@ export function CardArea({ game, revealedGame, pile, isDeckEnabled, onDeckPress 
     sharedWidth * DECK_WIDTH_RATIO,
     BUTTON_PADDING_WIDTH + BUTTON_LABEL_WIDTH * textScale,
   );
-  const cardWidth = Math.floor(Math.min(sharedWidth - deckWidth, height / getCardHeight(1)));
+  const cardWidth = Math.floor(Math.min(sharedWidth - deckWidth, getCardWidth(height)));
 
   return (
     <View

@@ -1,7 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 
 import { createRange } from '../../../domain/arrays';
-import { getCardHeight } from '../../../ui/cards/card-geometry';
+import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { colors } from '../../../ui/theme';
 
 /** A hand of this size fills the width, and a larger one is drawn closer together. */
@@ -15,7 +15,7 @@ interface HandCardsProps {
 
 /** A row of overlapping cards, which shows the size of a hand without a numeral. */
 export function HandCards({ cardCount, width, height }: HandCardsProps) {
-  const cardWidth = height / getCardHeight(1);
+  const cardWidth = getCardWidth(height);
   const pitch = (width - cardWidth) / Math.max(cardCount, FULL_WIDTH_CARD_COUNT);
   const left = (width - cardWidth - pitch * (cardCount - 1)) / 2;
   const outlines = createRange(cardCount).map((cardIndex) => {

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '../../ui/controls/segmented-control';
-import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { Text } from '../text/text';
+import { spacing } from '../theme';
+import { SegmentedControl } from './segmented-control';
 
 type ChoiceRowProps<Value> = ComponentProps<typeof SegmentedControl<Value>> & {
   subtitle?: string;

@@ -1,8 +1,8 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Icon } from '../../ui/controls/icon';
-import { colors, radii } from '../../ui/theme';
+import { Icon } from '../controls/icon';
+import { colors, radii } from '../theme';
 
 interface SelectionMarkProps {
   isSelected: boolean;

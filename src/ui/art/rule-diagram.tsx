@@ -1,5 +1,5 @@
 import { RULES } from '../../content/images';
-import { Illustration } from '../../ui/art/illustration';
+import { Illustration } from './illustration';
 
 const ASPECT_RATIOS: Record<keyof typeof RULES, number> = {
   'monk-flip-monk': 8 / 5,
@@ -11,7 +11,7 @@ const ASPECT_RATIOS: Record<keyof typeof RULES, number> = {
   'two-team-play': 4 / 3,
 };
 
-export function RuleDiagram({ name, label }: { name: keyof typeof RULES; label: string }) {
+export function RuleDiagram({ name, label }: { name: keyof typeof RULES; label?: string }) {
   return (
     <Illustration
       source={RULES[name]}
