@@ -86,6 +86,13 @@ export const breakpoints = { compact: 0, wide: 600, tablet: 1000 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Values of `maxScale`, for text whose box can grow only a little. */
+export const textScaleLimits = { tight: 1.15, regular: 1.3 } as const;
+
+export const DISABLED_OPACITY = 0.35;
+
+export const FLIP_PERSPECTIVE = 1200;
+
 export const durationsMs = {
   press: 80,
   reducedMotion: 120,

@@ -8,7 +8,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
-import { colors, spacing } from '../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../ui/theme';
 
 interface CardSetScreenLayoutProps {
   header: ReactNode;
@@ -54,7 +54,7 @@ export function CardSetScreenLayout({
               <Text
                 variant="label"
                 size={13}
-                maxScale={1.3}
+                maxScale={textScaleLimits.regular}
                 color="textSecondary"
                 numberOfLines={2}
               >

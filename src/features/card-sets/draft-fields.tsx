@@ -5,13 +5,13 @@ import { MAX_CARD_SET_NAME_LENGTH } from '../../domain/card-set-draft';
 import type { CardSetDraft, ParsedCardSetDraft } from '../../domain/card-set-draft';
 import { TextField } from '../../ui/controls/text-field';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { spacing, textScaleLimits } from '../../ui/theme';
 
 const MAX_QUOTED_LENGTH = 20;
 
 function FieldLabel({ label }: { label: string }) {
   return (
-    <Text aria-hidden variant="label" maxScale={1.3} color="secondary">
+    <Text aria-hidden variant="label" maxScale={textScaleLimits.regular} color="secondary">
       {label}
     </Text>
   );

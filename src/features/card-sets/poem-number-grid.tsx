@@ -6,16 +6,16 @@ import {
   GestureHandlerRootView,
   usePanGesture,
 } from 'react-native-gesture-handler';
-import { clamp } from 'react-native-reanimated';
 
 import { createRange } from '../../domain/arrays';
 import { isPoemLocked } from '../../domain/locks';
+import { clamp } from '../../domain/numbers';
 import { POEM_COUNT } from '../../domain/poem';
 import { createPoemRange } from '../../domain/poem-ranges';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
-import { colors } from '../../ui/theme';
+import { colors, textScaleLimits } from '../../ui/theme';
 
 const COLUMN_COUNT = 10;
 const ROW_COUNT = POEM_COUNT / COLUMN_COUNT;
@@ -61,7 +61,7 @@ const NumberCell = memo(function NumberCell({
       <Text
         variant="label"
         size={14}
-        maxScale={poemNumber === POEM_COUNT ? 1 : 1.3}
+        maxScale={poemNumber === POEM_COUNT ? 1 : textScaleLimits.regular}
         color={isSelected ? 'onSecondary' : 'text'}
       >
         {poemNumber}

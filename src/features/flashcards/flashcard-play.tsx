@@ -9,7 +9,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
-import { colors, spacing } from '../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../ui/theme';
 import { AnswerButtons } from './answer-buttons';
 import { CardStack } from './card-stack';
 import { PauseSheet } from './pause-sheet';
@@ -37,7 +37,11 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
   usePreventRemove(true, pauseRun);
 
   const instruction = (
-    <Text variant={isSideBySide ? 'heading' : 'label'} align="center" maxScale={1.3}>
+    <Text
+      variant={isSideBySide ? 'heading' : 'label'}
+      align="center"
+      maxScale={textScaleLimits.regular}
+    >
       {t('play.instruction')}
     </Text>
   );

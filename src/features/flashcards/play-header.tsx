@@ -14,7 +14,7 @@ import { Header } from '../../ui/screen/header';
 import { PauseButton } from '../../ui/screen/pause-menu';
 import { Duration } from '../../ui/text/duration';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { spacing, textScaleLimits } from '../../ui/theme';
 import { usePlayMetrics } from './use-play-metrics';
 
 const TICK_INTERVAL_MS = 100;
@@ -43,7 +43,7 @@ const TimerRow = memo(function TimerRow({ stopwatch, poemNumbers }: TimerRowProp
       <ElapsedTime stopwatch={stopwatch} size={isShort ? 26 : 52} />
       {bestTimeMs !== null && (
         <View style={isShort ? styles.inlineBestTime : styles.bestTime}>
-          <Text variant="label" size={12} color="onInverseMuted" maxScale={1.3}>
+          <Text variant="label" size={12} color="onInverseMuted" maxScale={textScaleLimits.regular}>
             {t('bestTime')}
           </Text>
           <Duration durationMs={bestTimeMs} size={isShort ? 18 : 24} color="onInverse" />

@@ -6,7 +6,7 @@ import { formatSeconds } from '../../i18n/format-seconds';
 import { ScoreSummary } from '../../ui/results/score-summary';
 import { Text } from '../../ui/text/text';
 import { useAnnouncement } from '../../ui/text/use-announcement';
-import { spacing } from '../../ui/theme';
+import { spacing, textScaleLimits } from '../../ui/theme';
 
 export function ResultsSummary({ heading, result }: { heading: string; result: FlashcardResult }) {
   const { t } = useTranslation('flashcards');
@@ -18,7 +18,7 @@ export function ResultsSummary({ heading, result }: { heading: string; result: F
 
   return (
     <View style={styles.summary}>
-      <Text role="heading" variant="title" align="center" maxScale={1.15}>
+      <Text role="heading" variant="title" align="center" maxScale={textScaleLimits.tight}>
         {heading}
       </Text>
       <ScoreSummary

@@ -6,7 +6,7 @@ import { TatamiEdge } from '../../ui/art/tatami';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Header } from '../../ui/screen/header';
 import { Text } from '../../ui/text/text';
-import { colors, radii, spacing } from '../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../ui/theme';
 
 const DISC_SIZE = 104;
 
@@ -21,10 +21,10 @@ export function SetupHeader() {
             <Character name="rabbit-reading" height={DISC_SIZE - spacing.xs} />
           </View>
           <View style={styles.texts}>
-            <Text variant="title" size={22} color="onInverse" maxScale={1.15}>
+            <Text variant="title" size={22} color="onInverse" maxScale={textScaleLimits.tight}>
               {t('setup.headline')}
             </Text>
-            <Text variant="caption" size={14} color="onInverse" maxScale={1.3}>
+            <Text variant="caption" size={14} color="onInverse" maxScale={textScaleLimits.regular}>
               {t('setup.description')}
             </Text>
           </View>

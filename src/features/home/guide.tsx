@@ -2,11 +2,11 @@ import type { TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clamp } from 'react-native-reanimated';
 
 import { getGreeting } from '../../domain/home/greeting';
 import type { SceneName } from '../../domain/home/scene';
 import type { Suggestion } from '../../domain/home/suggestion';
+import { clamp } from '../../domain/numbers';
 import { subscribeToAppState } from '../../hooks/subscribe-to-app-state';
 import { useLanguage } from '../../i18n/use-language';
 import { useServices } from '../../services/services';

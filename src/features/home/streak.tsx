@@ -7,7 +7,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { useTextScale } from '../../ui/text/text-scale';
-import { colors, spacing } from '../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../ui/theme';
 import { getWeekdayKey } from './date-keys';
 
 /** The window width at which the blossom fits beside the goal, at text scale 1. */
@@ -79,7 +79,7 @@ export function WeeklyStreak({ dayCount, recentLogs }: WeeklyStreakProps) {
               <Text
                 variant={isToday ? 'label' : 'micro'}
                 size={12}
-                maxScale={1.3}
+                maxScale={textScaleLimits.regular}
                 color={isToday ? 'text' : 'textSecondary'}
               >
                 {isToday ? t('streak.today') : t(`shortWeekdays.${weekdayKey}`)}

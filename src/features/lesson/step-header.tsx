@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { CloseButton, Header } from '../../ui/screen/header';
 import { Text } from '../../ui/text/text';
-import { colors, radii, spacing } from '../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../ui/theme';
 
 // Constant elements are skipped when a step re-renders the header.
 const CLOSE_BUTTON = <CloseButton />;
@@ -28,7 +28,7 @@ export function StepHeader({ statuses, stepIndex, label }: StepHeaderProps) {
           {statuses.map((status, index) => (
             <View key={index} style={[styles.segment, styles[status]]} />
           ))}
-          <Text variant="label" size={15} maxScale={1.3} style={styles.count}>
+          <Text variant="label" size={15} maxScale={textScaleLimits.regular} style={styles.count}>
             {`${stepIndex + 1} / ${statuses.length}`}
           </Text>
         </View>

@@ -1,5 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { clamp } from '../../domain/numbers';
+
 /** Upper estimates for the bold system fonts. The first matching pattern applies. */
 const GLYPH_WIDTHS = [
   { pattern: /^[ .,'fijlrtI]/, widthEm: 0.44 },
@@ -22,5 +24,5 @@ export function fitNameSize(
   width: number,
   { minSize, maxSize }: { minSize: number; maxSize: number },
 ): number {
-  return Math.max(minSize, Math.min(maxSize, Math.floor(width / estimateNameWidthEm(name))));
+  return clamp(Math.floor(width / estimateNameWidthEm(name)), minSize, maxSize);
 }

@@ -12,7 +12,7 @@ import { Icon, type IconGlyph } from '../../ui/controls/icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
-import { colors, radii, SIDE_RAIL_WIDTH, spacing } from '../../ui/theme';
+import { colors, radii, SIDE_RAIL_WIDTH, spacing, textScaleLimits } from '../../ui/theme';
 
 export const TABS = [
   { routeName: 'index', labelKey: 'tabs.home', icon: HouseLineIcon },
@@ -35,7 +35,12 @@ function TabContent({ label, icon, isSelected = false }: TabContentProps) {
       <View style={[styles.iconBox, isWide && isSelected && styles.selectedIconBox]}>
         <Icon glyph={icon} color={color} size={25} isFilled={isSelected} />
       </View>
-      <Text variant={isSelected ? 'label' : 'micro'} size={12} maxScale={1.3} color={color}>
+      <Text
+        variant={isSelected ? 'label' : 'micro'}
+        size={12}
+        maxScale={textScaleLimits.regular}
+        color={color}
+      >
         {label}
       </Text>
     </>

@@ -10,7 +10,7 @@ import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Panel } from '../../ui/surfaces/panel';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
-import { levelColors, spacing, type ColorName } from '../../ui/theme';
+import { levelColors, spacing, textScaleLimits, type ColorName } from '../../ui/theme';
 import { PanelHeader } from './panel-header';
 import { useGridMetrics } from './use-grid-metrics';
 
@@ -57,7 +57,7 @@ function LevelLegend() {
   const { t } = useTranslation('poem');
   return (
     <View aria-hidden style={styles.legend}>
-      <Text variant="micro" color="textSecondary" maxScale={1.3}>
+      <Text variant="micro" color="textSecondary" maxScale={textScaleLimits.regular}>
         {t('statuses.new')}
       </Text>
       <View style={styles.swatches}>
@@ -65,7 +65,7 @@ function LevelLegend() {
           <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
         ))}
       </View>
-      <Text variant="micro" color="textSecondary" maxScale={1.3}>
+      <Text variant="micro" color="textSecondary" maxScale={textScaleLimits.regular}>
         {t('statuses.memorized')}
       </Text>
     </View>

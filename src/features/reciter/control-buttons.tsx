@@ -4,10 +4,16 @@ import { Icon, type IconGlyph } from '../../ui/controls/icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
-import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../ui/theme';
+import {
+  colors,
+  DISABLED_OPACITY,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  textScaleLimits,
+} from '../../ui/theme';
 
 const CIRCLE_SIZE = 60;
-const MAX_LABEL_SCALE = 1.3;
 
 interface ControlButtonProps {
   label: string;
@@ -28,7 +34,7 @@ export function RoundButton({ label, icon, onPress, isDisabled }: ControlButtonP
       <View style={[styles.circle, { width: size, height: size }]}>
         <Icon glyph={icon} color="secondary" />
       </View>
-      <Text variant="label" maxScale={MAX_LABEL_SCALE} color="secondary" align="center">
+      <Text variant="label" maxScale={textScaleLimits.regular} color="secondary" align="center">
         {label}
       </Text>
     </Touchable>
@@ -81,5 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.background,
   },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -14,7 +14,7 @@ import { SoundBars } from '../../ui/indicators/sound-bars';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Notice } from '../../ui/surfaces/notice';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { spacing, textScaleLimits } from '../../ui/theme';
 
 function getStatusKey(status: ReciterStatus, reading: Reading) {
   if (status === 'waiting') return 'play.waiting';
@@ -43,7 +43,7 @@ export function PlaybackStatus({ actor }: { actor: ReciterActor }) {
         {t(getStatusKey(status, reading))}
       </Text>
       {seconds > 0 && !isNarrowForText && (
-        <Text variant="caption" maxScale={1.3} color="textSecondary">
+        <Text variant="caption" maxScale={textScaleLimits.regular} color="textSecondary">
           {t('play.autoAdvance', { seconds })}
         </Text>
       )}

@@ -21,7 +21,7 @@ import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
-import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, spacing, textScaleLimits } from '../../ui/theme';
 import { AUTOPLAY_HREF } from './navigation';
 import { ReadListRow } from './read-list-row';
 
@@ -42,7 +42,7 @@ function ListSummary({ session, isReversed, onReverse }: ListProps & { onReverse
       />
       <Touchable label={orderLabel} onPress={onReverse} style={styles.orderButton}>
         <Icon glyph={ArrowsDownUpIcon} color="onInverse" size={18} />
-        <Text variant="label" maxScale={1.15} color="onInverse">
+        <Text variant="label" maxScale={textScaleLimits.tight} color="onInverse">
           {orderLabel}
         </Text>
       </Touchable>

@@ -7,7 +7,7 @@ import { ReadingCard } from '../../ui/cards/reading-card';
 import { TakingCard } from '../../ui/cards/taking-card';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
-import { spacing } from '../../ui/theme';
+import { spacing, textScaleLimits } from '../../ui/theme';
 
 const EXAMPLE_POEM_NUMBER = 17;
 const CARD_WIDTH = 116;
@@ -17,7 +17,7 @@ function CardType({ type, children }: { type: 'readingCard' | 'takingCard'; chil
   return (
     <View style={styles.cardType}>
       <View style={styles.card}>{children}</View>
-      <Text variant="bodyBold" maxScale={1.3} align="center">
+      <Text variant="bodyBold" maxScale={textScaleLimits.regular} align="center">
         {t(`cards.${type}.title`)}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">

@@ -9,7 +9,7 @@ import { Icon } from '../controls/icon';
 import { Touchable } from '../controls/touchable';
 import { Notice } from '../surfaces/notice';
 import { Text } from '../text/text';
-import { spacing } from '../theme';
+import { spacing, textScaleLimits } from '../theme';
 import { CardSetIcon } from './card-set-icon';
 
 interface CardSetRowProps {
@@ -43,7 +43,7 @@ export function CardSetRow({
             {name}
           </Text>
         </View>
-        <Text variant="caption" size={14} maxScale={1.3} color="textSecondary">
+        <Text variant="caption" size={14} maxScale={textScaleLimits.regular} color="textSecondary">
           {poemCount}
         </Text>
         <Icon glyph={CaretRightIcon} color="textSecondary" size={18} />

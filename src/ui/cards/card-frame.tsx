@@ -1,8 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { TextScaleProvider } from '../text/text-scale';
+import { TextScaleContext } from '../text/text-scale';
 import { colors } from '../theme';
 import { getCardStyles } from './card-styles';
 
@@ -19,7 +19,6 @@ interface CardFrameProps {
 
 /** The bordered face of a card. Text inside it ignores the text scale. */
 export function CardFrame({ width, tint = colors.cardFace, faceStyle, children }: CardFrameProps) {
-  const { fontScale } = useWindowDimensions();
   const { body, face } = getCardStyles(width);
   return (
     <View style={body}>
@@ -28,7 +27,7 @@ export function CardFrame({ width, tint = colors.cardFace, faceStyle, children }
         locations={TINT_LOCATIONS}
         style={[face, faceStyle]}
       >
-        <TextScaleProvider textScale={1 / fontScale}>{children}</TextScaleProvider>
+        <TextScaleContext value={1}>{children}</TextScaleContext>
       </LinearGradient>
     </View>
   );

@@ -4,14 +4,12 @@ import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 import { AnimatedView } from '../motion/animated-view';
 import { FADE_OUT, useAnimation } from '../motion/use-animation';
-import { durationsMs } from '../theme';
-
-const PERSPECTIVE = 1200;
+import { durationsMs, FLIP_PERSPECTIVE } from '../theme';
 
 function createKeyframe(angleDegrees: number) {
   return {
     opacity: 1,
-    transform: [{ perspective: PERSPECTIVE }, { rotateY: `${angleDegrees}deg` }],
+    transform: [{ perspective: FLIP_PERSPECTIVE }, { rotateY: `${angleDegrees}deg` }],
   };
 }
 

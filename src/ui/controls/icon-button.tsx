@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { colors, MIN_TOUCH_SIZE, radii, shadows } from '../theme';
+import { colors, DISABLED_OPACITY, MIN_TOUCH_SIZE, radii, shadows } from '../theme';
 import { Icon, type IconGlyph } from './icon';
 import { Touchable } from './touchable';
 
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   outlined: { backgroundColor: colors.surface, borderWidth: 1.5, borderColor: colors.secondary },
   secondary: { backgroundColor: colors.secondary },
   primary: { backgroundColor: colors.primary, boxShadow: `0 3px 0 ${colors.primaryPressed}` },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

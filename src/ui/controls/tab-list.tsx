@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../text/text';
-import { colors, MIN_TOUCH_SIZE } from '../theme';
+import { colors, MIN_TOUCH_SIZE, textScaleLimits } from '../theme';
 import { Touchable } from './touchable';
 
 interface TabListProps<Value> {
@@ -27,7 +27,7 @@ export function TabList<Value>({ tabs, selectedValue, onSelect }: TabListProps<V
             <Text
               variant="button"
               size={15}
-              maxScale={1.15}
+              maxScale={textScaleLimits.tight}
               color={isSelected ? 'secondary' : 'textSecondary'}
               align="center"
             >

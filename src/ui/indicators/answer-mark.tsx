@@ -6,7 +6,7 @@ import { Icon } from '../controls/icon';
 import { AnimatedView } from '../motion/animated-view';
 import { useAnimation } from '../motion/use-animation';
 import { Text } from '../text/text';
-import { colors, durationsMs, radii } from '../theme';
+import { colors, durationsMs, radii, textScaleLimits } from '../theme';
 
 const OUTLINE_OFFSET = 5;
 const LABEL_ROW_WIDTH = 240;
@@ -44,7 +44,7 @@ export function AnswerMark({ isCorrect, label, align = 'center' }: AnswerMarkPro
           ) : (
             <Icon glyph={XIcon} color="onSecondary" size={14} />
           )}
-          <Text variant="label" color="onPrimary" maxScale={1.15}>
+          <Text variant="label" color="onPrimary" maxScale={textScaleLimits.tight}>
             {label}
           </Text>
         </View>

@@ -9,7 +9,7 @@ import { Waves } from '../art/waves';
 import type { IconGlyph } from '../controls/icon';
 import { IconButton } from '../controls/icon-button';
 import { Text } from '../text/text';
-import { colors, HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../theme';
+import { colors, HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing, textScaleLimits } from '../theme';
 import { navigateBack } from './navigate-back';
 import { ScreenToneContext } from './screen';
 
@@ -66,7 +66,7 @@ export function Header({
               role="heading"
               variant="heading"
               size={19}
-              maxScale={1.3}
+              maxScale={textScaleLimits.regular}
               color={tone === 'washi' ? 'text' : 'onInverse'}
               align="center"
             >

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mist } from '../art/mist';
 import { ContentColumn } from '../layout/content-column';
 import { Text } from '../text/text';
-import { spacing } from '../theme';
+import { spacing, textScaleLimits } from '../theme';
 
 /** The large title of a tab's screen. */
 export const TabHeader = memo(function TabHeader({ title }: { title: string }) {
@@ -14,7 +14,7 @@ export const TabHeader = memo(function TabHeader({ title }: { title: string }) {
     <View style={{ paddingTop, overflow: 'hidden' }}>
       <Mist style={{ top: paddingTop, right: -16 }} />
       <ContentColumn>
-        <Text role="heading" variant="title" maxScale={1.3}>
+        <Text role="heading" variant="title" maxScale={textScaleLimits.regular}>
           {title}
         </Text>
       </ContentColumn>

@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '../theme';
+import { textScaleLimits, type ColorName } from '../theme';
 import { Text } from './text';
-
-const MAX_NUMERAL_SCALE = 1.3;
 
 interface QuantityProps {
   value: number | string;
@@ -30,7 +28,7 @@ export function Quantity({
           {prefix}
         </Text>
       )}
-      <Text variant="score" size={size} color={color} maxScale={MAX_NUMERAL_SCALE}>
+      <Text variant="score" size={size} color={color} maxScale={textScaleLimits.regular}>
         {value}
       </Text>
       {!!unit && (

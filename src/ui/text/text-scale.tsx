@@ -3,7 +3,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MAX_TEXT_SCALE = 2;
 
-const TextScaleContext = createContext(1);
+/** The final scale, which already includes the system font scale. */
+export const TextScaleContext = createContext(1);
 
 export function TextScaleProvider({
   textScale,

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Screen } from '../../../ui/screen/screen';
-import { TextScaleProvider, useTextScale } from '../../../ui/text/text-scale';
+import { TextScaleContext, useTextScale } from '../../../ui/text/text-scale';
+import { textScaleLimits } from '../../../ui/theme';
 import { layOutCompactBoard, layOutWideBoard } from './board-layout';
 import { DrillBoard } from './drill-board';
 import { useGameRules } from './game-actor';
@@ -13,7 +13,7 @@ import { SoloBoard } from './solo-board';
 import { WideBoard } from './wide-board';
 
 /** The board cannot scroll, since a touch-down takes a card. That limits how far text can grow. */
-const MAX_TEXT_SCALE = { regular: 1.3, short: 1.1 };
+const MAX_TEXT_SCALE = { regular: textScaleLimits.regular, short: 1.1 };
 
 function BoardContent() {
   const rules = useGameRules();
@@ -28,13 +28,12 @@ function BoardContent() {
 }
 
 export const Board = memo(function Board() {
-  const { fontScale } = useWindowDimensions();
   const maxScale = MAX_TEXT_SCALE[useLayout().isShort ? 'short' : 'regular'];
   return (
-    <TextScaleProvider textScale={Math.min(useTextScale(), maxScale) / fontScale}>
+    <TextScaleContext value={Math.min(useTextScale(), maxScale)}>
       <Screen tone="night" contentWidth="full" coversBottomInset>
         <BoardContent />
       </Screen>
-    </TextScaleProvider>
+    </TextScaleContext>
   );
 });

@@ -8,7 +8,7 @@ import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { colors, type ColorName } from '../../../ui/theme';
+import { colors, textScaleLimits, type ColorName } from '../../../ui/theme';
 
 const MIN_CARD_OFFSET = 5;
 const MAX_CARD_OFFSET = 17;
@@ -57,7 +57,7 @@ export function CardCount({ label, cardCount, size, color }: CardCountProps) {
   const counterWord = useLanguage() === 'ja' ? t('units.cards') : undefined;
   return (
     <View accessible aria-label={`${label}: ${cardCount}`} role="group" style={styles.count}>
-      <Text variant="label" maxScale={1.15}>
+      <Text variant="label" maxScale={textScaleLimits.tight}>
         {label}
       </Text>
       <Quantity value={cardCount} unit={counterWord} size={size / useTextScale()} color={color} />

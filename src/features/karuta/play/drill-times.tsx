@@ -5,7 +5,7 @@ import { getPoem } from '../../../content/poems';
 import { calculateAverageResponseMs, isPlayerTake, type Take } from '../../../domain/karuta/takes';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
-import { colors, spacing } from '../../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../../ui/theme';
 import { describeTake } from '../score-format';
 import { useTakes } from './game-actor';
 
@@ -66,7 +66,7 @@ export function DrillTimes({ height }: { height: number }) {
 
   return (
     <Panel style={[styles.panel, { height }]}>
-      <Text variant="label" maxScale={1.15} color="accentText">
+      <Text variant="label" maxScale={textScaleLimits.tight} color="accentText">
         {t('results.chart')}
       </Text>
       {shownTakes.map((take, index) => (

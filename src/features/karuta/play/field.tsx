@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createRange } from '../../../domain/arrays';
 import { useSettings } from '../../../hooks/use-settings';
 import { Text } from '../../../ui/text/text';
+import { textScaleLimits } from '../../../ui/theme';
 import { FIELD_PADDING, type FieldLayout } from './board-layout';
 import { FieldSlot } from './field-slot';
 import { useGameRules, useScoredOutcome } from './game-actor';
@@ -19,7 +20,13 @@ function SilenceNote() {
   const outcome = useScoredOutcome();
   if (cause === null || outcome !== null) return null;
   return (
-    <Text variant="label" size={12} maxScale={1.15} align="center" style={styles.note}>
+    <Text
+      variant="label"
+      size={12}
+      maxScale={textScaleLimits.tight}
+      align="center"
+      style={styles.note}
+    >
       {t(`play.${cause}`)}
     </Text>
   );

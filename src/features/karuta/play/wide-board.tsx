@@ -13,7 +13,7 @@ import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { SCORE_UNITS } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 import { WIDE_BAR_HEIGHT, type FieldLayout } from './board-layout';
@@ -46,7 +46,7 @@ function MatchScore({ opponent }: { opponent: OpponentId }) {
   ] as const;
   return sides.map(({ name, cardCount, color }) => (
     <View key={name} accessible style={styles.score}>
-      <Text variant="label" size={12} maxScale={1.15} color="onInverseMuted">
+      <Text variant="label" size={12} maxScale={textScaleLimits.tight} color="onInverseMuted">
         {name}
       </Text>
       <Quantity value={cardCount} size={SCORE_SIZE} color={color} />
@@ -61,7 +61,7 @@ function PracticeScore() {
   const isDrill = mode === 'drill';
   return (
     <View accessible style={styles.score}>
-      <Text variant="label" size={12} maxScale={1.15} color="onInverseMuted">
+      <Text variant="label" size={12} maxScale={textScaleLimits.tight} color="onInverseMuted">
         {t(isDrill ? 'average' : 'play.score')}
       </Text>
       <ScoreQuantity

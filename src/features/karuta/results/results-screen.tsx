@@ -17,6 +17,7 @@ import { ResultsLayout } from '../../../ui/results/results-layout';
 import { NotFoundScreen } from '../../../ui/screen/not-found-screen';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
+import { textScaleLimits } from '../../../ui/theme';
 import { useResultsParams } from '../routes';
 import { formatScoreWithUnit, SCORE_UNITS } from '../score-format';
 import { useBestScore } from '../use-records';
@@ -66,7 +67,13 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
         </>
       }
     >
-      <Text role="heading" variant="title" size={28} maxScale={1.3} align="center">
+      <Text
+        role="heading"
+        variant="title"
+        size={28}
+        maxScale={textScaleLimits.regular}
+        align="center"
+      >
         {title}
       </Text>
       <Columns

@@ -11,6 +11,7 @@ import { Screen } from '../../../ui/screen/screen';
 import { EmptyState } from '../../../ui/surfaces/empty-state';
 import { LockNotice } from '../../../ui/surfaces/notice';
 import { Text } from '../../../ui/text/text';
+import { textScaleLimits } from '../../../ui/theme';
 
 /** Replaces the cards of a course that has no unseen poem. */
 export function PracticeOffer({ course }: { course: CardSet }) {
@@ -23,7 +24,7 @@ export function PracticeOffer({ course }: { course: CardSet }) {
       role="heading"
       variant="heading"
       size={19}
-      maxScale={1.3}
+      maxScale={textScaleLimits.regular}
       align="center"
       isUserText={course.kind === 'custom'}
     >

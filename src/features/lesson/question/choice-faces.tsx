@@ -14,7 +14,7 @@ import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { Romanization } from '../../../ui/poem/romanization';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Text } from '../../../ui/text/text';
-import { colors, shadows, spacing } from '../../../ui/theme';
+import { colors, shadows, spacing, textScaleLimits } from '../../../ui/theme';
 import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
 /** Fractions of the card's width. */
@@ -91,7 +91,11 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
         <Text variant="micro" color="textSecondary" align="center">
           {isJapanese ? poem.authorKana : japaneseName}
         </Text>
-        <Text variant={isJapanese ? 'heading' : 'label'} maxScale={1.3} align="center">
+        <Text
+          variant={isJapanese ? 'heading' : 'label'}
+          maxScale={textScaleLimits.regular}
+          align="center"
+        >
           {isJapanese ? japaneseName : poem.authorEnglish}
         </Text>
       </View>

@@ -14,13 +14,11 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { getAnswer, getFeedbackText, getRabbitName, type Answer } from './answer-feedback';
 
 const RABBIT_HEIGHT = 104;
 const RABBIT_OVERHANG = 30;
-/** The footer does not scroll, so on a short screen its text must leave room for the choices. */
-const SHORT_SCREEN_MAX_TEXT_SCALE = 1.3;
 
 function FeedbackMessage({ answer }: { answer: Answer }) {
   const { t } = useTranslation('lesson');
@@ -29,7 +27,7 @@ function FeedbackMessage({ answer }: { answer: Answer }) {
   useAnnouncement(`${title} ${message}`);
 
   const isCorrect = answer.selectedPoem === answer.poem;
-  const maxScale = isShort ? SHORT_SCREEN_MAX_TEXT_SCALE : undefined;
+  const maxScale = isShort ? textScaleLimits.regular : undefined;
   return (
     <View style={[styles.feedback, isWide && styles.wideFeedback]}>
       {!isWide && !isShort && !isNarrowForText && (

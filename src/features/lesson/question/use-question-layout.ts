@@ -1,4 +1,5 @@
 import { CHOICE_COUNT } from '../../../domain/lesson/lesson';
+import { clamp } from '../../../domain/numbers';
 import { useLanguage } from '../../../i18n/use-language';
 import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { getCardWidth } from '../../../ui/cards/card-geometry';
@@ -40,7 +41,7 @@ export function useHasWidePrompt(): boolean {
 /** Returns the height of the prompt's panel on a wide screen. */
 export function useWidePromptHeight(): number {
   const { heightFraction, minHeight, maxHeight } = WIDE_PROMPT;
-  return Math.min(maxHeight, Math.max(minHeight, useContentSize().height * heightFraction));
+  return clamp(useContentSize().height * heightFraction, minHeight, maxHeight);
 }
 
 /** Returns the height that remains for the choices between the prompt and the footer. */
@@ -70,7 +71,7 @@ export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
   const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + gap) / rowCount - gap;
   const fittedWidth = Math.floor(getCardWidth(rowHeight - romanizationHeight));
   const minWidth = content === 'upper' ? MIN_UPPER_CARD_WIDTH : MIN_CARD_WIDTH;
-  const cardWidth = Math.min(maxWidth, Math.max(minWidth, fittedWidth));
+  const cardWidth = clamp(fittedWidth, minWidth, maxWidth);
   const columnWidth = isSingleVerse(content) && !isRomanized ? cardWidth : maxWidth;
   return { columnCount, columnWidth, cardWidth, gap };
 }

@@ -12,7 +12,7 @@ import { TitleSeal } from '../../../ui/results/seal';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
-import { colors, spacing } from '../../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../../ui/theme';
 
 export function TitlePanel({ titleId }: { titleId: TitleId }) {
   const { t } = useTranslation(['lesson', 'poem']);
@@ -23,7 +23,7 @@ export function TitlePanel({ titleId }: { titleId: TitleId }) {
         <Text variant="label" color="accentText">
           {t('results.newTitle')}
         </Text>
-        <Text variant="heading" size={21} maxScale={1.15}>
+        <Text variant="heading" size={21} maxScale={textScaleLimits.tight}>
           {t(`poem:titles.${titleId}`)}
         </Text>
       </View>

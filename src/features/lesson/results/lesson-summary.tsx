@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScoreSummary } from '../../../ui/results/score-summary';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
+import { textScaleLimits } from '../../../ui/theme';
 
 interface LessonSummaryProps {
   correctCount: number;
@@ -23,7 +24,13 @@ export function LessonSummary(props: LessonSummaryProps) {
 
   return (
     <>
-      <Text role="heading" variant="title" size={28} maxScale={1.3} align="center">
+      <Text
+        role="heading"
+        variant="title"
+        size={28}
+        maxScale={textScaleLimits.regular}
+        align="center"
+      >
         {t(`results.${getGrade(props)}`)}
       </Text>
       <ScoreSummary

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ALL_POEM_NUMBERS } from '../../../domain/poem';
 import { Icon } from '../../../ui/controls/icon';
 import { Touchable } from '../../../ui/controls/touchable';
-import { colors, radii } from '../../../ui/theme';
+import { colors, DISABLED_OPACITY, radii } from '../../../ui/theme';
 
 const DIRECTIONS = {
   previous: { offset: -1, icon: CaretLeftIcon },
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     borderColor: colors.secondary,
     backgroundColor: colors.surface,
   },
-  disabledButton: { opacity: 0.35 },
+  disabledButton: { opacity: DISABLED_OPACITY },
 });

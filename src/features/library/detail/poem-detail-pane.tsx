@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getPoem } from '../../../content/poems';
 import { FeedbackHeaderButton } from '../../../ui/screen/feedback-links';
 import { Text } from '../../../ui/text/text';
-import { colors, spacing } from '../../../ui/theme';
+import { colors, spacing, textScaleLimits } from '../../../ui/theme';
 import { AdjacentPoemButton } from './adjacent-poem-button';
 import { PoemDetail } from './poem-detail';
 import { RecitationButton, RecitationNotice } from './recitation-controls';
@@ -29,7 +29,13 @@ export function PoemDetailPane({ poemNumber, width, onOpenPoem }: PoemDetailPane
     <View style={[styles.pane, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.header}>
         <View style={styles.toolbar}>
-          <Text role="heading" variant="title" size={24} maxScale={1.3} style={styles.title}>
+          <Text
+            role="heading"
+            variant="title"
+            size={24}
+            maxScale={textScaleLimits.regular}
+            style={styles.title}
+          >
             {title}
           </Text>
           <FeedbackHeaderButton poemNumber={poemNumber} />

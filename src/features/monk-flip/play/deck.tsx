@@ -12,7 +12,7 @@ import { Button } from '../../../ui/controls/button';
 import { Icon } from '../../../ui/controls/icon';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 
 const FRAME_INSET_RATIO = 0.12;
 const MAX_EDGE_COUNT = 4;
@@ -104,7 +104,13 @@ export function Deck({ cardCount, ...controlsProps }: DeckControlsProps & { card
         {...controlsProps}
         edgeCount={Math.ceil((MAX_EDGE_COUNT * cardCount) / POEM_COUNT)}
       />
-      <Text variant="label" size={13} maxScale={1.3} align="center" style={styles.count}>
+      <Text
+        variant="label"
+        size={13}
+        maxScale={textScaleLimits.regular}
+        align="center"
+        style={styles.count}
+      >
         {t('play.deckCount', { deckCount: cardCount })}
       </Text>
     </View>

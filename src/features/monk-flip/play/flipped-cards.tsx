@@ -8,15 +8,14 @@ import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { ReadingCard } from '../../../ui/cards/reading-card';
 import { AnimatedView } from '../../../ui/motion/animated-view';
 import { useAnimation } from '../../../ui/motion/use-animation';
-import { colors, durationsMs, radii } from '../../../ui/theme';
+import { colors, durationsMs, FLIP_PERSPECTIVE, radii } from '../../../ui/theme';
 import { CardAnchor } from './card-anchors';
 
-const PERSPECTIVE = 1200;
 const FLIP_FROM_DECK: CSSAnimationProperties = {
   animationName: {
     from: {
       transform: [
-        { perspective: PERSPECTIVE },
+        { perspective: FLIP_PERSPECTIVE },
         { translateX: '70%' },
         { scale: 0.65 },
         { rotateY: '80deg' },
@@ -24,7 +23,7 @@ const FLIP_FROM_DECK: CSSAnimationProperties = {
     },
     to: {
       transform: [
-        { perspective: PERSPECTIVE },
+        { perspective: FLIP_PERSPECTIVE },
         { translateX: '0%' },
         { scale: 1 },
         { rotateY: '0deg' },

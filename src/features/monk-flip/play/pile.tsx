@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardBack } from '../../../ui/cards/card-back';
 import { Text } from '../../../ui/text/text';
-import { colors, radii } from '../../../ui/theme';
+import { colors, radii, textScaleLimits } from '../../../ui/theme';
 import { CardAnchor } from './card-anchors';
 
 export const PILE_WIDTH = 60;
@@ -40,7 +40,7 @@ export function Pile({ cardCount, isLarge }: { cardCount: number; isLarge: boole
           </Text>
         </View>
       </CardAnchor>
-      <Text variant="label" size={isLarge ? 16 : 13} maxScale={1.3}>
+      <Text variant="label" size={isLarge ? 16 : 13} maxScale={textScaleLimits.regular}>
         {t('play.pile')}
       </Text>
     </View>

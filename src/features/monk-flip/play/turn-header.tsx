@@ -9,7 +9,7 @@ import { AnimatedView } from '../../../ui/motion/animated-view';
 import { Header } from '../../../ui/screen/header';
 import { PauseButton } from '../../../ui/screen/pause-menu';
 import { Text } from '../../../ui/text/text';
-import { durationsMs, spacing } from '../../../ui/theme';
+import { durationsMs, spacing, textScaleLimits } from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
@@ -75,7 +75,13 @@ export const TurnHeader = memo(function TurnHeader({ game, profiles, onPause }: 
   const { isShort } = useLayout();
   const isFinished = game.state === 'finished';
   const caption = (
-    <Text aria-hidden variant="button" size={22} maxScale={1.3} color="onInverseAccent">
+    <Text
+      aria-hidden
+      variant="button"
+      size={22}
+      maxScale={textScaleLimits.regular}
+      color="onInverseAccent"
+    >
       {t(isFinished ? 'title' : 'play.next')}
     </Text>
   );

@@ -10,7 +10,7 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { FallingPetals } from '../../../ui/results/falling-petals';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
@@ -60,7 +60,7 @@ export function WinnerBanner({ winners, isDraw }: { winners: PlayerProfile[]; is
         </View>
         <View style={styles.row}>
           <Icon glyph={CrownIcon} color="onInverseAccent" isFilled />
-          <Text variant="button" maxScale={1.15} color="onInverseAccent">
+          <Text variant="button" maxScale={textScaleLimits.tight} color="onInverseAccent">
             {title}
           </Text>
         </View>

@@ -10,7 +10,7 @@ import { TextButton } from '../../../ui/controls/text-button';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
-import { colors, radii, spacing } from '../../../ui/theme';
+import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { NameField } from './name-field';
 import type { SetupPanelProps } from './use-setup-draft';
 
@@ -34,7 +34,7 @@ export function GroupPlayersPanel({ setup: { names }, onChange }: SetupPanelProp
                 aria-hidden
                 variant="score"
                 size={20}
-                maxScale={1.3}
+                maxScale={textScaleLimits.regular}
                 color="secondary"
                 style={styles.number}
               >
