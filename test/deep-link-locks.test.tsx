@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSeenPoems } from '../dev/scenarios/lesson';
-import type { Scenario } from '../dev/scenarios/scenario';
-import { writeCustomCardSet } from '../src/db/card-sets';
+import { createCustomCardSetScenario } from '../dev/scenarios/card-set';
+import { createSeenPoemsScenario } from '../dev/scenarios/lesson';
 import type { Database } from '../src/db/database';
 import { readUnfinishedLesson } from '../src/db/lessons';
 import { createPoemRange } from '../src/domain/poem-ranges';
@@ -22,11 +21,6 @@ const MASTER_URL = '/karuta/play?mode=match&opponent=master';
 /** Only poems 19 and 20 are free. */
 const MIXED_POEM_NUMBERS = createPoemRange(19, 40);
 
-/** Stores the card set `custom-1`, and selects it for karuta. */
-function createCardSetScenario(poemNumbers: number[]): Scenario {
-  return ({ database }) => writeCustomCardSet(database, { name: 'Test', poemNumbers }, ['karuta']);
-}
-
 function readLessonPoemNumbers(database: Database): Set<number> {
   return new Set(readUnfinishedLesson(database)?.questions.map(({ poemNumber }) => poemNumber));
 }
@@ -39,7 +33,10 @@ test.each([
   '/karuta/setup?mode=match&opponent=master',
   MASTER_URL,
 ])('%s opens Unlock for a free user', async (url) => {
-  const { database } = await renderApp({ url, scenarios: [createCardSetScenario([21, 100])] });
+  const { database } = await renderApp({
+    url,
+    scenarios: [createCustomCardSetScenario([21, 100])],
+  });
   expect(screen.getByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
   expect(readLessonPoemNumbers(database)).toEqual(new Set());
 });
@@ -54,7 +51,7 @@ describe('study', () => {
   test('Learn uses only the free poems of a mixed set', async () => {
     const { database } = await renderApp({
       url: '/learn/custom-1',
-      scenarios: [createCardSetScenario(MIXED_POEM_NUMBERS)],
+      scenarios: [createCustomCardSetScenario(MIXED_POEM_NUMBERS)],
     });
     await completeLearnCards(2);
     expect(readLessonPoemNumbers(database)).toEqual(new Set([19, 20]));
@@ -66,8 +63,8 @@ describe('study', () => {
       const { database } = await renderApp({
         url,
         scenarios: [
-          createCardSetScenario(MIXED_POEM_NUMBERS),
-          createSeenPoems(MIXED_POEM_NUMBERS, { wrongCount: 1, dueDate: '2026-11-18' }),
+          createCustomCardSetScenario(MIXED_POEM_NUMBERS),
+          createSeenPoemsScenario(MIXED_POEM_NUMBERS, { wrongCount: 1, dueDate: '2026-11-18' }),
         ],
       });
       expect(readLessonPoemNumbers(database)).toEqual(new Set([19, 20]));
@@ -77,7 +74,7 @@ describe('study', () => {
   test('an owner reaches the locked poems', async () => {
     const { database } = await renderApp({
       url: '/learn/custom-1',
-      scenarios: ['unlocked', createCardSetScenario([21, 100])],
+      scenarios: ['unlocked', createCustomCardSetScenario([21, 100])],
     });
     await completeLearnCards(2);
     expect(readLessonPoemNumbers(database)).toEqual(new Set([21, 100]));
@@ -89,7 +86,7 @@ describe('karuta', () => {
     '%s deals only the free poems',
     async (url) => {
       await advanceToReading(
-        await renderApp({ url, scenarios: [createCardSetScenario(MIXED_POEM_NUMBERS)] }),
+        await renderApp({ url, scenarios: [createCustomCardSetScenario(MIXED_POEM_NUMBERS)] }),
       );
       expect(queryFieldCards()).toHaveLength(2);
       expect(getFieldCard(19)).toBeOnTheScreen();
@@ -100,14 +97,17 @@ describe('karuta', () => {
   test.each([SOLO_URL, `${DRILL_URL}&poemNumbers=57,100`])(
     '%s starts no game when every poem is locked',
     async (url) => {
-      await renderApp({ url, scenarios: [createCardSetScenario([21, 100])] });
+      await renderApp({ url, scenarios: [createCustomCardSetScenario([21, 100])] });
       expect(screen.getByRole('switch', { name: 'No voicing marks on cards' })).toBeOnTheScreen();
       expect(screen.queryByLabelText('Field')).toBeNull();
     },
   );
 
   test('flashcards use only the free poems of a mixed set', async () => {
-    await renderApp({ url: '/flashcards', scenarios: [createCardSetScenario(MIXED_POEM_NUMBERS)] });
+    await renderApp({
+      url: '/flashcards',
+      scenarios: [createCustomCardSetScenario(MIXED_POEM_NUMBERS)],
+    });
     await pressControl('Start flashcards');
     expect(screen.getByText('/ 2')).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('karuta', () => {
     await advanceToReading(
       await renderApp({
         url: MASTER_URL,
-        scenarios: ['unlocked', createCardSetScenario([21, 100])],
+        scenarios: ['unlocked', createCustomCardSetScenario([21, 100])],
       }),
     );
     expect(getFieldCard(100)).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import { writeCustomCardSet } from '../../src/db/card-sets';
 import type { Database } from '../../src/db/database';
 import { writeKarutaResult } from '../../src/db/karuta-results';
 import { writeSettings } from '../../src/db/settings';
@@ -7,29 +6,30 @@ import { createResult } from '../../src/domain/karuta/result';
 import { KARUTA_SETTINGS, type GameOptions } from '../../src/domain/karuta/rules';
 import { createRules, createTakes } from '../sample-karuta';
 import { createSeededRandom } from '../seeded-random';
+import { createCustomCardSetScenario } from './card-set';
 import type { Scenario } from './scenario';
 
 const FAULT_INDEX = 9;
+/** The cards that the opponent gets. */
+const WON_MATCH_OPPONENT_INDEXES = [1, 4, 7, FAULT_INDEX, 12, 15, 18];
+const LOST_MATCH_OPPONENT_INDEXES = [1, 2, 4, 7, FAULT_INDEX, 10, 12, 13, 15, 16, 18, 19];
 
-/** Stores a game with one fault, in which the opponent takes `opponentTakeCount` other cards. */
-function writeSampleGame(database: Database, options: Partial<GameOptions>, opponentTakeCount = 0) {
+/** Stores a game with one fault, in which the opponent gets the cards at `opponentIndexes`. */
+function writeSampleGame(
+  database: Database,
+  options: Partial<GameOptions>,
+  opponentIndexes: number[] = [],
+) {
   const rules = createRules(options);
   const random = createSeededRandom(1);
   const takes = createTakes(
     createRange(rules.cardCount).map((index) => ({
       responseTimeMs: Math.round(700 + 3400 * random() ** 2),
       fault: index === FAULT_INDEX,
-      // A stride that is coprime to the 20 cards scatters them, starting with the fault.
-      byOpponent:
-        rules.mode === 'match' && ((index + 20 - FAULT_INDEX) * 7) % 20 <= opponentTakeCount,
+      byOpponent: opponentIndexes.includes(index),
     })),
   );
   writeKarutaResult(database, createResult(rules, takes, new Date('2026-11-17T09:00:00')));
-}
-
-function selectPoems(poemNumbers: number[]): Scenario {
-  return ({ database }) =>
-    writeCustomCardSet(database, { name: 'My cards', poemNumbers }, ['karuta']);
 }
 
 export const karutaScenarios = {
@@ -37,8 +37,8 @@ export const karutaScenarios = {
   karutaResults({ database }) {
     writeSampleGame(database, { mode: 'solo' });
     writeSampleGame(database, { mode: 'drill' });
-    writeSampleGame(database, { opponent: 'cat' }, 6);
-    writeSampleGame(database, { opponent: 'cat' }, 11);
+    writeSampleGame(database, { opponent: 'cat' }, WON_MATCH_OPPONENT_INDEXES);
+    writeSampleGame(database, { opponent: 'cat' }, LOST_MATCH_OPPONENT_INDEXES);
     writeKarutaResult(
       database,
       createResult(
@@ -53,8 +53,8 @@ export const karutaScenarios = {
   karutaHints: ({ database }) => writeSettings(database, KARUTA_SETTINGS, { hasHints: true }),
   competitionRules: ({ database }) =>
     writeSettings(database, KARUTA_SETTINGS, { isCompetition: true }),
-  onePoemCardSet: selectPoems([17]),
-  threePoemCardSet: selectPoems([1, 8, 17]),
+  onePoemCardSet: createCustomCardSetScenario([17], 'My cards'),
+  threePoemCardSet: createCustomCardSetScenario([1, 8, 17], 'My cards'),
   /** うらみわび and うかりける, the two poems that start with う. Both need the purchase. */
-  similarPoemsCardSet: selectPoems([65, 74]),
+  similarPoemsCardSet: createCustomCardSetScenario([65, 74], 'My cards'),
 } satisfies Record<string, Scenario>;

@@ -23,7 +23,7 @@ interface SampleLesson {
   selections?: number[];
 }
 
-export function createSampleLesson({
+export function createSampleLessonScenario({
   type = 'lowerVerse',
   poemNumbers = [2, 4, 10, 1, 5, 4, 2, 5, 10, 1],
   distractorNumbers = DISTRACTOR_NUMBERS,
@@ -54,7 +54,10 @@ export function createSampleLesson({
   };
 }
 
-export function createSeenPoems(poemNumbers: number[], values: Partial<PoemProgress>): Scenario {
+export function createSeenPoemsScenario(
+  poemNumbers: number[],
+  values: Partial<PoemProgress>,
+): Scenario {
   return ({ database }) =>
     poemNumbers.forEach((poemNumber) =>
       writePoemProgress(database, createProgress({ poemNumber, ...values })),
@@ -62,30 +65,33 @@ export function createSeenPoems(poemNumbers: number[], values: Partial<PoemProgr
 }
 
 /** A lesson at its fourth question, which is about poem 1. */
-function createFourthQuestion(type: QuestionType): Scenario {
-  return createSampleLesson({ type, selections: [2, 4, 10] });
+function createFourthQuestionScenario(type: QuestionType): Scenario {
+  return createSampleLessonScenario({ type, selections: [2, 4, 10] });
 }
 
 export const lessonScenarios = {
-  lowerVerseQuestion: createFourthQuestion('lowerVerse'),
-  decidingQuestion: createFourthQuestion('deciding'),
-  listeningQuestion: createFourthQuestion('listening'),
-  upperVerseQuestion: createFourthQuestion('upperVerse'),
-  authorQuestion: createFourthQuestion('author'),
-  meaningQuestion: createFourthQuestion('meaning'),
-  longAuthorNamesQuestion: createSampleLesson({
+  lowerVerseQuestion: createFourthQuestionScenario('lowerVerse'),
+  decidingQuestion: createFourthQuestionScenario('deciding'),
+  listeningQuestion: createFourthQuestionScenario('listening'),
+  upperVerseQuestion: createFourthQuestionScenario('upperVerse'),
+  authorQuestion: createFourthQuestionScenario('author'),
+  meaningQuestion: createFourthQuestionScenario('meaning'),
+  longAuthorNamesQuestion: createSampleLessonScenario({
     type: 'author',
     poemNumbers: [76],
     distractorNumbers: [91, 80, 49],
   }),
   /** With `unlocked`, the next card of course 4 has the longest author name. */
-  seenUpToPoem75: createSeenPoems(ALL_POEM_NUMBERS.slice(0, 75), {}),
+  seenUpToPoem75: createSeenPoemsScenario(ALL_POEM_NUMBERS.slice(0, 75), {}),
   /** Nine of ten answers correct. */
-  finishedLesson: createSampleLesson({ selections: [2, 4, 10, 15, 5, 4, 2, 5, 10, 1] }),
-  lowScoreLesson: createSampleLesson({ poemNumbers: [1, 2, 1, 2], selections: [15, 2, 15, 15] }),
+  finishedLesson: createSampleLessonScenario({ selections: [2, 4, 10, 15, 5, 4, 2, 5, 10, 1] }),
+  lowScoreLesson: createSampleLessonScenario({
+    poemNumbers: [1, 2, 1, 2],
+    selections: [15, 2, 15, 15],
+  }),
   titleLesson(context) {
-    createSeenPoems(ALL_POEM_NUMBERS.slice(10, 19), { level: 5 })(context);
-    createSeenPoems([1], { level: 4 })(context);
-    createSampleLesson({ poemNumbers: [1, 2, 1, 2], selections: [1, 2, 1, 2] })(context);
+    createSeenPoemsScenario(ALL_POEM_NUMBERS.slice(10, 19), { level: 5 })(context);
+    createSeenPoemsScenario([1], { level: 4 })(context);
+    createSampleLessonScenario({ poemNumbers: [1, 2, 1, 2], selections: [1, 2, 1, 2] })(context);
   },
 } satisfies Record<string, Scenario>;

@@ -1,9 +1,8 @@
 import { replaceReciterSession } from '../../src/db/reciter-sessions';
-import { writeSettings } from '../../src/db/settings';
-import { CARD_SET_SELECTION } from '../../src/domain/card-sets';
 import { ALL_POEM_NUMBERS } from '../../src/domain/poem';
 import { RECITER_OPTIONS } from '../../src/domain/reciter/options';
 import type { NewReciterSession } from '../../src/domain/reciter/session';
+import { createCardSetSelectionScenario } from './card-set';
 import type { Scenario } from './scenario';
 
 /** Starts with poems 43, 80 and 17. Card 23 is poem 57, and card 24 is poem 94. */
@@ -27,10 +26,6 @@ export function createReciterScenario(
     });
 }
 
-export function selectReciterCardSet(cardSetId: string): Scenario {
-  return ({ database }) => writeSettings(database, CARD_SET_SELECTION, { reciter: cardSetId });
-}
-
 export const reciterScenarios = {
   reciterAtCard4: createReciterScenario(4),
   reciterAtCard23: createReciterScenario(23),
@@ -40,6 +35,5 @@ export const reciterScenarios = {
     cardIndex: 10,
   }),
   reciterFinished: createReciterScenario(100, { state: 'finished' }),
-  reciterEmptySet: selectReciterCardSet('missed'),
-  reciterDeletedSet: selectReciterCardSet('custom-999'),
+  reciterDeletedSet: createCardSetSelectionScenario('custom-999'),
 } satisfies Record<string, Scenario>;

@@ -16,7 +16,11 @@ interface StudyHistory {
   streakDayCount: number;
 }
 
-export function createStudyHistory({ levels, dueCount, streakDayCount }: StudyHistory): Scenario {
+export function createStudyHistoryScenario({
+  levels,
+  dueCount,
+  streakDayCount,
+}: StudyHistory): Scenario {
   return ({ database, services, today }) => {
     levels.forEach((level, index) => {
       writePoemProgress(database, {
@@ -43,26 +47,34 @@ const ALL_POEM_LEVELS = createRange(100).map((index) => index % 6);
 
 export const recordScenarios = {
   /** Ten poems seen, five of them due, and a streak of seven days. */
-  reviewsDue: createStudyHistory({ levels: BEGINNER_LEVELS, dueCount: 5, streakDayCount: 7 }),
-  nothingDue: createStudyHistory({ levels: BEGINNER_LEVELS, dueCount: 0, streakDayCount: 7 }),
+  reviewsDue: createStudyHistoryScenario({
+    levels: BEGINNER_LEVELS,
+    dueCount: 5,
+    streakDayCount: 7,
+  }),
+  nothingDue: createStudyHistoryScenario({
+    levels: BEGINNER_LEVELS,
+    dueCount: 0,
+    streakDayCount: 7,
+  }),
   /** Every free poem seen, and none due. */
-  firstCourseSeen: createStudyHistory({
+  firstCourseSeen: createStudyHistoryScenario({
     levels: [...BEGINNER_LEVELS, ...BEGINNER_LEVELS],
     dueCount: 0,
     streakDayCount: 12,
   }),
   /** Sixty poems seen. Combine it with `unlocked`. */
-  advancedLearner: createStudyHistory({
+  advancedLearner: createStudyHistoryScenario({
     levels: createRange(60).map((index) => (index < 24 ? 5 : (index * 7) % 6)),
     dueCount: 12,
     streakDayCount: 21,
   }),
-  oneYearOfRecords: createStudyHistory({
+  oneYearOfRecords: createStudyHistoryScenario({
     levels: ALL_POEM_LEVELS,
     dueCount: 10,
     streakDayCount: 365,
   }),
-  tenYearsOfRecords: createStudyHistory({
+  tenYearsOfRecords: createStudyHistoryScenario({
     levels: ALL_POEM_LEVELS,
     dueCount: 10,
     streakDayCount: 3650,

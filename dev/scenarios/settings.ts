@@ -4,7 +4,7 @@ import { createRange } from '../../src/domain/arrays';
 import { addCalendarDays } from '../../src/domain/calendar-date';
 import { ALL_POEM_NUMBERS } from '../../src/domain/poem';
 import { MAX_LEVEL } from '../../src/domain/study/progress';
-import { createStudyHistory } from './records';
+import { createStudyHistoryScenario } from './records';
 import type { Scenario } from './scenario';
 
 export const settingsScenarios = {
@@ -24,7 +24,7 @@ export const settingsScenarios = {
       writeDailyLog(database, { date, answerCount: goalMet ? 10 : 4, correctCount: 4, goalMet });
     }
   },
-  everyTitleEarned: createStudyHistory({
+  everyTitleEarned: createStudyHistoryScenario({
     levels: ALL_POEM_NUMBERS.map(() => MAX_LEVEL),
     dueCount: 0,
     streakDayCount: 120,

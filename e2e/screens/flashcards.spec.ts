@@ -14,7 +14,7 @@ async function playCards(page: Page, startButtonName: string, answerButtonNames:
 
 testScreenStates([
   { name: 'flashcards-setup', path, scenarios: ['flashcardBestTime'] },
-  { name: 'flashcards-empty-set', path, scenarios: ['noFlashcards'] },
+  { name: 'flashcards-empty-set', path, scenarios: ['missedCardSet'] },
   { name: 'flashcards-locked-set', path, scenarios: ['twoFlashcards'] },
   {
     name: 'timed-flashcards',

@@ -13,7 +13,7 @@ testScreenStates([
   { name: 'reciter-setup-first-use', path: '/reciter' },
   { name: 'reciter-setup', path: '/reciter', scenarios: ['reciterAtCard23'] },
   { name: 'reciter-setup-finished', path: '/reciter', scenarios: ['reciterFinished', 'unlocked'] },
-  { name: 'reciter-setup-empty-set', path: '/reciter', scenarios: ['reciterEmptySet'] },
+  { name: 'reciter-setup-empty-set', path: '/reciter', scenarios: ['missedCardSet'] },
   { name: 'reciter-setup-deleted-set', path: '/reciter', scenarios: ['reciterDeletedSet'] },
   {
     name: 'reciter-limit',

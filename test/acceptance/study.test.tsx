@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSeenPoems } from '../../dev/scenarios/lesson';
+import { createSeenPoemsScenario } from '../../dev/scenarios/lesson';
 import { readDailyLog } from '../../src/db/daily-logs';
 import { readProgressByPoem } from '../../src/db/poem-progress';
 import { answerCorrectly, completeLearnCards, pressStudyControl, selectChoice } from '../lesson';
@@ -24,7 +24,9 @@ test('acceptance check 3: ten correct answers bring five new poems to level 1, d
 });
 
 test('acceptance check 4: a wrong answer lowers level 3 to level 1, due tomorrow', async () => {
-  const { database } = await renderApp({ scenarios: [createSeenPoems([17], { level: 3 })] });
+  const { database } = await renderApp({
+    scenarios: [createSeenPoemsScenario([17], { level: 3 })],
+  });
   await pressControl('Start review');
   await selectChoice(database, 'wrong');
   expect(readProgressByPoem(database).get(17)).toMatchObject({ level: 1, dueDate: '2026-11-19' });

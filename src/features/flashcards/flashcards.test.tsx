@@ -146,7 +146,7 @@ test('a free user plays only the 20 free cards', async () => {
 });
 
 test.each([
-  ['noFlashcards', /^This set has no cards/],
+  ['missedCardSet', /^This set has no cards/],
   ['twoFlashcards', /^Every card of this set is locked/],
 ] as const)('the set of %s cannot start, and says why', async (scenario, expectedMessage) => {
   await renderApp({ url, scenarios: [scenario] });

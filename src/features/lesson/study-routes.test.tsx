@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSampleLesson } from '../../../dev/scenarios/lesson';
+import { createSampleLessonScenario } from '../../../dev/scenarios/lesson';
 import {
   answerCorrectly,
   completeLearnCards,
@@ -150,8 +150,8 @@ test('a goal met at 23:58 keeps the streak after another answer at 00:02', async
     now: '2026-11-18T23:58:00',
     scenarios: [
       'nothingDue',
-      createSampleLesson({ poemNumbers, selections: poemNumbers }),
-      createSampleLesson({ poemNumbers: [6, 7] }),
+      createSampleLessonScenario({ poemNumbers, selections: poemNumbers }),
+      createSampleLessonScenario({ poemNumbers: [6, 7] }),
     ],
   });
   await answerCorrectly(database, 1);
@@ -167,7 +167,7 @@ describe.each(['/learn/course-1', '/lesson'])('%s', (url) => {
   test.each(['Report an error in this card', 'Send bug/request'])(
     '"%s" opens the feedback form',
     async (name) => {
-      await renderApp({ url, scenarios: [createSampleLesson()] });
+      await renderApp({ url, scenarios: [createSampleLessonScenario()] });
       await pressControl(name);
       expect(screen.getByRole('radio', { checked: true })).toBeOnTheScreen();
     },

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 
-import { createReciterScenario, selectReciterCardSet } from '../../../dev/scenarios/reciter';
+import { createCardSetSelectionScenario } from '../../../dev/scenarios/card-set';
+import { createReciterScenario } from '../../../dev/scenarios/reciter';
 import { setAppState } from '../../../test/app-state';
 import { getStartedClipNames, MANUAL_OPTIONS } from '../../../test/reciter-actor';
 import { advanceToClip, getListedPoemNumbers } from '../../../test/reciter-screens';
@@ -34,7 +35,7 @@ describe('setup', () => {
   test('recites a set of locked poems for a free user', async () => {
     const { database } = await renderApp({
       url: '/reciter',
-      scenarios: [selectReciterCardSet('syllable-1')],
+      scenarios: [createCardSetSelectionScenario('syllable-1')],
     });
     await pressControl('Start reading');
     expect(new Set(readReciterSession(database)?.poemNumbers)).toEqual(
@@ -43,7 +44,7 @@ describe('setup', () => {
   });
 
   test('cannot start an empty set', async () => {
-    await renderApp({ url: '/reciter', scenarios: ['reciterEmptySet'] });
+    await renderApp({ url: '/reciter', scenarios: ['missedCardSet'] });
     expect(screen.getByText('This card set has no poems.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Start reading' })).toBeDisabled();
   });

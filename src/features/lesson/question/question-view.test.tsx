@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { createSampleLesson } from '../../../../dev/scenarios/lesson';
+import { createSampleLessonScenario } from '../../../../dev/scenarios/lesson';
 import type { Scenario } from '../../../../dev/scenarios/scenario';
 import { setAppState } from '../../../../test/app-state';
 import {
@@ -28,7 +28,7 @@ function renderQuestion(
   type: QuestionType,
   { scenarios = [], window }: Parameters<typeof renderApp>[0] = {},
 ) {
-  const lesson = createSampleLesson({ type, poemNumbers: [1, 2] });
+  const lesson = createSampleLessonScenario({ type, poemNumbers: [1, 2] });
   return renderApp({ url: '/lesson', scenarios: [lesson, ...scenarios], window });
 }
 
