@@ -6,7 +6,6 @@ export const poem = {
   cardCount_other: '{{count}} cards',
   cardPosition: 'Card {{cardNumber}} of {{cardCount}}',
   cardTotal: '/ {{cardCount}}',
-  upperVerse: 'Upper verse',
   lowerVerse: 'Lower verse',
   decidingSyllables: 'Deciding syllables',
   level: 'Level {{level}} of 5',

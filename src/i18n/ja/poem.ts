@@ -7,7 +7,6 @@ export const poem: Japanese<typeof english> = {
   cardCount_other: '{{count}}枚',
   cardPosition: '{{cardCount}}枚中 {{cardNumber}}枚め',
   cardTotal: '/ {{cardCount}}枚',
-  upperVerse: '上の句',
   lowerVerse: '下の句',
   decidingSyllables: '決まり字',
   level: 'おぼえ度 {{level}} / 5',

@@ -8,7 +8,7 @@ import { Illustration } from './illustration';
 export const CHARACTER_ASPECT_RATIO = 240 / 260;
 
 export type CharacterName = keyof typeof CHARACTERS;
-export type RabbitPose = 'cheering' | 'greeting' | 'reading' | 'sleeping' | 'thinking';
+export type RabbitPose = 'cheering' | 'greeting' | 'reading' | 'thinking';
 
 interface CharacterProps {
   name: CharacterName;

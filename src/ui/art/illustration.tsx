@@ -1,9 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 
-interface IllustrationProps extends Pick<
-  ImageProps,
-  'style' | 'contentFit' | 'contentPosition' | 'testID'
-> {
+interface IllustrationProps extends Pick<ImageProps, 'style' | 'contentFit' | 'testID'> {
   /** An image from `src/content/images.ts`. */
   source: number;
   /** Without a label, a screen reader skips the image. */

@@ -30,9 +30,9 @@ function BackButton() {
   return <HeaderButton label={t('back')} icon={CaretLeftIcon} onPress={navigateBack} />;
 }
 
-export function CloseButton({ onPress = navigateBack }: { onPress?: () => void }) {
+export function CloseButton() {
   const { t } = useTranslation();
-  return <HeaderButton label={t('close')} icon={XIcon} onPress={onPress} />;
+  return <HeaderButton label={t('close')} icon={XIcon} onPress={navigateBack} />;
 }
 
 interface HeaderProps {

@@ -11,7 +11,6 @@ import { useTextScale } from './text-scale';
 const VARIANTS = {
   score: { font: 'minchoBold', size: 48, lineHeightRatio: 1.25 },
   title: { font: 'minchoBold', size: 26, lineHeightRatio: 1.4 },
-  prompt: { font: 'mincho', size: 24, lineHeightRatio: 1.5 },
   heading: { font: 'minchoBold', size: 18, lineHeightRatio: 1.4 },
   poem: { font: 'mincho', size: 17, lineHeightRatio: 1.6 },
   button: { font: 'gothicBold', size: 18, lineHeightRatio: 1.35 },
