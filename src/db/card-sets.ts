@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import { buildCustomCardSet, CARD_SET_SELECTION } from '../domain/card-sets';
-import type { CardSetActivity, CustomCardSet } from '../domain/card-sets';
+import type { CardSetActivity, StoredCardSet } from '../domain/card-sets';
 import type { Database } from './database';
 import { customCardSetsTable } from './schema/card-sets';
 import { writeSettings } from './settings';
 
-export function readCustomCardSets(database: Database): CustomCardSet[] {
+export function readCustomCardSets(database: Database): StoredCardSet[] {
   return database.select().from(customCardSetsTable).orderBy(customCardSetsTable.id).all();
 }
 
@@ -15,7 +15,7 @@ export function writeCustomCardSet(
   database: Database,
   cardSet: typeof customCardSetsTable.$inferInsert,
   activities: readonly CardSetActivity[],
-): CustomCardSet {
+): StoredCardSet {
   const storedCardSet = database
     .insert(customCardSetsTable)
     .values(cardSet)

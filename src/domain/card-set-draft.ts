@@ -1,6 +1,6 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { CustomCardSet } from './card-sets';
+import type { StoredCardSet } from './card-sets';
 import { formatPoemRanges, parsePoemRanges } from './poem-ranges';
 import { trimName } from './user-text';
 
@@ -13,7 +13,7 @@ export interface CardSetDraft {
   rangesText: string;
 }
 
-export function createCardSetDraft(cardSet: CustomCardSet | undefined): CardSetDraft {
+export function createCardSetDraft(cardSet: StoredCardSet | undefined): CardSetDraft {
   return {
     name: cardSet?.name ?? '',
     rangesText: formatPoemRanges(cardSet?.poemNumbers ?? []).join(', '),
@@ -37,7 +37,7 @@ export type ParsedCardSetDraft = ReturnType<typeof parseCardSetDraft>;
 
 /** Returns the first of `formatName(1)`, `formatName(2)` and so on that no set has. */
 export function findUnusedName(
-  cardSets: readonly CustomCardSet[],
+  cardSets: readonly StoredCardSet[],
   formatName: (setNumber: number) => string,
 ): string {
   const usedNames = new Set(cardSets.map(({ name }) => name));

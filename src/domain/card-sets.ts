@@ -23,9 +23,9 @@ export type CardSet = { id: string; poemNumbers: readonly number[] } & (
 );
 
 export type NumberedCourse = Extract<CardSet, { kind: 'numbered' }>;
-export type CustomCourse = Extract<CardSet, { kind: 'custom' }>;
+export type CustomCardSet = Extract<CardSet, { kind: 'custom' }>;
 
-export interface CustomCardSet {
+export interface StoredCardSet {
   id: number;
   name: string;
   poemNumbers: number[];
@@ -92,7 +92,7 @@ export function buildMissedCardSet(progressByPoem: ProgressByPoem): CardSet {
   return { id: 'missed', kind: 'missed', poemNumbers };
 }
 
-export function buildCustomCardSet({ id, name, poemNumbers }: CustomCardSet): CardSet {
+export function buildCustomCardSet({ id, name, poemNumbers }: StoredCardSet): CustomCardSet {
   return { id: `custom-${id}`, kind: 'custom', customId: id, name, poemNumbers };
 }
 

@@ -5,13 +5,13 @@ import type { ReciterOptions } from './options';
 import { getCardNumber, isPoemUnread, PREFACE_CARD_INDEX, type ReciterSession } from './session';
 
 /** An open session, with its position to the verse. Only `session` is stored. */
-export interface Reading {
+export interface ReciterProgress {
   session: ReciterSession;
   cues: Cue[];
   position: CuePosition;
 }
 
-export function getCurrentCue({ cues, position }: Reading): Cue {
+export function getCurrentCue({ cues, position }: ReciterProgress): Cue {
   return getItemAt(cues, position.cueIndex);
 }
 
@@ -20,9 +20,9 @@ function getLastCardIndex(cues: readonly Cue[]): number {
 }
 
 export function moveToPosition(
-  { session, cues }: Omit<Reading, 'position'>,
+  { session, cues }: Omit<ReciterProgress, 'position'>,
   position: CuePosition,
-): Reading {
+): ReciterProgress {
   const { cardIndex, kind } = getItemAt(cues, position.cueIndex);
   const isBeforeUpperVerse =
     kind === 'previousLower' || (kind === 'upper' && position.phase === 'pending');
@@ -31,18 +31,21 @@ export function moveToPosition(
 }
 
 /** Moves to the start of `cardIndex`, or of the nearest card that `reading.cues` has. */
-export function moveToCard(reading: Omit<Reading, 'position'>, cardIndex: number): Reading {
+export function moveToCard(
+  reading: Omit<ReciterProgress, 'position'>,
+  cardIndex: number,
+): ReciterProgress {
   const targetIndex = Math.min(cardIndex, getLastCardIndex(reading.cues));
   const cueIndex = reading.cues.findIndex((cue) => cue.cardIndex >= targetIndex);
   return moveToPosition(reading, { cueIndex, phase: 'pending' });
 }
 
-export function openReading(session: ReciterSession): Reading {
+export function openReading(session: ReciterSession): ReciterProgress {
   return moveToCard({ session, cues: buildCues(session) }, session.cardIndex);
 }
 
 /** Moves to the start of the first verse that has not been read to its end. */
-export function moveToResumePosition(reading: Reading): Reading {
+export function moveToResumePosition(reading: ReciterProgress): ReciterProgress {
   const { cueIndex, phase } = reading.position;
   return moveToPosition(reading, {
     cueIndex: phase === 'ended' ? cueIndex + 1 : cueIndex,
@@ -51,32 +54,35 @@ export function moveToResumePosition(reading: Reading): Reading {
 }
 
 /** True during the auto-advance gap, and at the stop that replaces it. */
-export function isAwaitingNextCard(reading: Reading): boolean {
+export function isAwaitingNextCard(reading: ReciterProgress): boolean {
   return reading.position.phase === 'ended' && getCurrentCue(reading).gapAfter !== VERSE_GAP;
 }
 
-export function isLastCard({ session, cues }: Reading): boolean {
+export function isLastCard({ session, cues }: ReciterProgress): boolean {
   return session.cardIndex === getLastCardIndex(cues);
 }
 
 /** False until the upper verse of the current card starts, so that a double tap skips no card. */
-export function canLeaveCard({ session }: Reading): boolean {
+export function canLeaveCard({ session }: ReciterProgress): boolean {
   return session.readCount >= getCardNumber(session);
 }
 
 /** Returns the poem that the screen may show, or null while that would reveal an unread card. */
-export function getVisiblePoemNumber(reading: Reading): number | null {
+export function getVisiblePoemNumber(reading: ReciterProgress): number | null {
   const { poemNumber } = getCurrentCue(reading);
   return isPoemUnread(reading.session, poemNumber) ? null : poemNumber;
 }
 
-export function getReportablePoemNumber(reading: Reading): number | null {
+export function getReportablePoemNumber(reading: ReciterProgress): number | null {
   const poemNumber = getVisiblePoemNumber(reading);
   return poemNumber === PREFACE_POEM_NUMBER ? null : poemNumber;
 }
 
 /** Restarts the current card under the new options, unless it has ended in the same order. */
-export function applyOptions(reading: Reading, changes: Partial<ReciterOptions>): Reading {
+export function applyOptions(
+  reading: ReciterProgress,
+  changes: Partial<ReciterOptions>,
+): ReciterProgress {
   const { session } = reading;
   const options = { ...session.options, ...changes };
   const changed = openReading({ ...session, options });

@@ -14,7 +14,7 @@ import {
   moveToPosition,
   moveToResumePosition,
   openReading,
-  type Reading,
+  type ReciterProgress,
 } from './reading';
 import type { ReciterSession } from './session';
 
@@ -24,7 +24,7 @@ interface ReciterDependencies {
   lockScreenTitle: string;
 }
 
-interface ReciterContext extends ReciterDependencies, Reading {
+interface ReciterContext extends ReciterDependencies, ReciterProgress {
   /** The latest playlist, which starts at `firstCueIndex`. */
   clips: readonly Clip[];
   firstCueIndex: number;

@@ -6,7 +6,7 @@ import { Keyboard, type ScrollView } from 'react-native';
 
 import { deleteCustomCardSet, writeCustomCardSet } from '../../db/card-sets';
 import { createCardSetDraft, parseCardSetDraft } from '../../domain/card-set-draft';
-import type { CardSetActivity, CustomCardSet } from '../../domain/card-sets';
+import type { CardSetActivity, StoredCardSet } from '../../domain/card-sets';
 import { FREE_POEM_COUNT, isPoemLocked } from '../../domain/locks';
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { useTransaction } from '../../hooks/use-transaction';
@@ -24,7 +24,7 @@ type DestructiveAction = 'discard' | 'delete';
 
 interface CardSetEditorProps {
   /** Undefined for a new set. */
-  cardSet: CustomCardSet | undefined;
+  cardSet: StoredCardSet | undefined;
   defaultName: string;
   /** The activity for which saving also selects the set. */
   activity: CardSetActivity | undefined;

@@ -37,7 +37,7 @@ export function CardSetPicker({
   onSaved,
 }: CardSetPickerProps) {
   const { t } = useTranslation(['cardSets', 'common']);
-  const { t: translatePoem } = useTranslation('poem');
+  const { t: tPoem } = useTranslation('poem');
   const runTransaction = useTransaction();
   const { isUnlocked } = useEntitlement();
   const cardSets = useCardSets();
@@ -56,11 +56,11 @@ export function CardSetPicker({
     const isLocked = count > 0 && availableCount === 0;
     const countText =
       isLocked || availableCount === count
-        ? translatePoem('poemCount', { count })
+        ? tPoem('poemCount', { count })
         : t('picker.availableCount', { availableCount, poemCount: count });
     return {
       countText,
-      label: `${getCardSetName(cardSet, translatePoem)}, ${isLocked ? t('common:locked') : countText}`,
+      label: `${getCardSetName(cardSet, tPoem)}, ${isLocked ? t('common:locked') : countText}`,
       isSelected: cardSet.id === selectedCardSet.id,
       isLocked,
       onPress: () => (isLocked ? router.navigate('/unlock') : setSelectedId(cardSet.id)),
@@ -74,10 +74,10 @@ export function CardSetPicker({
 
   return (
     <CardSetScreenLayout
-      header={<Header title={translatePoem('cardSets.label')} leading={<CloseButton />} />}
+      header={<Header title={tPoem('cardSets.label')} leading={<CloseButton />} />}
       countLabel={
         <TextSpan isUserText={selectedCardSet.kind === 'custom'}>
-          {getCardSetName(selectedCardSet, translatePoem)}
+          {getCardSetName(selectedCardSet, tPoem)}
         </TextSpan>
       }
       poemCount={selectedCount}
@@ -90,7 +90,7 @@ export function CardSetPicker({
       }
       button={<Button label={t('picker.confirm')} isDisabled={!isUsable} onPress={saveSelection} />}
     >
-      {isSelectionDeleted && <Notice message={translatePoem('cardSets.deleted')} />}
+      {isSelectionDeleted && <Notice message={tPoem('cardSets.deleted')} />}
       <SegmentedControl
         label={t('picker.source')}
         options={[

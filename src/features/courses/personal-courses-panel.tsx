@@ -4,7 +4,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CustomCourse } from '../../domain/card-sets';
+import type { CustomCardSet } from '../../domain/card-sets';
 import { selectDuePoemNumbers } from '../../domain/lesson/lesson-plans';
 import type { StudyContext } from '../../domain/lesson/questions';
 import { countLockedPoems } from '../../domain/locks';
@@ -25,7 +25,7 @@ function RowIcon({ glyph }: { glyph: IconGlyph }) {
   );
 }
 
-function CustomCourseRow({ course, context }: { course: CustomCourse; context: StudyContext }) {
+function CustomCourseRow({ course, context }: { course: CustomCardSet; context: StudyContext }) {
   const { t } = useTranslation('courses');
   const { counts, isLocked, label, openCourse } = useCourseLink(course, context);
   const lockedCount = countLockedPoems(course.poemNumbers, context.isUnlocked);
@@ -46,7 +46,7 @@ function CustomCourseRow({ course, context }: { course: CustomCourse; context: S
 }
 
 interface PersonalCoursesPanelProps {
-  customCourses: CustomCourse[];
+  customCourses: CustomCardSet[];
   context: StudyContext;
 }
 

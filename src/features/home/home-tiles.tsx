@@ -21,7 +21,7 @@ const TILE_TINTS = {
   library: artTints.gold,
 };
 
-function HomeTile({ name, route }: { name: keyof typeof TILE_TINTS; route: string }) {
+function HomeTile({ name, href }: { name: keyof typeof TILE_TINTS; href: string }) {
   const { t } = useTranslation('home');
   const language = useLanguage();
   const { isNarrowForText, isTablet } = useLayout();
@@ -32,7 +32,7 @@ function HomeTile({ name, route }: { name: keyof typeof TILE_TINTS; route: strin
     <Touchable
       label={title}
       accessibilityHint={subtitle}
-      onPress={() => router.navigate(route)}
+      onPress={() => router.navigate(href)}
       style={[styles.tile, isNarrowForText && styles.rowTile]}
     >
       <View style={isNarrowForText ? styles.rowArtArea : styles.artArea}>
@@ -55,10 +55,10 @@ function HomeTile({ name, route }: { name: keyof typeof TILE_TINTS; route: strin
 export const HomeTiles = memo(function HomeTiles({ nextCourseId }: { nextCourseId?: string }) {
   return (
     <View style={styles.tiles}>
-      <HomeTile name="learn" route={nextCourseId ? `/learn/${nextCourseId}` : '/courses'} />
-      <HomeTile name="karuta" route="/karuta" />
-      <HomeTile name="group" route="/group" />
-      <HomeTile name="library" route="/library" />
+      <HomeTile name="learn" href={nextCourseId ? `/learn/${nextCourseId}` : '/courses'} />
+      <HomeTile name="karuta" href="/karuta" />
+      <HomeTile name="group" href="/group" />
+      <HomeTile name="library" href="/library" />
     </View>
   );
 });

@@ -15,7 +15,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { spacing } from '../../ui/theme';
 import { FlatButton, RoundButton } from './control-buttons';
 import { openReadList } from './navigation';
-import { PlaybackStatus } from './playback-status';
+import { PlaybackStatusRow } from './playback-status-row';
 
 const PLAY_BUTTON_LABEL_KEYS = {
   reading: 'play.pause',
@@ -51,7 +51,7 @@ export function PlaybackControls({ actor }: { actor: ReciterActor }) {
   const readCount = useSelector(actor, ({ context }) => context.session.readCount);
   return (
     <View style={isShort ? styles.shortControls : styles.controls}>
-      <PlaybackStatus actor={actor} />
+      <PlaybackStatusRow actor={actor} />
       <View style={styles.mainRow}>
         <RoundButton
           icon={ArrowCounterClockwiseIcon}

@@ -4,14 +4,14 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CustomCourse } from '../../domain/card-sets';
+import type { CustomCardSet } from '../../domain/card-sets';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
 
 interface CustomCardSetRowProps extends ComponentProps<typeof Touchable> {
-  cardSet: CustomCourse;
+  cardSet: CustomCardSet;
   leading: ReactNode;
   subtitle: string;
 }

@@ -11,11 +11,23 @@ import type { ColumnLayout } from '../poem/column-layout';
 
 // Every length in these tables is a fraction of the card's width.
 const CARD = { height: 73 / 52, border: 0.04, radius: 0.035, bottomEdge: 0.012 };
-const TAKING_TEXT = { centerX: 0.775, pitch: 0.275, top: 0.105, glyph: 0.225, advance: 0.236 };
-const HINTED_TAKING_TEXT = { ...TAKING_TEXT, top: 0.295, glyph: 0.198, advance: 0.208 };
-const HINT = { height: 0.235, glyph: 0.16, maxLength: 0.86 };
-const READING_TEXT = { centerX: 0.735, pitch: 0.143, top: 0.075, glyph: 0.082, maxLength: 0.54 };
-const READING_NAME = { centerX: 0.875, pitch: 0.068, glyph: 0.062, minGlyph: 0.05 };
+const TAKING_TEXT = {
+  centerX: 0.775,
+  pitch: 0.275,
+  top: 0.105,
+  fontSizeRatio: 0.225,
+  advance: 0.236,
+};
+const HINTED_TAKING_TEXT = { ...TAKING_TEXT, top: 0.295, fontSizeRatio: 0.198, advance: 0.208 };
+const HINT = { height: 0.235, fontSizeRatio: 0.16, maxLength: 0.86 };
+const READING_TEXT = {
+  centerX: 0.735,
+  pitch: 0.143,
+  top: 0.075,
+  fontSizeRatio: 0.082,
+  maxLength: 0.54,
+};
+const READING_NAME = { centerX: 0.875, pitch: 0.068, fontSizeRatio: 0.062, minFontSizeRatio: 0.05 };
 
 const RING_DIAMETER_EM = 1.3;
 
@@ -43,14 +55,16 @@ export function layOutTakingCard(
   width: number,
   { noVoicingMarks, hasHint }: { noVoicingMarks: boolean; hasHint: boolean },
 ): ColumnLayout[] {
-  const { centerX, pitch, top, glyph, advance } = hasHint ? HINTED_TAKING_TEXT : TAKING_TEXT;
+  const { centerX, pitch, top, fontSizeRatio, advance } = hasHint
+    ? HINTED_TAKING_TEXT
+    : TAKING_TEXT;
   return getTakingCardColumns(poem, noVoicingMarks).map((text, index) => {
     const scale = Math.min(1, TAKING_CARD_ROW_COUNT / text.length);
     return {
       text,
       centerX: (centerX - index * pitch) * width,
       top: top * width,
-      fontSize: glyph * scale * width,
+      fontSize: fontSizeRatio * scale * width,
       advance: advance * scale * width,
     };
   });
@@ -59,7 +73,7 @@ export function layOutTakingCard(
 export function getHintMetrics(hint: string, width: number) {
   return {
     lineHeight: HINT.height * width,
-    fontSize: Math.min(HINT.glyph, HINT.maxLength / hint.length) * width,
+    fontSize: Math.min(HINT.fontSizeRatio, HINT.maxLength / hint.length) * width,
   };
 }
 
@@ -77,39 +91,42 @@ export function getRingFrame(columns: readonly ColumnLayout[], kanaIndex: number
 }
 
 export function layOutReadingCardPhrases(poem: Poem, width: number): ColumnLayout[] {
-  const { centerX, pitch, glyph, maxLength } = READING_TEXT;
+  const { centerX, pitch, fontSizeRatio, maxLength } = READING_TEXT;
   const phrases = getPhrases(poem, 'kanji');
-  const fittedGlyph = Math.min(glyph, ...phrases.map((phrase) => maxLength / phrase.length));
+  const fittedFontSizeRatio = Math.min(
+    fontSizeRatio,
+    ...phrases.map((phrase) => maxLength / phrase.length),
+  );
   return phrases.map((phrase, index) =>
-    createReadingColumn(phrase, centerX - index * pitch, fittedGlyph, width),
+    createReadingColumn(phrase, centerX - index * pitch, fittedFontSizeRatio, width),
   );
 }
 
 /** A long name shrinks, and takes two columns once it would be too small to read. */
 export function layOutReadingCardName({ author }: Poem, width: number): ColumnLayout[] {
-  const { centerX, pitch, glyph, minGlyph } = READING_NAME;
-  const fittedGlyph = Math.min(glyph, READING_TEXT.maxLength / author.length);
-  if (fittedGlyph >= minGlyph) {
-    return [createReadingColumn(author, centerX, fittedGlyph, width)];
+  const { centerX, pitch, fontSizeRatio, minFontSizeRatio } = READING_NAME;
+  const fittedFontSizeRatio = Math.min(fontSizeRatio, READING_TEXT.maxLength / author.length);
+  if (fittedFontSizeRatio >= minFontSizeRatio) {
+    return [createReadingColumn(author, centerX, fittedFontSizeRatio, width)];
   }
   const breakIndex = findNameBreakIndex(author);
   return [
-    createReadingColumn(author.slice(0, breakIndex), centerX + pitch / 2, minGlyph, width),
-    createReadingColumn(author.slice(breakIndex), centerX - pitch / 2, minGlyph, width),
+    createReadingColumn(author.slice(0, breakIndex), centerX + pitch / 2, minFontSizeRatio, width),
+    createReadingColumn(author.slice(breakIndex), centerX - pitch / 2, minFontSizeRatio, width),
   ];
 }
 
 function createReadingColumn(
   text: string,
   centerX: number,
-  glyph: number,
+  fontSizeRatio: number,
   width: number,
 ): ColumnLayout {
   return {
     text,
     centerX: centerX * width,
     top: READING_TEXT.top * width,
-    fontSize: glyph * width,
-    advance: VERTICAL_ADVANCE_EM * glyph * width,
+    fontSize: fontSizeRatio * width,
+    advance: VERTICAL_ADVANCE_EM * fontSizeRatio * width,
   };
 }

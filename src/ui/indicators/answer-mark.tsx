@@ -10,16 +10,32 @@ import { colors, durationsMs, radii, textScaleLimits } from '../theme';
 
 const OUTLINE_OFFSET = 5;
 const LABEL_ROW_WIDTH = 240;
-const HIDDEN = `${colors.onPrimary}00`;
-const VISIBLE = colors.onPrimary;
+const TRANSPARENT_COLOR = `${colors.onPrimary}00`;
+const STROKE_COLOR = colors.onPrimary;
 
 /** Draws the circle clockwise, one quarter at a time. */
 const DRAW_CIRCLE: CSSAnimationProperties = {
   animationName: {
-    from: { borderLeftColor: HIDDEN, borderTopColor: HIDDEN, borderRightColor: HIDDEN },
-    '33%': { borderLeftColor: VISIBLE, borderTopColor: HIDDEN, borderRightColor: HIDDEN },
-    '66%': { borderLeftColor: VISIBLE, borderTopColor: VISIBLE, borderRightColor: HIDDEN },
-    to: { borderLeftColor: VISIBLE, borderTopColor: VISIBLE, borderRightColor: VISIBLE },
+    from: {
+      borderLeftColor: TRANSPARENT_COLOR,
+      borderTopColor: TRANSPARENT_COLOR,
+      borderRightColor: TRANSPARENT_COLOR,
+    },
+    '33%': {
+      borderLeftColor: STROKE_COLOR,
+      borderTopColor: TRANSPARENT_COLOR,
+      borderRightColor: TRANSPARENT_COLOR,
+    },
+    '66%': {
+      borderLeftColor: STROKE_COLOR,
+      borderTopColor: STROKE_COLOR,
+      borderRightColor: TRANSPARENT_COLOR,
+    },
+    to: {
+      borderLeftColor: STROKE_COLOR,
+      borderTopColor: STROKE_COLOR,
+      borderRightColor: STROKE_COLOR,
+    },
   },
   animationDuration: durationsMs.mark,
 };
@@ -80,6 +96,6 @@ const styles = StyleSheet.create({
     height: 14,
     borderRadius: radii.round,
     borderWidth: 2,
-    borderColor: VISIBLE,
+    borderColor: STROKE_COLOR,
   },
 });

@@ -2,7 +2,7 @@ import { POEMS, PREFACE_POEM, getPoem } from '../../content/poems';
 import type { PoemText } from '../../domain/poem';
 import { getRubyPhrases, parseRuby } from '../../domain/poem-text/ruby';
 import { layOutAuthorName } from './author-name-layout';
-import { placeRubies } from './ruby-layout';
+import { calculateRubyOffsets } from './ruby-layout';
 import { fitRubyVerseFontSize, layOutRubyPhrase } from './ruby-verse-layout';
 import { layOutVerticalPoem } from './vertical-poem-layout';
 
@@ -33,7 +33,7 @@ function hasOverlap(
   });
 }
 
-describe('placeRubies', () => {
+describe('calculateRubyOffsets', () => {
   test.each([
     ['centers ruby on its base', '竜[たつ]田[た]', [1, 13]],
     ['lets ruby overhang kana', 'の命[いのち]の', [9]],
@@ -41,7 +41,9 @@ describe('placeRubies', () => {
     ['keeps ruby after the start of the phrase', '暁[あかつき]ばかり', [0]],
     ['keeps ruby before the end of the phrase', 'の姿[すがた]', [8]],
   ])('%s', (_, notation, expected) => {
-    expect(placeRubies(parseRuby(notation), 10, 4).map(({ offset }) => offset)).toEqual(expected);
+    expect(calculateRubyOffsets(parseRuby(notation), 10, 4).map(({ offset }) => offset)).toEqual(
+      expected,
+    );
   });
 });
 

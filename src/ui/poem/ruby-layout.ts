@@ -29,7 +29,7 @@ export function getRubyWidth(baseFontSize: number): number {
  * Centers each ruby on its base. Rubies that would overlap move apart by equal amounts, and none
  * passes an end of the base text unless their total length exceeds it.
  */
-export function placeRubies(
+export function calculateRubyOffsets(
   segments: readonly RubySegment[],
   baseAdvance: number,
   rubyAdvance: number,
@@ -46,12 +46,16 @@ export function placeRubies(
     rubyLength += ruby.length * rubyAdvance;
   }
 
-  // A ruby's slack is the total empty space before it. Rubies overlap exactly where it decreases.
-  const slacks = rubies.map(({ centeredOffset, packedOffset }) => centeredOffset - packedOffset);
+  // Rubies overlap exactly where the total empty space before them decreases.
+  const leadingSpaces = rubies.map(
+    ({ centeredOffset, packedOffset }) => centeredOffset - packedOffset,
+  );
   return rubies.map(({ text, decidingKanaCount, packedOffset }, index) => {
-    const slack = (Math.max(...slacks.slice(0, index + 1)) + Math.min(...slacks.slice(index))) / 2;
-    const clampedSlack = Math.max(0, Math.min(slack, baseLength - rubyLength));
-    return { text, decidingKanaCount, offset: packedOffset + clampedSlack };
+    const leadingSpace =
+      (Math.max(...leadingSpaces.slice(0, index + 1)) + Math.min(...leadingSpaces.slice(index))) /
+      2;
+    const clampedSpace = Math.max(0, Math.min(leadingSpace, baseLength - rubyLength));
+    return { text, decidingKanaCount, offset: packedOffset + clampedSpace };
   });
 }
 
@@ -61,7 +65,7 @@ export function layOutRubyColumns(
 ): RubyColumnLayout[] {
   const fontSize = getRubyFontSize(base.fontSize);
   const centerX = base.centerX + base.fontSize / 2 + getRubyWidth(base.fontSize) - fontSize / 2;
-  return placeRubies(segments, base.advance, fontSize).map(({ offset, ...ruby }) => ({
+  return calculateRubyOffsets(segments, base.advance, fontSize).map(({ offset, ...ruby }) => ({
     ...ruby,
     centerX,
     top: base.top + offset,

@@ -3,7 +3,7 @@ import {
   joinSegmentTexts,
   type RubySegment,
 } from '../../domain/poem-text/ruby';
-import { getRubyFontSize, placeRubies } from './ruby-layout';
+import { getRubyFontSize, calculateRubyOffsets } from './ruby-layout';
 
 const ADVANCE_EM = 1.05;
 /** The height of the base text's row, which is also that of its highlight box. */
@@ -48,7 +48,7 @@ export function layOutRubyPhrase(segments: readonly RubySegment[], fontSize: num
       width: decidingCharacterCount * advance + boxMargin,
       height: baseHeight,
     },
-    rubies: placeRubies(segments, advance, rubyFontSize).map(({ offset, ...ruby }) => ({
+    rubies: calculateRubyOffsets(segments, advance, rubyFontSize).map(({ offset, ...ruby }) => ({
       ...ruby,
       left: offset,
       centerY: rubyFontSize / 2,

@@ -28,10 +28,10 @@ const ACTIVITIES = {
 interface PracticeRowProps {
   activity: keyof typeof ACTIVITIES;
   bestScore: number | null;
-  path: string;
+  href: string;
 }
 
-function PracticeRow({ activity, bestScore, path }: PracticeRowProps) {
+function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
   const { t } = useTranslation('karuta');
   const { isNarrowForText } = useLayout();
   const { image, tint, unit } = ACTIVITIES[activity];
@@ -58,7 +58,7 @@ function PracticeRow({ activity, bestScore, path }: PracticeRowProps) {
         </View>
       }
       trailing={!isNarrowForText && record}
-      onPress={() => router.navigate(path)}
+      onPress={() => router.navigate(href)}
     />
   );
 }
@@ -69,14 +69,14 @@ function GameRow({ mode, poemCount }: { mode: 'solo' | 'drill'; poemCount: numbe
     <PracticeRow
       activity={mode}
       bestScore={useBestScore(rules)}
-      path={getGamePath('setup', rules)}
+      href={getGamePath('setup', rules)}
     />
   );
 }
 
 function FlashcardsRow({ poemNumbers }: { poemNumbers: readonly number[] }) {
   const bestTimeMs = useBestFlashcardTimeMs(poemNumbers);
-  return <PracticeRow activity="flashcards" bestScore={bestTimeMs} path="/flashcards" />;
+  return <PracticeRow activity="flashcards" bestScore={bestTimeMs} href="/flashcards" />;
 }
 
 /** Each record is the one that the next game, with the current options, would compete with. */

@@ -10,7 +10,7 @@ import { useSilenceCause } from './use-silence-cause';
 
 const POLL_INTERVAL_MS = 50;
 
-function countStartedMoras({ clips }: Reading, elapsedMs: number): number {
+function countReadingMoras({ clips }: Reading, elapsedMs: number): number {
   const startTimesMs = getClipBoundariesMs(clips);
   return clips.reduce(
     (count, clip, index) =>
@@ -38,7 +38,7 @@ export function useRevealedMoraCount(): number {
     if (!isRevealing) return;
     let previousCount = 0;
     const pollTimer = setInterval(() => {
-      const moraCount = countStartedMoras(reading, player.getElapsedMs());
+      const moraCount = countReadingMoras(reading, player.getElapsedMs());
       if (moraCount !== previousCount) setProgress({ reading, moraCount });
       previousCount = moraCount;
     }, POLL_INTERVAL_MS);

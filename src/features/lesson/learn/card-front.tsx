@@ -17,8 +17,8 @@ import { Text } from '../../../ui/text/text';
 // Every length is a fraction of the card's width.
 const MARGIN = 0.05;
 const PORTRAIT_WIDTH = 0.68;
-const VERSE = { glyph: 0.1, width: 0.58, height: 0.72 };
-const NAME = { glyph: 0.056, width: 0.23, height: 0.56 };
+const VERSE = { fontSizeRatio: 0.1, width: 0.58, height: 0.72 };
+const NAME = { fontSizeRatio: 0.056, width: 0.23, height: 0.56 };
 
 interface CardFrontProps {
   poem: Poem;
@@ -45,7 +45,7 @@ export const CardFront = memo(function CardFront({ poem, width, playback }: Card
             </Text>
             <VerticalAuthorName
               poem={poem}
-              fontSize={NAME.glyph * width}
+              fontSize={NAME.fontSizeRatio * width}
               maxWidth={NAME.width * width}
               maxHeight={NAME.height * width}
             />
@@ -53,7 +53,7 @@ export const CardFront = memo(function CardFront({ poem, width, playback }: Card
           <VerticalPoem
             poem={poem}
             verse="upper"
-            fontSize={VERSE.glyph * width}
+            fontSize={VERSE.fontSizeRatio * width}
             maxWidth={VERSE.width * width}
             maxHeight={VERSE.height * width}
             upperDecidingLength={poem.decidingLength}

@@ -3,7 +3,11 @@ import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCurrentCue, isAwaitingNextCard, type Reading } from '../../domain/reciter/reading';
+import {
+  getCurrentCue,
+  isAwaitingNextCard,
+  type ReciterProgress,
+} from '../../domain/reciter/reading';
 import {
   getReciterStatus,
   type ReciterActor,
@@ -16,7 +20,7 @@ import { Notice } from '../../ui/surfaces/notice';
 import { Text } from '../../ui/text/text';
 import { spacing, textScaleLimits } from '../../ui/theme';
 
-function getStatusKey(status: ReciterStatus, reading: Reading) {
+function getStatusKey(status: ReciterStatus, reading: ReciterProgress) {
   if (status === 'waiting') return 'play.waiting';
   if (status !== 'reading') return 'play.paused';
   if (isAwaitingNextCard(reading)) return 'play.nextSoon';
@@ -24,7 +28,7 @@ function getStatusKey(status: ReciterStatus, reading: Reading) {
 }
 
 /** Says what is being read, or why nothing can be heard. */
-export function PlaybackStatus({ actor }: { actor: ReciterActor }) {
+export function PlaybackStatusRow({ actor }: { actor: ReciterActor }) {
   const { t } = useTranslation('reciter');
   const { isNarrowForText } = useLayout();
   const isVolumeZero = useIsVolumeZero();
