@@ -23,6 +23,12 @@ export function AnswerButtons({ onAnswer }: { onAnswer: (isRecalled: boolean) =>
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   recalledButton: { flexGrow: 1 },
 });

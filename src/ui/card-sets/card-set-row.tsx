@@ -7,6 +7,7 @@ import type { CardSet, CardSetActivity } from '../../domain/card-sets';
 import { getCardSetName } from '../../i18n/card-set-name';
 import { Icon } from '../controls/icon';
 import { Touchable } from '../controls/touchable';
+import { useLayout } from '../layout/use-layout';
 import { Notice } from '../surfaces/notice';
 import { Text } from '../text/text';
 import { spacing, textScaleLimits } from '../theme';
@@ -27,8 +28,14 @@ export function CardSetRow({
   isSelectionDeleted,
 }: CardSetRowProps) {
   const { t } = useTranslation('poem');
+  const { isNarrowForText } = useLayout();
   const name = getCardSetName(cardSet, t);
   const poemCount = t('poemCount', { count: availablePoemNumbers.length });
+  const countText = (
+    <Text variant="caption" size={14} maxScale={textScaleLimits.regular} color="textSecondary">
+      {poemCount}
+    </Text>
+  );
   return (
     <View style={isSelectionDeleted && styles.withNotice}>
       <Touchable
@@ -42,10 +49,9 @@ export function CardSetRow({
           <Text variant="caption" color="textSecondary" isUserText={cardSet.kind === 'custom'}>
             {name}
           </Text>
+          {isNarrowForText && countText}
         </View>
-        <Text variant="caption" size={14} maxScale={textScaleLimits.regular} color="textSecondary">
-          {poemCount}
-        </Text>
+        {!isNarrowForText && countText}
         <Icon glyph={CaretRightIcon} color="textSecondary" size={18} />
       </Touchable>
       {isSelectionDeleted && <Notice message={t('cardSets.deleted')} />}

@@ -97,7 +97,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryPressed,
   },
   face: {
-    flexGrow: 1,
     minHeight: BUTTON_HEIGHT - EDGE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

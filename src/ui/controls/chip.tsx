@@ -36,7 +36,7 @@ export function Chip({ label, isSelected, onPress, role = 'radio', trailingIcon 
 const styles = StyleSheet.create({
   touchArea: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingVertical: spacing.xxs },
   chip: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * spacing.xxs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -38,7 +38,13 @@ export function SheetOverlay({ title, message, pose, onClose, children }: SheetO
   const paddingTop = insets.top + (hasRabbit ? RABBIT_OVERHANG : spacing.xl);
 
   return (
-    <View style={[styles.overlay, isWide && styles.wideOverlay, { paddingTop }]}>
+    <View
+      style={[
+        styles.overlay,
+        isWide && [styles.wideOverlay, { paddingBottom: insets.bottom + spacing.md }],
+        { paddingTop },
+      ]}
+    >
       <Pressable accessible={false} tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       <AnimatedView
         onAccessibilityEscape={onClose}
@@ -73,7 +79,7 @@ export function SheetOverlay({ title, message, pose, onClose, children }: SheetO
 
 const styles = StyleSheet.create({
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  wideOverlay: { justifyContent: 'center', paddingBottom: spacing.xxl },
+  wideOverlay: { justifyContent: 'center' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   panel: {
     width: '100%',
