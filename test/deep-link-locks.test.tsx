@@ -5,6 +5,7 @@ import { createSeenPoemsScenario } from '../dev/scenarios/lesson';
 import type { Database } from '../src/db/database';
 import { readUnfinishedLesson } from '../src/db/lessons';
 import { createPoemRange } from '../src/domain/poem-ranges';
+import { TAB_ROLE } from '../src/ui/controls/tab-roles';
 import {
   advanceToReading,
   DRILL_URL,
@@ -44,7 +45,7 @@ test.each([
 test('closing Unlock after a locked link leads to Home', async () => {
   await renderApp({ url: '/learn/course-2' });
   await pressControl('Close');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 describe('study', () => {

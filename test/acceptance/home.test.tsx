@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/ui/controls/tab-roles';
 import { pressControl, renderApp } from '../render-app';
 
 test('acceptance check 1: a fresh install says to start course 1, with streak 0 and an empty calendar', async () => {
@@ -8,13 +9,13 @@ test('acceptance check 1: a fresh install says to start course 1, with streak 0 
   expect(screen.getByRole('button', { name: 'Start course 1' })).toBeEnabled();
   expect(screen.getByLabelText('Streak: 0 days')).toBeOnTheScreen();
 
-  await pressControl('Progress', 'tab');
+  await pressControl('Progress', TAB_ROLE);
   expect(screen.getByText(/^No study days this month/)).toBeOnTheScreen();
 });
 
 test('acceptance check 2: a syllable course opens Unlock before the purchase', async () => {
   await renderApp();
-  await pressControl('Courses', 'tab');
+  await pressControl('Courses', TAB_ROLE);
   await pressControl('1 syllable, 0 of 7 memorized, Locked');
   expect(await screen.findByText('Unlock all 100 poems')).toBeOnTheScreen();
 });

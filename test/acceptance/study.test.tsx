@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSeenPoemsScenario } from '../../dev/scenarios/lesson';
 import { readDailyLog } from '../../src/db/daily-logs';
 import { readProgressByPoem } from '../../src/db/poem-progress';
+import { TAB_ROLE } from '../../src/ui/controls/tab-roles';
 import { answerCorrectly, completeLearnCards, pressStudyControl, selectChoice } from '../lesson';
 import { pressControl, renderApp } from '../render-app';
 
@@ -20,7 +21,7 @@ test('acceptance check 3: ten correct answers bring five new poems to level 1, d
   expect(readDailyLog(database, '2026-11-18').answerCount).toBe(10);
 
   await pressStudyControl('Go to Home');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 test('acceptance check 4: a wrong answer lowers level 3 to level 1, due tomorrow', async () => {

@@ -4,6 +4,7 @@ import { pressControl, renderApp } from '../../../test/render-app';
 import { readCustomCardSets } from '../../db/card-sets';
 import { readSettings } from '../../db/settings';
 import { CARD_SET_SELECTION } from '../../domain/card-sets';
+import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 describe('picker', () => {
   const url = '/card-sets?activity=karuta';
@@ -16,7 +17,7 @@ describe('picker', () => {
       karuta: 'color-blue',
       reciter: 'all',
     });
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
   });
 
   test('the reciter accepts a set of locked poems', async () => {
@@ -125,7 +126,7 @@ describe('editor', () => {
     const { database } = await typeDraft('Quiz', '1-15');
     await pressControl('Back');
     await pressControl('Discard');
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
     expect(readCustomCardSets(database)).toEqual([]);
   });
 

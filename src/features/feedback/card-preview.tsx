@@ -38,7 +38,7 @@ export const CardPreview = memo(function CardPreview({ poem }: { poem: Poem }) {
       {!showsBothCards && !isNarrowForText && (
         <TakingCard poem={poem} width={THUMBNAIL_WIDTH} noVoicingMarks={noVoicingMarks} />
       )}
-      <View accessible style={styles.texts}>
+      <View style={styles.texts}>
         <Text variant="caption" color="textSecondary">
           {`${t('number', { poemNumber: poem.number })}  ${author}`}
         </Text>

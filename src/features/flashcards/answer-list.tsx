@@ -23,7 +23,7 @@ function AnswerRow({
     ? `${formatSeconds(answer.responseTimeMs)} ${t('results.totalUnit')}`
     : t('play.missed');
   const duration = answer.isRecalled && (
-    <Duration durationMs={answer.responseTimeMs} size={22} color="accentText" />
+    <Duration durationMs={answer.responseTimeMs} size={22} color="accentText" accessible={false} />
   );
   return (
     <PoemResultRow

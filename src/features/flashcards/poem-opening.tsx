@@ -8,13 +8,23 @@ import { Text } from '../../ui/text/text';
 
 const SHRINKING_STYLE = { flexShrink: 1 };
 
+interface PoemOpeningProps {
+  poem: Poem;
+  /** Pass false inside an accessible parent. */
+  accessible?: boolean;
+}
+
 /** The upper verse, up to the end of the phrase in which its deciding syllables end. */
-export function PoemOpening({ poem }: { poem: Poem }) {
+export function PoemOpening({ poem, accessible = true }: PoemOpeningProps) {
   const language = useLanguage();
   const { deciding, rest, romanization } = splitOpening(poem, poem.decidingLength, 1);
   return (
     <View style={SHRINKING_STYLE}>
-      <DecidingText deciding={deciding} rest={rest} />
+      <DecidingText
+        deciding={deciding}
+        rest={rest}
+        reading={accessible ? deciding + rest : undefined}
+      />
       {language === 'en' && (
         <Text variant="micro" color="textSecondary">
           {romanization}

@@ -28,7 +28,7 @@ export function PreviousAnswer({ run }: { run: FlashcardRun }) {
       <Text variant="micro" color="textSecondary" maxScale={poem ? 1 : 1.5}>
         {t(poem ? 'play.previousCard' : 'play.answerPlaceholder')}
       </Text>
-      {poem && <PoemOpening poem={poem} />}
+      {poem && <PoemOpening poem={poem} accessible={false} />}
     </View>
   );
 }

@@ -48,7 +48,7 @@ export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
             {t('goal.met')}
           </Text>
         ) : (
-          <Quantity prefix={prefix} value={remainingCount} unit={unit?.trim()} />
+          <Quantity prefix={prefix} value={remainingCount} unit={unit?.trim()} accessible={false} />
         )}
       </View>
     </View>

@@ -35,7 +35,7 @@ function StreakCount({ dayCount, isInline = false }: { dayCount: number; isInlin
       <Text variant="label" size={13} color="textSecondary">
         {t('streak.title')}
       </Text>
-      <Quantity value={dayCount} unit={t('streak.unit', { count: dayCount })} />
+      <Quantity value={dayCount} unit={t('streak.unit', { count: dayCount })} accessible={false} />
     </View>
   );
 }

@@ -9,16 +9,10 @@ interface ScoreQuantityProps {
   unit: ScoreUnit;
   size: number;
   color?: ColorName;
+  accessible?: boolean;
 }
 
-export function ScoreQuantity({ value, unit, size, color }: ScoreQuantityProps) {
+export function ScoreQuantity({ value, unit, ...quantityProps }: ScoreQuantityProps) {
   const { t } = useTranslation('karuta');
-  return (
-    <Quantity
-      value={formatScore(value, unit)}
-      unit={t(`units.${unit}`)}
-      size={size}
-      color={color}
-    />
-  );
+  return <Quantity value={formatScore(value, unit)} unit={t(`units.${unit}`)} {...quantityProps} />;
 }

@@ -7,6 +7,7 @@ import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindow } from '../../../test/window';
 import { getClipDurationMs } from '../../content/clip-timing';
 import { writePoemProgress } from '../../db/poem-progress';
+import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 const TABLET_WINDOW = { width: 1000, height: 800 };
 
@@ -119,7 +120,7 @@ describe('Poem Detail', () => {
     ['Author', /^Ariwara no Narihira \(825/],
   ])('shows the text of the tab %s', async (tabName, expected) => {
     await renderApp({ url: '/poems/17' });
-    await pressControl(tabName, 'tab');
+    await pressControl(tabName, TAB_ROLE);
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 

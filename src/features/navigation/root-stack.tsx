@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsMotionReduced } from '../../ui/motion/reduced-motion';
 import { colors } from '../../ui/theme';
 
 // These routes slide up but stay in the stack: on iOS, a natively presented modal would cover
@@ -8,7 +8,7 @@ import { colors } from '../../ui/theme';
 const MODAL_ROUTE_NAMES = ['unlock', 'feedback', 'card-sets/index'];
 
 export function RootStack() {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   function getAnimation(routeName: string) {
     if (isMotionReduced) return 'fade';

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconGlyph } from '../../ui/controls/icon';
+import { TAB_LIST_PROPS, TAB_ROLE } from '../../ui/controls/tab-roles';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
@@ -59,7 +60,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
     return (
       <Touchable
         key={route.name}
-        role="tab"
+        role={TAB_ROLE}
         label={t(tab.labelKey)}
         aria-selected={isSelected}
         onPress={() => navigateToTab(route.key)}
@@ -72,7 +73,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
 
   if (!isWide)
     return (
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs}
       </View>
     );
@@ -85,7 +86,7 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {
   };
   return (
     <View style={[styles.rail, safeArea]}>
-      <View role="tablist" style={styles.railTabs}>
+      <View {...TAB_LIST_PROPS} style={styles.railTabs}>
         {tabs}
       </View>
       <Touchable

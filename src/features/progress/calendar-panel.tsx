@@ -32,6 +32,7 @@ function Streak() {
         unit={t('calendar.streakUnit')}
         size={24}
         color={count > 0 ? 'primary' : 'textSecondary'}
+        accessible={false}
       />
     </View>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { writeTitleAwards } from '../../db/title-awards';
+import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 const url = '/progress';
 const MINUTE_MS = 60_000;
@@ -13,7 +14,7 @@ test('a fresh install has no streak and no study day, and shows hints', async ()
   expect(screen.queryAllByLabelText(/Goal met|Studied/)).toEqual([]);
   expect(screen.getByText(/^No study days this month/)).toBeOnTheScreen();
   await pressControl('Choose a course');
-  expect(screen.getByRole('tab', { name: 'Courses' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Courses' })).toBeSelected();
 });
 
 test('the calendar tells met, studied and skipped days apart', async () => {

@@ -70,7 +70,7 @@ export const ReadListRow = memo(function ReadListRow({
         disabled={isPreface}
         onPress={() => openPoemDetail(poemNumber)}
       >
-        <PoemLines poem={poem} />
+        <PoemLines poem={poem} accessible={false} />
       </Touchable>
       <Romanization poem={poem} verse="both" />
       {hasFailed && <Notice isAlert title={t('play.failedTitle')} />}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressControl, renderApp } from '../../../test/render-app';
+import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 test.each([
   ['Monk-flip', 'Play monk-flip', 'Monk-Flip Setup'],
@@ -15,7 +16,7 @@ test.each([
 
 test('a tab shows the rules of its game', async () => {
   await renderApp({ url: '/rules/monk-flip' });
-  await pressControl('Two-team play', 'tab');
+  await pressControl('Two-team play', TAB_ROLE);
   expect(screen.getByRole('heading', { name: 'Form two teams' })).toBeOnTheScreen();
 });
 

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useSettings } from '../../hooks/use-settings';
+import { ReducedMotionProvider } from '../../ui/motion/reduced-motion';
 import { TextScaleProvider } from '../../ui/text/text-scale';
 import { LanguageProvider } from './language-provider';
 import { RecordStoreProvider } from './record-store-provider';
@@ -23,7 +24,9 @@ export function AppProviders({ children }: { children: ReactNode }) {
     <SafeAreaProvider>
       <RecordStoreProvider>
         <SettingsProviders>
-          <WriteFailureProvider>{children}</WriteFailureProvider>
+          <ReducedMotionProvider>
+            <WriteFailureProvider>{children}</WriteFailureProvider>
+          </ReducedMotionProvider>
         </SettingsProviders>
       </RecordStoreProvider>
     </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { reloadAppAsync } from 'expo';
 
 import { pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW } from '../../../test/window';
+import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
@@ -16,7 +17,7 @@ test('a corrupt database is reported, and starting over opens the app', async ()
   await renderApp({ scenarios: ['corruptDatabase'] });
   expect(screen.getByText('Your records cannot be read')).toBeOnTheScreen();
   await pressControl('Start over');
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 test('records of a newer release are refused with a request to update', async () => {
@@ -37,7 +38,7 @@ test('an error during rendering offers a restart', async () => {
 test('an unknown link leads back to Home', async () => {
   await renderApp({ url: '/no/such/page' });
   await pressControl('Go to Home');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../text/text';
 import { colors, MIN_TOUCH_SIZE, textScaleLimits } from '../theme';
+import { TAB_LIST_PROPS, TAB_ROLE } from './tab-roles';
 import { Touchable } from './touchable';
 
 interface TabListProps<Value> {
@@ -12,13 +13,13 @@ interface TabListProps<Value> {
 
 export function TabList<Value>({ tabs, selectedValue, onSelect }: TabListProps<Value>) {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View {...TAB_LIST_PROPS} style={styles.tabs}>
       {tabs.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
           <Touchable
             key={label}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={isSelected}
             onPress={() => onSelect(value)}

@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 import { createRange, getItemAt } from '../../domain/arrays';
 import { AnimatedView } from '../motion/animated-view';
+import { useIsMotionReduced } from '../motion/reduced-motion';
 import { colors, radii } from '../theme';
 
 const BAR_HEIGHTS = [10, 20, 28, 14, 22];
@@ -22,7 +23,7 @@ export const SoundBars = memo(function SoundBars({
   isPlaying: boolean;
   barCount?: number;
 }) {
-  const isAnimated = !useReducedMotion() && isPlaying;
+  const isAnimated = !useIsMotionReduced() && isPlaying;
   return (
     <View style={styles.row}>
       {createRange(barCount).map((index) => {

@@ -1,6 +1,7 @@
-import { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 import { durationsMs } from '../theme';
+import { useIsMotionReduced } from './reduced-motion';
 
 export const FADE_IN: CSSAnimationProperties = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
@@ -29,5 +30,5 @@ export function useAnimation(
   animation: CSSAnimationProperties,
   fade = FADE_IN,
 ): CSSAnimationProperties {
-  return useReducedMotion() ? fade : animation;
+  return useIsMotionReduced() ? fade : animation;
 }

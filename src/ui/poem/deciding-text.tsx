@@ -5,6 +5,7 @@ import { fonts } from '../text/fonts';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
 import { DECIDING_BOX_STYLE } from './deciding-box-style';
+import { getReadingAccessibilityProps } from './reading-accessibility';
 
 interface DecidingTextProps {
   deciding: string;
@@ -12,6 +13,8 @@ interface DecidingTextProps {
   rest?: string;
   /** The size before text scaling. */
   fontSize?: number;
+  /** What a screen reader says, in kana. Omit it inside an accessible parent. */
+  reading?: string;
 }
 
 /** Horizontal text that starts with boxed deciding syllables. */
@@ -19,10 +22,11 @@ export const DecidingText = memo(function DecidingText({
   deciding,
   rest = '',
   fontSize,
+  reading,
 }: DecidingTextProps) {
   const phrases = rest === '' ? [] : rest.split(' ');
   return (
-    <View style={styles.line}>
+    <View {...(reading !== undefined && getReadingAccessibilityProps(reading))} style={styles.line}>
       <Text variant="heading" color="primary" size={fontSize} style={styles.box}>
         {deciding}
       </Text>

@@ -108,6 +108,14 @@ describe('horizontal text', () => {
     expect(screen.getByText('あさぼらけ あ')).toHaveStyle({ backgroundColor: '#FBE6DA' });
   });
 
+  test('speaks the lines of a poem as one Japanese reading', async () => {
+    await render(<PoemLines poem={POEM} />);
+    expect(screen.getByLabelText(/^ちはやぶる .* みずくくるとは$/)).toHaveProp(
+      'accessibilityLanguage',
+      'ja-JP',
+    );
+  });
+
   test('lists all five phrases of a poem', async () => {
     await render(<PoemLines poem={POEM} />);
     expect(screen.root).toHaveTextContent('ちはやぶる神代も聞かず竜田川からくれなゐに水くくるとは');

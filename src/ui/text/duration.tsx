@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { formatSeconds } from '../../i18n/format-seconds';
 import { Quantity } from './quantity';
 
-interface DurationProps extends Pick<ComponentProps<typeof Quantity>, 'size' | 'color'> {
+interface DurationProps extends Pick<
+  ComponentProps<typeof Quantity>,
+  'size' | 'color' | 'accessible'
+> {
   durationMs: number;
 }
 

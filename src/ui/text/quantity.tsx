@@ -10,6 +10,8 @@ interface QuantityProps {
   size?: number;
   color?: ColorName;
   unitColor?: ColorName;
+  /** Pass false inside an accessible parent, or TalkBack stops on both. */
+  accessible?: boolean;
 }
 
 /** A large numeral with a small unit, which a screen reader reads as one phrase. */
@@ -20,9 +22,10 @@ export function Quantity({
   size = 26,
   color = 'text',
   unitColor = color,
+  accessible = true,
 }: QuantityProps) {
   return (
-    <View accessible style={styles.row}>
+    <View accessible={accessible} style={styles.row}>
       {!!prefix && (
         <Text variant="label" color={unitColor}>
           {prefix}

@@ -44,7 +44,7 @@ function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
         {recordText}
       </Text>
     ) : (
-      <ScoreQuantity value={bestScore} unit={unit} size={23} color="secondary" />
+      <ScoreQuantity value={bestScore} unit={unit} size={23} color="secondary" accessible={false} />
     );
 
   return (

@@ -60,7 +60,13 @@ export function CardCount({ label, cardCount, size, color }: CardCountProps) {
       <Text variant="label" maxScale={textScaleLimits.tight}>
         {label}
       </Text>
-      <Quantity value={cardCount} unit={counterWord} size={size / useTextScale()} color={color} />
+      <Quantity
+        value={cardCount}
+        unit={counterWord}
+        size={size / useTextScale()}
+        color={color}
+        accessible={false}
+      />
     </View>
   );
 }

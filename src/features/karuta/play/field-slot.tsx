@@ -1,7 +1,6 @@
 import { memo, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getPoem } from '../../../content/poems';
 import type { Outcome } from '../../../domain/karuta/reading';
@@ -13,6 +12,7 @@ import { TakingCard } from '../../../ui/cards/taking-card';
 import { Touchable } from '../../../ui/controls/touchable';
 import { AnswerMark } from '../../../ui/indicators/answer-mark';
 import { AnimatedView } from '../../../ui/motion/animated-view';
+import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { CARD_MOTIONS, type CardMotion } from './animations';
 import { useGameActor, useGameRules, useGameSelector, type GameSnapshot } from './game-actor';
 import { getOutcomeLabel } from './outcome-text';
@@ -97,7 +97,7 @@ export const FieldSlot = memo(function FieldSlot({ labelAlignment, ...slotProps 
   const { slotIndex, width } = slotProps;
   const { t } = useTranslation('karuta');
   const { mode } = useGameRules();
-  const motionVariant = useReducedMotion() ? 'fade' : 'animation';
+  const motionVariant = useIsMotionReduced() ? 'fade' : 'animation';
   const poemNumber = useGameSelector((snapshot) =>
     snapshot.matches('finished') ? null : snapshot.context.game.deal.field[slotIndex],
   );

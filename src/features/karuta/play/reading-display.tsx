@@ -44,7 +44,12 @@ function AnswerText({ reading, lineCount, fontSize, pairFontSize }: ReadingTextP
   const note = getCompetitionNote(reading, t);
   return (
     <>
-      <DecidingText deciding={deciding} rest={rest} fontSize={unscaledSize} />
+      <DecidingText
+        deciding={deciding}
+        rest={rest}
+        reading={deciding + rest}
+        fontSize={unscaledSize}
+      />
       {note !== null && (
         <Text variant="label" size={13} maxScale={1} color="secondary">
           {note}

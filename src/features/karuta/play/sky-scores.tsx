@@ -36,6 +36,7 @@ export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: S
           unit={unit}
           size={primarySize}
           color="onInverseAccent"
+          accessible={false}
         />
       </View>
       {skyHeight >= MIN_HEIGHT_FOR_TWO_SCORES && (
@@ -48,6 +49,7 @@ export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: S
             unit={unit}
             size={primarySize * 0.62}
             color="onInverse"
+            accessible={false}
           />
         </View>
       )}

@@ -49,7 +49,7 @@ function MatchScore({ opponent }: { opponent: OpponentId }) {
       <Text variant="label" size={12} maxScale={textScaleLimits.tight} color="onInverseMuted">
         {name}
       </Text>
-      <Quantity value={cardCount} size={SCORE_SIZE} color={color} />
+      <Quantity value={cardCount} size={SCORE_SIZE} color={color} accessible={false} />
     </View>
   ));
 }
@@ -69,6 +69,7 @@ function PracticeScore() {
         unit={SCORE_UNITS[mode]}
         size={SCORE_SIZE}
         color="onInverseAccent"
+        accessible={false}
       />
     </View>
   );

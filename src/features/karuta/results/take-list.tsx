@@ -12,7 +12,7 @@ import { describeTake } from '../score-format';
 function TakeRow({ take, noVoicingMarks }: { take: Take; noVoicingMarks: boolean }) {
   const { t } = useTranslation('karuta');
   const outcome = isPlayerTake(take) ? (
-    <Duration durationMs={take.responseTimeMs} size={22} color="accentText" />
+    <Duration durationMs={take.responseTimeMs} size={22} color="accentText" accessible={false} />
   ) : (
     <Tag label={describeTake(take, t)} tone={take.fault ? 'secondary' : 'neutral'} />
   );

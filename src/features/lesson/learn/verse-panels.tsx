@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
 import { splitLowerText, splitUpperKana } from '../../../domain/poem-text/deciding-syllables';
-import { getPhrases } from '../../../domain/poem-text/phrases';
+import { getModernReading, getPhrases } from '../../../domain/poem-text/phrases';
 import { useLanguage } from '../../../i18n/use-language';
 import { Character } from '../../../ui/art/character';
 import { DecidingText } from '../../../ui/poem/deciding-text';
@@ -24,7 +24,11 @@ export const UpperVersePanel = memo(function UpperVersePanel({ poem }: { poem: P
         <Text variant="label" size={13} color="accentText">
           {t('upperReading', { author: poem.authorEnglish })}
         </Text>
-        <DecidingText {...splitUpperKana(poem)} fontSize={16} />
+        <DecidingText
+          {...splitUpperKana(poem)}
+          reading={getModernReading(poem, 'upper')}
+          fontSize={16}
+        />
         <Romanization poem={poem} verse="upper" />
       </View>
       <View style={styles.tip}>
@@ -47,8 +51,12 @@ export function LowerVersePanel({ poem }: { poem: Poem }) {
         <Text variant="label" size={13} color="accentText">
           {t('lowerVerse')}
         </Text>
-        <DecidingText {...splitLowerText(poem)} fontSize={19} />
-        <View accessible style={styles.reading}>
+        <DecidingText
+          {...splitLowerText(poem)}
+          reading={getModernReading(poem, 'lower')}
+          fontSize={19}
+        />
+        <View aria-hidden style={styles.reading}>
           {getPhrases(poem, 'modern', 'lower').map((phrase) => (
             <Text key={phrase} variant="caption" size={14} color="textSecondary">
               {phrase}

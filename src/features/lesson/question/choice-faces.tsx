@@ -106,7 +106,7 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
 export const PoemTile = memo(function PoemTile({ poem }: { poem: Poem }) {
   return (
     <View style={[styles.tile, styles.poemTile]}>
-      <PoemLines poem={poem} fontSize={18} />
+      <PoemLines poem={poem} fontSize={18} accessible={false} />
       <Romanization poem={poem} verse="both" variant="micro" />
     </View>
   );

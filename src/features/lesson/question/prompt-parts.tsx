@@ -21,7 +21,11 @@ export function DecidingSyllables({ poem, fontSize }: { poem: Poem; fontSize: nu
   const language = useLanguage();
   return (
     <View style={styles.syllables}>
-      <DecidingText deciding={poem.decidingUpper} fontSize={fontSize} />
+      <DecidingText
+        deciding={poem.decidingUpper}
+        reading={poem.decidingUpper}
+        fontSize={fontSize}
+      />
       {language === 'en' && (
         <Text color="textSecondary">{formatDecidingSyllables(poem, language)}</Text>
       )}

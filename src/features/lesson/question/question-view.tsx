@@ -1,10 +1,10 @@
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { getPoem } from '../../../content/poems';
 import { getItemAt } from '../../../domain/arrays';
 import type { LessonSession } from '../../../domain/lesson/lesson';
+import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { ChoiceField } from './choice-field';
 import { QuestionFooter } from './question-footer';
 import { QuestionPrompt } from './question-prompt';
@@ -22,7 +22,7 @@ interface QuestionViewProps {
 export function QuestionView({ lesson, questionIndex, onNext }: QuestionViewProps) {
   const question = getItemAt(lesson.questions, questionIndex);
   const saveAnswer = useAnswer(lesson.id, questionIndex, question.poemNumber);
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
   const correctChoiceRef = useRef<ComponentRef<typeof View>>(null);

@@ -49,7 +49,12 @@ export function GoalPanel() {
             : t('results.goalRemaining', { count: dailyGoal - answerCount })}
         </Text>
         {streakDayCount > 0 && (
-          <Quantity value={streakDayCount} unit={t('results.streakUnit')} color="primary" />
+          <Quantity
+            value={streakDayCount}
+            unit={t('results.streakUnit')}
+            color="primary"
+            accessible={false}
+          />
         )}
       </View>
     </Panel>

@@ -103,7 +103,7 @@ export const PoemRow = memo(function PoemRow({
           </View>
         </View>
       </View>
-      <PoemLines poem={poem} />
+      <PoemLines poem={poem} accessible={false} />
       {isEnglish && (
         <Text variant="caption" color="textSecondary">
           {showsTranslation ? getPoemReference(poem.number, 'en').translation : poem.romanization}
