@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/services';
 import { createSeededRandom } from '../seeded-random';
 import { FAKE_APP_INFO } from './fake-app-info';
 import { createFakeAudioService } from './fake-audio-service';
+import { createFakeBackButtonService } from './fake-back-button-service';
 import { createFakeFeedbackService } from './fake-feedback-service';
 import { createFakeHapticsService } from './fake-haptics-service';
 import { createFakePurchaseService } from './fake-purchase-service';
@@ -18,6 +19,7 @@ export function createFakeServices(sqlJs: SqlJsStatic, clock: Clock, seed: numbe
   return {
     appInfo: FAKE_APP_INFO,
     audio: createFakeAudioService(),
+    backButton: createFakeBackButtonService(),
     clock,
     databaseFile: createSqlJsDatabaseFile(sqlJs),
     feedback: createFakeFeedbackService(),

@@ -2,6 +2,7 @@ import { createExpoAudioService } from './audio/expo-audio-service';
 import { createExpoDatabaseFile } from './database/expo-database-file';
 import { systemClock } from './device/clock';
 import { expoHapticsService } from './device/expo-haptics-service';
+import { nativeBackButtonService } from './device/native-back-button-service';
 import { createNativeVolumeService } from './device/native-volume-service';
 import { createExpoReminderService } from './reminder/expo-reminder-service';
 import { NativeTimePicker } from './reminder/native-time-picker';
@@ -13,6 +14,7 @@ export async function createDeviceServices() {
   const audio = await createExpoAudioService();
   return {
     audio,
+    backButton: nativeBackButtonService,
     clock: systemClock,
     databaseFile: createExpoDatabaseFile(),
     haptics: expoHapticsService,

@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DatabaseFile } from '../db/database';
 import type { AudioService } from '../domain/playback';
 import type { RandomSource } from '../domain/random';
+import type { BackButtonService } from './device/back-button-service';
 import type { Clock } from './device/clock';
 import type { HapticsService } from './device/haptics-service';
 import type { VolumeService } from './device/volume-service';
@@ -21,6 +22,7 @@ export interface AppInfo {
 export interface Services {
   appInfo: AppInfo;
   audio: AudioService;
+  backButton: BackButtonService;
   clock: Clock;
   databaseFile: DatabaseFile;
   feedback: FeedbackService;

@@ -19,6 +19,9 @@ export function RootStack() {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
+        statusBarStyle: 'dark',
+        // From iOS 26 on, a drag anywhere on the screen would otherwise go back.
+        fullScreenGestureEnabled: false,
         animation: getAnimation(route.name),
         contentStyle: { backgroundColor: colors.background },
       })}

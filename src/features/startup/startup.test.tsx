@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 
 import { pressControl, renderApp } from '../../../test/render-app';
@@ -56,3 +56,26 @@ test.each([
     expect(screen.getByText('The link may be mistyped.')).toHaveStyle({ fontSize });
   },
 );
+
+test('the back button closes the message about a failed write', async () => {
+  const { services } = await renderApp({
+    url: '/karuta/setup?mode=solo',
+    scenarios: ['failedWrite'],
+  });
+  await pressControl('No voicing marks on cards', 'switch');
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  await act(() => services.backButton.pressButton());
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+});
+
+function getTopNativeScreen() {
+  return screen.container.queryAll(({ type }) => type === 'RNSScreen').at(-1);
+}
+
+test.each([
+  ['/settings', 'dark'],
+  ['/flashcards', 'light'],
+])('the status bar of %s is %s', async (url, expectedStyle) => {
+  await renderApp({ url });
+  expect(getTopNativeScreen()).toHaveProp('statusBarStyle', expectedStyle);
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { WriteFailureContext } from '../../hooks/use-transaction';
+import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/button';
 import { TextButton } from '../../ui/controls/text-button';
 import { SheetsSuppressedContext } from '../../ui/screen/sheet';
@@ -17,9 +18,11 @@ interface WriteFailureOverlayProps {
 
 function WriteFailureOverlay({ retry, onClose }: WriteFailureOverlayProps) {
   const { t } = useTranslation(['startup', 'common']);
+  const { backButton } = useServices();
   useAnnouncement(t('writeFailure.title'));
+  useEffect(() => backButton.interceptPresses(onClose), [backButton, onClose]);
 
-  // Android's back button can remove the screen whose write failed, and `retry` with it.
+  // A deep link can remove the screen whose write failed, and `retry` with it.
   const pathname = usePathname();
   const [failurePathname] = useState(pathname);
   useEffect(() => {

@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import { createContext, use, useCallback, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,9 +39,11 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const coveredEdge = use(CoveredEdgeContext);
-  useFocusEffect(
-    useCallback(() => StatusBar.setStyle(tone === 'washi' ? 'dark' : 'light'), [tone]),
-  );
+  const navigation = useNavigation();
+
+  // iOS takes the style from the top screen of the native stack, and ignores `StatusBar`.
+  const statusBarStyle = tone === 'washi' ? 'dark' : 'light';
+  useLayoutEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
 
   const safeAreaPadding = {
     paddingLeft: coveredEdge === 'left' ? 0 : insets.left,
