@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from '../../ui/layout/content-column';
 import { useLayout } from '../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../ui/screen/screen';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
@@ -33,6 +34,7 @@ export function CardSetScreenLayout({
 }: CardSetScreenLayoutProps) {
   const { t } = useTranslation('cardSets');
   const { isWide, isNarrowForText } = useLayout();
+  const { margins, padding } = useSideInsetStyles();
   const insetBackground = (
     <View style={[styles.insetBackground, { height: useSafeAreaInsets().bottom }]} />
   );
@@ -46,7 +48,7 @@ export function CardSetScreenLayout({
       >
         <ContentColumn style={styles.content}>{children}</ContentColumn>
       </ScrollView>
-      <View style={styles.bar}>
+      <View style={[styles.bar, margins, padding]}>
         <ContentColumn style={[styles.barContent, isWide && styles.wideBarContent]}>
           {isWide ? <View style={styles.half}>{notice}</View> : notice}
           <View style={[styles.summary, isWide && styles.half]}>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
-import { Tatami, TatamiEdge } from '../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../ui/art/tatami';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Panel } from '../../ui/surfaces/panel';
@@ -56,7 +56,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
       header={<PlayHeader run={run} stopwatch={stopwatch} onPause={pauseRun} />}
       footer={!isSideBySide && answerButtons}
     >
-      <Tatami style={styles.mat}>
+      <TatamiFloor style={styles.mat}>
         {isSideBySide ? (
           <View style={styles.halves}>
             <View style={styles.cardHalf}>{cardStack}</View>
@@ -84,7 +84,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
             <PreviousAnswer run={run} />
           </ScrollView>
         )}
-      </Tatami>
+      </TatamiFloor>
       {!isSideBySide && <TatamiEdge />}
       {isPaused && (
         <PauseSheet

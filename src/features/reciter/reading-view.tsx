@@ -7,6 +7,7 @@ import { useScreenAwake } from '../../hooks/use-screen-awake';
 import { Character } from '../../ui/art/character';
 import { Waves } from '../../ui/art/waves';
 import { useLayout } from '../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../ui/screen/screen';
 import { colors, radii, spacing } from '../../ui/theme';
 import { Moon, NightSky } from './night-sky';
@@ -32,9 +33,10 @@ function CompactLayout({ actor }: { actor: ReciterActor }) {
 
 function WideLayout({ actor }: { actor: ReciterActor }) {
   const paddingBottom = useSafeAreaInsets().bottom;
+  const { margins, padding } = useSideInsetStyles();
   const { isShort } = useLayout();
   return (
-    <View style={[styles.halves, { paddingBottom }]}>
+    <View style={[styles.halves, margins, padding, { paddingBottom }]}>
       <Waves />
       <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.grow}>
         <RecitedPoem actor={actor} />

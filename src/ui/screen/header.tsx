@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Waves } from '../art/waves';
 import type { IconGlyph } from '../controls/icon';
 import { IconButton } from '../controls/icon-button';
+import { useSideInsetStyles } from '../layout/use-side-inset-styles';
 import { Text } from '../text/text';
 import { colors, HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing, textScaleLimits } from '../theme';
 import { navigateBack } from './navigate-back';
@@ -54,8 +55,11 @@ export function Header({
 }: HeaderProps) {
   const tone = use(ScreenToneContext);
   const insets = useSafeAreaInsets();
+  const { margins, padding } = useSideInsetStyles();
   return (
-    <View style={[{ paddingTop: insets.top }, tone === 'indigo' && styles.indigo]}>
+    <View
+      style={[{ paddingTop: insets.top }, tone === 'indigo' && [styles.indigo, margins, padding]]}
+    >
       {tone === 'indigo' && <Waves />}
       <View style={styles.bar}>
         <View style={styles.side}>{leading}</View>

@@ -8,6 +8,7 @@ import { Texture } from '../../../ui/art/texture';
 import { Columns } from '../../../ui/layout/columns';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Header, HeaderButton } from '../../../ui/screen/header';
 import { Screen } from '../../../ui/screen/screen';
 import { ListPanel } from '../../../ui/surfaces/panel';
@@ -22,6 +23,7 @@ export function KarutaHubScreen() {
   const { t } = useTranslation('karuta');
   const { isWide } = useLayout();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const { margins, padding } = useSideInsetStyles();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const helpButton = (
     <HeaderButton label={t('help.title')} icon={QuestionIcon} onPress={() => setIsHelpOpen(true)} />
@@ -34,9 +36,13 @@ export function KarutaHubScreen() {
       coversBottomInset
       header={<Header title={t('title')} trailing={helpButton} />}
     >
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        bounces={false}
+        style={margins}
+        contentContainerStyle={[styles.scrollContent, padding]}
+      >
         <OpponentPicker />
-        <View style={[styles.paper, { paddingBottom }]}>
+        <View style={[styles.paper, margins, padding, { paddingBottom }]}>
           <Texture name="washi" />
           <ContentColumn>
             <Columns

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OPPONENT_IDS } from '../../../domain/karuta/opponent';
-import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { OpponentTile } from './opponent-tile';
@@ -17,6 +18,7 @@ const SKY_HEIGHT_RATIO = 0.85;
 export function OpponentPicker() {
   const { t } = useTranslation('karuta');
   const { width, isWide, isNarrowForText } = useLayout();
+  const { margins } = useSideInsetStyles();
   const gap = isWide ? spacing.xl : spacing.xs;
   const columnWidth = (width - 2 * spacing.md - 2 * gap) / OPPONENT_IDS.length;
   const discSize = isNarrowForText ? ROW_DISC_SIZE : Math.min(MAX_DISC_SIZE, columnWidth);
@@ -34,11 +36,11 @@ export function OpponentPicker() {
       </Text>
       <View>
         <View style={StyleSheet.absoluteFill}>
-          <View style={{ height: isNarrowForText ? 0 : discSize * SKY_HEIGHT_RATIO }}>
+          <View style={{ ...margins, height: isNarrowForText ? 0 : discSize * SKY_HEIGHT_RATIO }}>
             <Waves />
           </View>
           <TatamiEdge />
-          <Tatami style={styles.mat} />
+          <TatamiFloor style={styles.mat} />
         </View>
         <View style={[styles.tiles, isNarrowForText ? styles.rows : styles.columns, { gap }]}>
           {OPPONENT_IDS.map((opponent) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Decoration } from '../../../ui/art/decoration';
-import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
 import { Header } from '../../../ui/screen/header';
 import { colors, spacing } from '../../../ui/theme';
@@ -59,10 +59,10 @@ export function CompactBoard({
         <TatamiEdge />
         {foreground}
       </View>
-      <Tatami style={styles.mat}>
+      <TatamiFloor style={styles.mat}>
         <View style={styles.panels}>{children}</View>
         <Field layout={field} />
-      </Tatami>
+      </TatamiFloor>
       <TatamiEdge />
       <View style={[styles.bottomInset, { height: insets.bottom }]} />
     </>

@@ -9,8 +9,9 @@ import {
   countOpponentCards,
   countPlayerTakes,
 } from '../../../domain/karuta/takes';
-import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
@@ -99,6 +100,7 @@ interface WideBoardProps {
 /** Moves the reading and the score into the bar, which leaves the mat to the cards. */
 export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
   const insets = useSafeAreaInsets();
+  const { margins, padding } = useSideInsetStyles();
   const { opponent } = useGameRules();
   const displayWidth = Math.min(
     MAX_DISPLAY_WIDTH,
@@ -110,7 +112,7 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
 
   return (
     <>
-      <View style={{ paddingTop: insets.top }}>
+      <View style={[margins, padding, { paddingTop: insets.top }]}>
         <Waves />
         <View style={styles.bar}>
           <View style={styles.barSide}>
@@ -131,11 +133,11 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
         </View>
       </View>
       <TatamiEdge />
-      <Tatami style={[styles.mat, { paddingBottom: insets.bottom }]}>
+      <TatamiFloor style={[styles.mat, { paddingBottom: insets.bottom }]}>
         <View style={styles.matSide}>{hasSideArt && <PlayerPile width={sideArtWidth} />}</View>
         <Field layout={field} />
         <View style={styles.matSide}>{hasSideArt && <GameCharacter height={sideArtWidth} />}</View>
-      </Tatami>
+      </TatamiFloor>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPoem } from '../../../content/poems';
 import { createRange } from '../../../domain/arrays';
 import { CHOICE_COUNT, type Question } from '../../../domain/lesson/lesson';
-import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { getAnswer } from './answer-feedback';
 import { Choice } from './choice';
@@ -33,7 +33,7 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
   );
 
   return (
-    <Tatami style={styles.mat}>
+    <TatamiFloor style={styles.mat}>
       <TatamiEdge />
       <DoubleTapGuard role="group" aria-label={t('choices')} style={[styles.grid, { gap }]}>
         {rows.map((poemNumbers, rowIndex) => (
@@ -63,7 +63,7 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
       <View style={answer && styles.hidden}>
         <TatamiEdge />
       </View>
-    </Tatami>
+    </TatamiFloor>
   );
 }
 

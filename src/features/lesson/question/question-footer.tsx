@@ -11,6 +11,7 @@ import { Button } from '../../../ui/controls/button';
 import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
@@ -60,11 +61,12 @@ export function QuestionFooter({ question, isLast, onNext }: QuestionFooterProps
   const { t } = useTranslation('lesson');
   const { isWide } = useLayout();
   const paddingBottom = useSafeAreaInsets().bottom;
+  const { margins, padding } = useSideInsetStyles();
   const answer = getAnswer(question);
   const reportButton = <ReportCardButton poemNumber={question.poemNumber} />;
 
   return (
-    <View style={[{ paddingBottom }, answer && styles.answered]}>
+    <View style={[margins, padding, { paddingBottom }, answer && styles.answered]}>
       <ContentColumn style={isWide ? styles.row : styles.column}>
         {answer && <FeedbackMessage answer={answer} />}
         {isWide && <View style={answer && styles.wideReport}>{reportButton}</View>}

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { getPoem } from '../../../content/poems';
 import { getItemAt } from '../../../domain/arrays';
 import type { LessonSession } from '../../../domain/lesson/lesson';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { ChoiceField } from './choice-field';
 import { QuestionFooter } from './question-footer';
@@ -23,6 +24,7 @@ export function QuestionView({ lesson, questionIndex, onNext }: QuestionViewProp
   const question = getItemAt(lesson.questions, questionIndex);
   const saveAnswer = useAnswer(lesson.id, questionIndex, question.poemNumber);
   const isMotionReduced = useIsMotionReduced();
+  const { margins, padding } = useSideInsetStyles();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<ComponentRef<typeof View>>(null);
   const correctChoiceRef = useRef<ComponentRef<typeof View>>(null);
@@ -43,7 +45,8 @@ export function QuestionView({ lesson, questionIndex, onNext }: QuestionViewProp
         ref={scrollViewRef}
         tabIndex={0}
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        style={margins}
+        contentContainerStyle={[styles.content, padding]}
         onLayout={revealCorrectChoice}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -5,8 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { useScreenAwake } from '../../../hooks/use-screen-awake';
 import { useLanguage } from '../../../i18n/use-language';
-import { Tatami, TatamiEdge } from '../../../ui/art/tatami';
+import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../../ui/screen/screen';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { durationsMs, spacing } from '../../../ui/theme';
@@ -31,6 +32,7 @@ interface PlayScreenProps {
 export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlayScreenProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
   const { isWide, isShort } = useLayout();
+  const { margins, padding } = useSideInsetStyles();
   const [initialPlayers] = useState(game.players);
   const profiles = useMemo(
     () => initialPlayers.map((player, playerIndex) => createPlayerProfile(player, playerIndex, t)),
@@ -54,9 +56,14 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
       contentWidth="full"
       header={<TurnHeader game={revealedGame} profiles={profiles} onPause={onPause} />}
     >
-      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        tabIndex={0}
+        style={margins}
+        contentContainerStyle={[styles.content, padding]}
+      >
         <CardAnchorProvider>
-          <Tatami style={[styles.mat, isShort && styles.shortMat, isWide && styles.wideMat]}>
+          <TatamiFloor style={[styles.mat, isShort && styles.shortMat, isWide && styles.wideMat]}>
             <CardArea
               game={game}
               revealedGame={revealedGame}
@@ -72,7 +79,7 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
                 isLarge={isLarge}
               />
             </View>
-          </Tatami>
+          </TatamiFloor>
           {!isShort && <TatamiEdge />}
           <HandGrid game={revealedGame} profiles={profiles} />
           <CardTransferLayer flip={revealedGame.lastFlip} />
