@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { ScenarioName } from '../../dev/scenarios';
+import { preventMidPhraseBreaks } from '../../src/i18n/phrase-wrapping';
 import { PREVIEW_URL } from './browser';
 import { emulateDevice, type DeviceName } from './devices';
 
@@ -40,5 +41,9 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 
 /** Ignores the screens that stay mounted under the current one. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  const phraseText = typeof text === 'string' ? preventMidPhraseBreaks(text, 'ja') : text;
+  return page
+    .getByText(text, { exact: true })
+    .or(page.getByText(phraseText, { exact: true }))
+    .filter({ visible: true });
 }

@@ -8,6 +8,7 @@ import type { SceneName } from '../../domain/home/scene';
 import type { Suggestion } from '../../domain/home/suggestion';
 import { clamp } from '../../domain/numbers';
 import { subscribeToAppState } from '../../hooks/subscribe-to-app-state';
+import { preventMidPhraseBreaks } from '../../i18n/phrase-wrapping';
 import { useLanguage } from '../../i18n/use-language';
 import { useServices } from '../../services/services';
 import { Character, CHARACTER_ASPECT_RATIO } from '../../ui/art/character';
@@ -16,7 +17,6 @@ import { SpeechBubble } from '../../ui/surfaces/speech-bubble';
 import { Text, TextSpan } from '../../ui/text/text';
 import { useTextScale } from '../../ui/text/text-scale';
 import { spacing } from '../../ui/theme';
-import { preventMidPhraseBreaks } from './phrase-wrapping';
 import { useHomeLayout } from './use-home-layout';
 
 /** In the SVG units of the scene. It keeps the ornaments on the ground visible. */

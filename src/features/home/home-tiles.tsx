@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DECORATIONS } from '../../content/images';
-import { useLanguage } from '../../i18n/use-language';
 import { Illustration } from '../../ui/art/illustration';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { panelSurface } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { artTints, radii, spacing } from '../../ui/theme';
-import { preventMidPhraseBreaks } from './phrase-wrapping';
 
 const ART_ASPECT_RATIO = 110 / 84;
 const TILE_TINTS = {
@@ -23,7 +22,6 @@ const TILE_TINTS = {
 
 function HomeTile({ name, href }: { name: keyof typeof TILE_TINTS; href: string }) {
   const { t } = useTranslation('home');
-  const language = useLanguage();
   const { isNarrowForText, isTablet } = useLayout();
   const title = t(`tiles.${name}.title`);
   const subtitle = t(`tiles.${name}.subtitle`);
@@ -43,9 +41,9 @@ function HomeTile({ name, href }: { name: keyof typeof TILE_TINTS; href: string 
         <Text variant="heading" size={isTablet ? 22 : 19}>
           {title}
         </Text>
-        <Text variant="caption" size={isTablet ? 15 : 13} color="textSecondary">
-          {preventMidPhraseBreaks(subtitle, language)}
-        </Text>
+        <PhraseText variant="caption" size={isTablet ? 15 : 13} color="textSecondary">
+          {subtitle}
+        </PhraseText>
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AnimatedView } from '../motion/animated-view';
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { colors, durationsMs, radii, spacing } from '../theme';
 import { Icon, type IconGlyph } from './icon';
 import { Spinner } from './spinner';
@@ -62,7 +62,7 @@ export function Button({
           >
             {isBusy && <Spinner color={color} label={label} />}
             {icon && !isBusy && <Icon glyph={icon} color={color} isFilled={isIconFilled} />}
-            <Text
+            <PhraseText
               variant="button"
               size={variant === 'primary' ? 18 : 16}
               color={color}
@@ -70,7 +70,7 @@ export function Button({
               style={styles.label}
             >
               {label}
-            </Text>
+            </PhraseText>
             {trailingIcon && <Icon glyph={trailingIcon} color={color} size={18} />}
           </AnimatedView>
         </>

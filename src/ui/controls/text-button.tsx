@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { MIN_TOUCH_SIZE, spacing } from '../theme';
 import { Icon, type IconGlyph } from './icon';
 import { Touchable } from './touchable';
@@ -26,14 +26,14 @@ export function TextButton({
   return (
     <Touchable label={label} onPress={() => onPress()} disabled={isDisabled} style={styles.button}>
       {icon && <Icon glyph={icon} color={color} size={isSubtle ? 15 : 18} />}
-      <Text
+      <PhraseText
         variant={isSubtle ? 'caption' : 'bodyBold'}
         color={color}
         align="center"
         style={styles.label}
       >
         {label}
-      </Text>
+      </PhraseText>
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import { Character, type RabbitPose } from '../art/character';
 import { useLayout } from '../layout/use-layout';
 import { AnimatedView } from '../motion/animated-view';
 import { useAnimation } from '../motion/use-animation';
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { colors, radii, spacing } from '../theme';
 
 const RABBIT_HEIGHT = 150;
@@ -62,13 +62,13 @@ export function SheetOverlay({ title, message, pose, onClose, children }: SheetO
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, hasRabbit && styles.contentBelowRabbit]}
         >
-          <Text role="heading" variant="title" size={22} align="center">
+          <PhraseText role="heading" variant="title" size={22} align="center">
             {title}
-          </Text>
+          </PhraseText>
           {message !== undefined && (
-            <Text color="textSecondary" align="center">
+            <PhraseText color="textSecondary" align="center">
               {message}
-            </Text>
+            </PhraseText>
           )}
           <View style={styles.actions}>{children}</View>
         </ScrollView>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Character, type RabbitPose } from '../art/character';
 import { Mist } from '../art/mist';
 import { useLayout } from '../layout/use-layout';
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { colors, radii, spacing } from '../theme';
 
 interface EmptyStateProps {
@@ -27,13 +27,13 @@ export function EmptyState({ title, message, pose = 'thinking', children }: Empt
           <Character name={`rabbit-${pose}`} height={rabbitHeight} />
         </View>
       </View>
-      <Text role="heading" variant="title" size={22} align="center">
+      <PhraseText role="heading" variant="title" size={22} align="center">
         {title}
-      </Text>
+      </PhraseText>
       {message !== undefined && (
-        <Text color="textSecondary" align="center">
+        <PhraseText color="textSecondary" align="center">
           {message}
-        </Text>
+        </PhraseText>
       )}
       {children}
     </View>

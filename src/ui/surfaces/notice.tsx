@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from '../controls/icon';
 import { Touchable } from '../controls/touchable';
 import { LockBadge } from '../indicators/lock-badge';
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { useAnnouncement } from '../text/use-announcement';
 import { colors, radii, spacing } from '../theme';
 
@@ -20,14 +20,14 @@ function NoticeText({ title, message }: NoticeTextProps) {
   return (
     <View style={styles.texts}>
       {title !== undefined && (
-        <Text variant="label" color="secondary">
+        <PhraseText variant="label" color="secondary">
           {title}
-        </Text>
+        </PhraseText>
       )}
       {message !== undefined && (
-        <Text variant="caption" size={14} color="secondary">
+        <PhraseText variant="caption" size={14} color="secondary">
           {message}
-        </Text>
+        </PhraseText>
       )}
     </View>
   );

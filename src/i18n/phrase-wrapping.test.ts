@@ -7,3 +7,7 @@ test('Japanese characters are joined except at a space and after punctuation', (
 test('English text is unchanged', () => {
   expect(preventMidPhraseBreaks('5 poems', 'en')).toBe('5 poems');
 });
+
+test('a surrogate pair stays intact', () => {
+  expect(preventMidPhraseBreaks('𠮷田', 'ja')).toBe('𠮷\u2060田');
+});
