@@ -12,16 +12,7 @@ import {
 } from './calendar-date';
 import type { DailyLog } from './study/daily-log';
 
-/** In the order of `Date.getDay`. */
-export const WEEKDAYS = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-] as const;
+const DAYS_PER_WEEK = 7;
 
 export type DayStatus = 'goalMet' | 'studied' | 'notStudied';
 
@@ -34,14 +25,20 @@ export function getMonthEnd(date: CalendarDate): CalendarDate {
   return toCalendarDate(endOfMonth(parseCalendarDate(date)));
 }
 
+/** Returns the dates from Sunday to Saturday of the week of `date`. */
+export function getWeekDates(date: CalendarDate): CalendarDate[] {
+  const sunday = addCalendarDays(date, -parseCalendarDate(date).getDay());
+  return createRange(DAYS_PER_WEEK).map((dayIndex) => addCalendarDays(sunday, dayIndex));
+}
+
 /** Returns rows from Sunday to Saturday, with null for the days of other months. */
 export function buildMonthWeeks(monthStart: CalendarDate): (CalendarDate | null)[][] {
   const firstDay = parseCalendarDate(monthStart);
   const dayCount = getDaysInMonth(firstDay);
-  const weekCount = Math.ceil((firstDay.getDay() + dayCount) / WEEKDAYS.length);
+  const weekCount = Math.ceil((firstDay.getDay() + dayCount) / DAYS_PER_WEEK);
   return createRange(weekCount).map((weekIndex) =>
-    createRange(WEEKDAYS.length).map((weekdayIndex) => {
-      const dayIndex = weekIndex * WEEKDAYS.length + weekdayIndex - firstDay.getDay();
+    createRange(DAYS_PER_WEEK).map((weekdayIndex) => {
+      const dayIndex = weekIndex * DAYS_PER_WEEK + weekdayIndex - firstDay.getDay();
       return dayIndex >= 0 && dayIndex < dayCount ? addCalendarDays(monthStart, dayIndex) : null;
     }),
   );

@@ -4,13 +4,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { parseCalendarDate, type CalendarDate } from '../../domain/calendar-date';
+import type { CalendarDate } from '../../domain/calendar-date';
+import { formatLongDate } from '../../i18n/format-date';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
-import { getMonthKey, getWeekdayKey } from './date-keys';
 import { useHomeLayout } from './use-home-layout';
 
 /** The name scales with the scene, so that it ends before the branch. */
@@ -21,11 +21,11 @@ const APP_NAME_STYLES = {
 const MAX_APP_NAME_SCALE = 1.3;
 
 export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarDate }) {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation();
   const { isWide } = useLayout();
   const { sceneFormat, sceneScale } = useHomeLayout();
-  const { size, letterSpacing } = APP_NAME_STYLES[useLanguage()];
-  const date = parseCalendarDate(today);
+  const language = useLanguage();
+  const { size, letterSpacing } = APP_NAME_STYLES[language];
 
   return (
     <View style={[styles.header, isWide && styles.wideHeader]}>
@@ -37,7 +37,7 @@ export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarD
           maxScale={1}
           style={{ letterSpacing }}
         >
-          {t('common:appName')}
+          {t('appName')}
         </Text>
         <Text
           variant="label"
@@ -45,18 +45,12 @@ export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarD
           color="textSecondary"
           style={{ maxWidth: sceneFormat.branchLeft * sceneScale - spacing.lg }}
         >
-          {t('date', {
-            weekday: t(`weekdays.${getWeekdayKey(today)}`),
-            shortWeekday: t(`shortWeekdays.${getWeekdayKey(today)}`),
-            monthName: t(`months.${getMonthKey(today)}`),
-            month: date.getMonth() + 1,
-            day: date.getDate(),
-          })}
+          {formatLongDate(today, language)}
         </Text>
       </View>
       {!isWide && (
         <IconButton
-          label={t('common:tabs.settings')}
+          label={t('tabs.settings')}
           icon={GearSixIcon}
           variant="surface"
           onPress={() => router.navigate('/settings')}

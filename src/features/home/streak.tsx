@@ -2,16 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DailyLog } from '../../domain/study/daily-log';
+import { formatWeekday } from '../../i18n/format-date';
+import { useLanguage } from '../../i18n/use-language';
 import { PlumBlossom } from '../../ui/art/plum-blossom';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { useTextScale } from '../../ui/text/text-scale';
 import { colors, spacing, textScaleLimits } from '../../ui/theme';
-import { getWeekdayKey } from './date-keys';
 
 /** The window width at which the blossom fits beside the goal, at text scale 1. */
 const MIN_BLOSSOM_WINDOW_WIDTH = 370;
+const WEEKDAY_LABEL_LENGTH = 2;
 
 function StreakBlossom({ isFilled, size }: { isFilled: boolean; size: number }) {
   return (
@@ -58,20 +60,24 @@ interface WeeklyStreakProps {
 
 export function WeeklyStreak({ dayCount, recentLogs }: WeeklyStreakProps) {
   const { t } = useTranslation('home');
+  const language = useLanguage();
   return (
     <View style={styles.weekly}>
       <StreakCount dayCount={dayCount} isInline />
       <View style={styles.days}>
         {recentLogs.map(({ date, goalMet }, index) => {
           const isToday = index === recentLogs.length - 1;
-          const weekdayKey = getWeekdayKey(date);
+          const weekdayLabel = formatWeekday(date, language, 'short').slice(
+            0,
+            WEEKDAY_LABEL_LENGTH,
+          );
           return (
             <View
               key={date}
               accessible
               role="img"
               aria-label={t(goalMet ? 'streak.dayMet' : 'streak.dayUnmet', {
-                dayName: isToday ? t('streak.today') : t(`weekdays.${weekdayKey}`),
+                dayName: isToday ? t('streak.today') : formatWeekday(date, language, 'long'),
               })}
               style={styles.day}
             >
@@ -82,7 +88,7 @@ export function WeeklyStreak({ dayCount, recentLogs }: WeeklyStreakProps) {
                 maxScale={textScaleLimits.regular}
                 color={isToday ? 'text' : 'textSecondary'}
               >
-                {isToday ? t('streak.today') : t(`shortWeekdays.${weekdayKey}`)}
+                {isToday ? t('streak.today') : weekdayLabel}
               </Text>
             </View>
           );

@@ -11,6 +11,7 @@ import { getMonthStart } from '../../domain/progress-calendar';
 import { useStreakDayCount } from '../../hooks/use-daily-log';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useToday } from '../../hooks/use-today';
+import { formatShortMonth } from '../../i18n/format-date';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Panel } from '../../ui/surfaces/panel';
@@ -64,7 +65,7 @@ export function CalendarPanel() {
     useCallback((database: Database) => readMonthSummary(database, monthStart), [monthStart]),
   );
   const firstDay = parseCalendarDate(monthStart);
-  const monthName = firstDay.toLocaleDateString(language, { month: 'short' });
+  const monthName = formatShortMonth(monthStart, language);
 
   return (
     <Panel style={styles.panel}>

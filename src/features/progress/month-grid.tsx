@@ -1,16 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/calendar-date';
-import { buildMonthWeeks, getDayStatus, WEEKDAYS } from '../../domain/progress-calendar';
+import { buildMonthWeeks, getDayStatus, getWeekDates } from '../../domain/progress-calendar';
 import type { DailyLog } from '../../domain/study/daily-log';
+import { formatWeekday } from '../../i18n/format-date';
+import { useLanguage } from '../../i18n/use-language';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Text } from '../../ui/text/text';
 import { spacing, type ColorName } from '../../ui/theme';
 import { CalendarDay } from './calendar-day';
 import { useGridMetrics } from './use-grid-metrics';
 
-const WEEKEND_COLORS: Record<string, ColorName> = { sunday: 'primary', saturday: 'secondary' };
+/** Indexed by `Date.getDay`. */
+const WEEKEND_COLORS: Record<number, ColorName> = { 0: 'primary', 6: 'secondary' };
 
 interface MonthGridProps {
   monthStart: CalendarDate;
@@ -20,22 +22,22 @@ interface MonthGridProps {
 }
 
 export function MonthGrid({ monthStart, monthName, today, logs }: MonthGridProps) {
-  const { t } = useTranslation('progress');
+  const language = useLanguage();
   const { isWide } = useLayout();
   const { fontSize, maxTextScale } = useGridMetrics();
 
   return (
     <View style={isWide && styles.wideGrid}>
       <View aria-hidden style={styles.row}>
-        {WEEKDAYS.map((weekday) => (
-          <View key={weekday} style={styles.cell}>
+        {getWeekDates(monthStart).map((date, weekdayIndex) => (
+          <View key={weekdayIndex} style={styles.cell}>
             <Text
               variant="micro"
               size={fontSize}
               maxScale={maxTextScale}
-              color={WEEKEND_COLORS[weekday] ?? 'textSecondary'}
+              color={WEEKEND_COLORS[weekdayIndex] ?? 'textSecondary'}
             >
-              {t(`calendar.weekdays.${weekday}`)}
+              {formatWeekday(date, language, 'short')}
             </Text>
           </View>
         ))}

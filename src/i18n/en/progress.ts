@@ -36,14 +36,5 @@ export const progress = {
     today: 'Today',
     statuses: { goalMet: 'Goal met', studied: 'Studied' },
     hint: 'No study days this month. A blossom marks each day you meet your goal.',
-    weekdays: {
-      sunday: 'Sun',
-      monday: 'Mon',
-      tuesday: 'Tue',
-      wednesday: 'Wed',
-      thursday: 'Thu',
-      friday: 'Fri',
-      saturday: 'Sat',
-    },
   },
 } as const;

@@ -2,31 +2,6 @@ import type { home as english } from '../en/home';
 import type { Japanese } from '../japanese';
 
 export const home: Japanese<typeof english> = {
-  date: '{{monthName}}　{{month}}月{{day}}日（{{shortWeekday}}）',
-  months: {
-    jan: '睦月',
-    feb: '如月',
-    mar: '弥生',
-    apr: '卯月',
-    may: '皐月',
-    jun: '水無月',
-    jul: '文月',
-    aug: '葉月',
-    sep: '長月',
-    oct: '神無月',
-    nov: '霜月',
-    dec: '師走',
-  },
-  weekdays: {
-    sun: '日曜日',
-    mon: '月曜日',
-    tue: '火曜日',
-    wed: '水曜日',
-    thu: '木曜日',
-    fri: '金曜日',
-    sat: '土曜日',
-  },
-  shortWeekdays: { sun: '日', mon: '月', tue: '火', wed: '水', thu: '木', fri: '金', sat: '土' },
   newYearDecoration: 'お正月のかざり',
   greetings: {
     welcome: 'ようこそ！',

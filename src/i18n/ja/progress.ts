@@ -34,14 +34,5 @@ export const progress: Japanese<typeof english> = {
     today: 'きょう',
     statuses: { goalMet: '目標達成', studied: '学習した日' },
     hint: 'この月のきろくは ありません。\n目標を達成した日に、梅がさきます。',
-    weekdays: {
-      sunday: '日',
-      monday: '月',
-      tuesday: '火',
-      wednesday: '水',
-      thursday: '木',
-      friday: '金',
-      saturday: '土',
-    },
   },
 };
