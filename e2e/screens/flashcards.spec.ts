@@ -26,7 +26,7 @@ testScreenStates([
   {
     name: 'flashcards-pause',
     path,
-    async prepare(page, { common, flashcards: { setup, play } }) {
+    async prepare(page, { common, flashcards: { setup } }) {
       await getButton(page, setup.start).click();
       await getButton(page, common.pause).click();
     },
@@ -34,7 +34,7 @@ testScreenStates([
   {
     name: 'flashcards-quit',
     path,
-    async prepare(page, { common, flashcards: { setup, play, pause } }) {
+    async prepare(page, { common, flashcards: { setup, pause } }) {
       await getButton(page, setup.start).click();
       await getButton(page, common.pause).click();
       await getButton(page, pause.quit).click();

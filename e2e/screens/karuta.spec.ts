@@ -96,7 +96,7 @@ testScreenStates([
   {
     name: 'pause',
     path: MATCH_PATH,
-    async prepare(page, { common, karuta }) {
+    async prepare(page, { common }) {
       await reachReading(page, 1);
       await getButton(page, common.pause).click();
     },

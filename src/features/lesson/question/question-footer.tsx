@@ -28,6 +28,7 @@ function FeedbackMessage({ answer }: { answer: Answer }) {
   useAnnouncement(`${title} ${message}`);
 
   const isCorrect = answer.selectedPoem === answer.poem;
+  // The footer does not scroll, so on a short screen its text must leave room for the choices.
   const maxScale = isShort ? textScaleLimits.regular : undefined;
   return (
     <View style={[styles.feedback, isWide && styles.wideFeedback]}>
