@@ -15,9 +15,9 @@ export function DoubleTapGuard({
 }: ViewProps & { stepIndex?: number; timeoutMs?: number }) {
   const [enabledStepIndex, setEnabledStepIndex] = useState<number | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setEnabledStepIndex(stepIndex), DOUBLE_TAP_TIMEOUT_MS);
+    const timer = setTimeout(() => setEnabledStepIndex(stepIndex), timeoutMs);
     return () => clearTimeout(timer);
-  }, [stepIndex]);
+  }, [stepIndex, timeoutMs]);
 
   return (
     <View

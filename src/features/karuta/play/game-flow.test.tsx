@@ -15,6 +15,7 @@ import {
 import { advanceTime, pressControl, renderApp } from '../../../../test/render-app';
 import { dumpDatabase } from '../../../../test/write-failures';
 import { readKarutaResult } from '../../../db/karuta-results';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../ui/controls/double-tap-guard';
 
 const SHORT_DRILL_URL = `${DRILL_URL}&poemNumbers=17,18`;
 
@@ -125,6 +126,7 @@ describe('the results', () => {
   test('of a slower second game name the best record', async () => {
     const app = await renderApp({ url: SHORT_DRILL_URL });
     await takeCards(app, 2, 1000);
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
     await pressControl('Play again');
     await takeCards(app, 2, 2000);
 
@@ -146,6 +148,7 @@ describe('the results', () => {
 
   test('offer a drill of the 8 hardest cards', async () => {
     await renderApp({ url: '/karuta/results?resultId=1', scenarios: ['karutaResults'] });
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
     await pressControl('Drill the 8 hardest cards');
 
     expect(screen.getByText('/ 8')).toBeOnTheScreen();
