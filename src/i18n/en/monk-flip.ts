@@ -58,7 +58,7 @@ export const monkFlip = {
       specialMonk: 'Semimaru! Everyone’s cards go to the pile.',
     },
     extraFlip: '{{sentence}} Flip again!',
-    cardAnnouncement: '{{author}}, {{cardKind}}.',
+    cardAnnouncement: '{{cardName}}.',
   },
   pause: { leave: 'Save and leave' },
   ranking: {

@@ -54,7 +54,7 @@ export const monkFlip: Japanese<typeof english> = {
       specialMonk: '全員の札が 場に出た！',
     },
     extraFlip: '{{sentence}}\nもう1枚 めくれます！',
-    cardAnnouncement: '{{author}}、{{cardKind}}。',
+    cardAnnouncement: '{{cardName}}。',
   },
   pause: { leave: 'つづきは あとで' },
   ranking: {

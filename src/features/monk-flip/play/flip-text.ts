@@ -35,6 +35,9 @@ export function createFlipAnnouncement(
   const { lastFlip } = game;
   if (!lastFlip) return describeTurn(game, profiles, t);
   const author = getSpokenAuthorName(getPoem(lastFlip.poemNumber), language);
+  const cardKind = t(`cardKinds.${lastFlip.cardKind}`);
+  // The English sentence about the effect already names `cardKind`.
+  const cardName = language === 'ja' ? `${author}、${cardKind}` : author;
   return [
     `${getItemAt(profiles, lastFlip.playerIndex).name}:`,
     t('play.cardAnnouncement', { author, cardKind: t(`cardKinds.${lastFlip.cardKind}`) }),
