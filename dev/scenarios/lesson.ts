@@ -9,7 +9,7 @@ import { createProgress } from '../sample-records';
 import type { Scenario } from './scenario';
 
 /** The id of the first lesson in a database. */
-export const SAMPLE_LESSON_ID = 1;
+const SAMPLE_LESSON_ID = 1;
 
 /** The taking cards of poems 1 and 15 differ first in their seventh kana. */
 const DISTRACTOR_NUMBERS = [9, 15, 12];

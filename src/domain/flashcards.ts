@@ -46,7 +46,7 @@ export function getCurrentPoemNumber(run: FlashcardRun): number {
   return getItemAt(run.poemNumbers, getCardIndex(run));
 }
 
-export function calculateTotalTimeMs(run: FlashcardRun): number {
+function calculateTotalTimeMs(run: FlashcardRun): number {
   return run.answers.reduce((totalMs, answer) => totalMs + answer.responseTimeMs, 0);
 }
 

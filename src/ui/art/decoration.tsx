@@ -5,7 +5,7 @@ import type { StyleProp } from 'react-native';
 import { DECORATIONS } from '../../content/images';
 import { Illustration } from './illustration';
 
-export type DecorationName = keyof typeof DECORATIONS;
+type DecorationName = keyof typeof DECORATIONS;
 
 interface DecorationProps {
   name: DecorationName;

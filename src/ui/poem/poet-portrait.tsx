@@ -6,7 +6,7 @@ import { getPortraitImage } from '../../content/images';
 import type { Poem } from '../../domain/poem';
 import { Illustration } from '../art/illustration';
 
-export const PORTRAIT_ASPECT_RATIO = 240 / 200;
+const PORTRAIT_ASPECT_RATIO = 240 / 200;
 
 interface PoetPortraitProps {
   poem: Poem;

@@ -21,7 +21,7 @@ const VARIANTS = {
   micro: { font: 'gothic', size: 12, lineHeightRatio: 1.4 },
 } as const;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
