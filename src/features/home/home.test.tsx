@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { ScenarioName } from '../../../dev/scenarios';
 import { setAppState } from '../../../test/app-state';
-import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
+import { advanceTime, renderApp } from '../../../test/render-app';
 import { UNFOLDED_WINDOW } from '../../../test/window';
 
 test.each<[ScenarioName[], string, string]>([
@@ -20,7 +20,8 @@ test.each<[ScenarioName[], string, string]>([
 ])('with the scenarios %j, "%s" opens %s', async (scenarios, label, expectedRoute) => {
   await renderApp({ scenarios });
   const navigate = jest.spyOn(router, 'navigate');
-  await pressControl(label);
+  // On iOS the Library tab is a button too, and it follows the tile.
+  await fireEvent.press(screen.getAllByRole('button', { name: label })[0]);
   expect(navigate).toHaveBeenLastCalledWith(expectedRoute);
   expect(screen.queryByText('This page was not found')).not.toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function createFlipAnnouncement(
   const cardName = language === 'ja' ? `${author}、${cardKind}` : author;
   return [
     `${getItemAt(profiles, lastFlip.playerIndex).name}:`,
-    t('play.cardAnnouncement', { author, cardKind: t(`cardKinds.${lastFlip.cardKind}`) }),
+    t('play.cardAnnouncement', { cardName }),
     describeEffect(lastFlip, t).sentence,
     describeTurn(game, profiles, t),
   ].join(' ');
