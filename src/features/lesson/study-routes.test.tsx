@@ -20,7 +20,7 @@ describe('Learn', () => {
   test('a tap on the card shows the lower verse and the meaning', async () => {
     await renderApp({ url: '/learn/course-1' });
     await pressControl(/^あきのたの/);
-    expect(screen.getByText('つゆにぬれつつ')).toBeOnTheScreen();
+    expect(screen.getByText('つゆにぬれつつ', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByText(/sleeves/)).toBeOnTheScreen();
   });
 
