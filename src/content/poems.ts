@@ -1,11 +1,9 @@
-import { z } from 'zod';
-
 import poemsJson from '../../assets/poems/poems.json';
 import prefaceJson from '../../assets/poems/preface.json';
-import { POEM_COUNT, PREFACE_POEM_NUMBER, poemSchema, poemTextSchema } from '../domain/poem';
+import { parsePoems, poemTextSchema, PREFACE_POEM_NUMBER } from '../domain/poem';
 import type { Poem, PoemText } from '../domain/poem';
 
-export const POEMS: readonly Poem[] = z.array(poemSchema).length(POEM_COUNT).parse(poemsJson);
+export const POEMS: readonly Poem[] = parsePoems(poemsJson);
 export const PREFACE_POEM = poemTextSchema.parse(prefaceJson);
 
 export function getPoem(poemNumber: number): Poem {

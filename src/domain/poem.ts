@@ -66,3 +66,8 @@ export type Poem = z.infer<typeof poemSchema>;
 export type Season = (typeof SEASONS)[number];
 export type Theme = (typeof THEMES)[number];
 export type ColorGroup = (typeof COLOR_GROUPS)[number];
+
+export function parsePoems(json: unknown): Poem[] {
+  // Compiling the schema takes longer than interpreting it for this one use.
+  return z.array(poemSchema).length(POEM_COUNT).parse(json, { jitless: true });
+}
