@@ -44,7 +44,7 @@ export const poemTextSchema = z.object({
   audioLower: z.string(),
 });
 
-export const poemSchema = poemTextSchema.extend({
+const poemSchema = poemTextSchema.extend({
   number: poemNumberSchema,
   variants: z.array(variantSchema),
   authorAliases: z.array(authorAliasSchema),

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { createContext, use, useLayoutEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,7 +43,7 @@ export function Screen({
 
   // iOS takes the style from the top screen of the native stack, and ignores `StatusBar`.
   const statusBarStyle = tone === 'washi' ? 'dark' : 'light';
-  useLayoutEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
+  useEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
 
   const safeAreaPadding = {
     paddingLeft: coveredEdge === 'left' ? 0 : insets.left,
