@@ -31,7 +31,7 @@ export function FeedbackScreen() {
   const { t } = useTranslation('feedback');
   const { isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { poemNumber } = useLocalSearchParams();
+  const { poemNumber, hidesPoem } = useLocalSearchParams();
   const { draft, availableKinds, reportedPoem, setKind, setTopics, setText } = useFeedbackDraft(
     findPoemByParameter(poemNumber),
   );
@@ -90,7 +90,7 @@ export function FeedbackScreen() {
                   selectedValue={draft.kind}
                   onSelect={setKind}
                 />
-                {reportedPoem && <CardPreview poem={reportedPoem} />}
+                {reportedPoem && !hidesPoem && <CardPreview poem={reportedPoem} />}
                 {draft.kind === 'cardError' ? (
                   <TopicPicker topics={draft.topics} onChange={setTopics} />
                 ) : (

@@ -15,7 +15,7 @@ test.each<[ScenarioName[], string, string]>([
   [['firstCourseSeen'], 'Learn', '/courses'],
   [['firstCourseSeen', 'unlocked'], 'Learn', '/learn/course-2'],
   [[], 'Karuta', '/karuta'],
-  [[], 'Group play', '/group'],
+  [[], 'Group Play', '/group'],
   [[], 'Library', '/library'],
 ])('with the scenarios %j, "%s" opens %s', async (scenarios, label, expectedRoute) => {
   await renderApp({ scenarios });

@@ -48,7 +48,7 @@ export const home = {
   tiles: {
     learn: { title: 'Learn', subtitle: 'Five poems at a time' },
     karuta: { title: 'Karuta', subtitle: 'Solo, match and drill' },
-    group: { title: 'Group play', subtitle: 'Monk-flip and reciter' },
+    group: { title: 'Group Play', subtitle: 'Monk-Flip and reciter' },
     library: { title: 'Library', subtitle: 'All 100 poems' },
   },
 } as const;

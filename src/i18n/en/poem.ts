@@ -46,7 +46,7 @@ export const poem = {
   },
   titles: {
     memorized10: 'Budding poet',
-    memorized25: 'Verse reader',
+    memorized25: 'Verse maker',
     memorized50: 'Poet',
     memorized75: 'Poetry master',
     memorized100: 'Poetry sage',

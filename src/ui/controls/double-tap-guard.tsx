@@ -4,25 +4,25 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 export const DOUBLE_TAP_TIMEOUT_MS = 350;
 
 /**
- * Ignores touches briefly after it mounts and after `stepIndex` changes, so that the second tap
+ * Ignores touches briefly after it mounts and after `resetKey` changes, so that the second tap
  * of a double tap cannot press a control that the first tap brought up.
  */
 export function DoubleTapGuard({
-  stepIndex = 0,
+  resetKey = '',
   timeoutMs = DOUBLE_TAP_TIMEOUT_MS,
   style,
   ...viewProps
-}: ViewProps & { stepIndex?: number; timeoutMs?: number }) {
-  const [enabledStepIndex, setEnabledStepIndex] = useState<number | null>(null);
+}: ViewProps & { resetKey?: string; timeoutMs?: number }) {
+  const [enabledKey, setEnabledKey] = useState<string | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setEnabledStepIndex(stepIndex), timeoutMs);
+    const timer = setTimeout(() => setEnabledKey(resetKey), timeoutMs);
     return () => clearTimeout(timer);
-  }, [stepIndex, timeoutMs]);
+  }, [resetKey, timeoutMs]);
 
   return (
     <View
       collapsable={false}
-      style={[style, enabledStepIndex !== stepIndex && styles.disabled]}
+      style={[style, enabledKey !== resetKey && styles.disabled]}
       {...viewProps}
     />
   );

@@ -16,22 +16,28 @@ interface FeedbackLinkProps {
 }
 
 /** With a `poemNumber` the form starts as a card error; the user can change it to any kind. */
-function openFeedbackForm(poemNumber: number | null): void {
-  router.navigate(poemNumber === null ? '/feedback' : `/feedback?poemNumber=${poemNumber}`);
+function openFeedbackForm(poemNumber: number | null, hidesPoem = false): void {
+  const query = `poemNumber=${poemNumber}${hidesPoem ? '&hidesPoem=true' : ''}`;
+  router.navigate(poemNumber === null ? '/feedback' : `/feedback?${query}`);
+}
+
+interface ReportCardButtonProps {
+  poemNumber: number;
+  /** Omits the form's preview of the poem, which would reveal the answer to a question. */
+  hidesPoem?: boolean;
 }
 
 export const ReportCardButton = memo(function ReportCardButton({
   poemNumber,
-}: {
-  poemNumber: number;
-}) {
+  hidesPoem,
+}: ReportCardButtonProps) {
   const { t } = useTranslation();
   return (
     <TextButton
       variant="subtle"
       icon={FlagIcon}
       label={t('reportCardError')}
-      onPress={() => openFeedbackForm(poemNumber)}
+      onPress={() => openFeedbackForm(poemNumber, hidesPoem)}
     />
   );
 });

@@ -104,7 +104,7 @@ export function LearnSteps({ poemNumbers, onStartLesson }: LearnStepsProps) {
             ) : (
               <IconButton {...audio.buttonProps} variant="outlined" size={54} isIconFilled />
             )}
-            <DoubleTapGuard stepIndex={2 * cardIndex + Number(isFlipped)} style={styles.mainAction}>
+            <DoubleTapGuard resetKey={`${cardIndex}-${verse}`} style={styles.mainAction}>
               <Button {...getMainAction()} />
             </DoubleTapGuard>
           </View>

@@ -64,7 +64,7 @@ export function QuestionFooter({ question, isLast, onNext }: QuestionFooterProps
   const paddingBottom = useSafeAreaInsets().bottom;
   const { margins, padding } = useSideInsetStyles();
   const answer = getAnswer(question);
-  const reportButton = <ReportCardButton poemNumber={question.poemNumber} />;
+  const reportButton = <ReportCardButton poemNumber={question.poemNumber} hidesPoem={!answer} />;
 
   return (
     <View style={[margins, padding, { paddingBottom }, answer && styles.answered]}>
