@@ -4,7 +4,7 @@ import { LANGUAGES } from '../../src/domain/language';
 import { enMessages } from '../../src/i18n/en';
 import { jaMessages } from '../../src/i18n/ja';
 import { openApp, type OpenAppOptions } from './app';
-import { DEVICES, type DeviceName } from './devices';
+import { DEVICES, emulateDevice, type DeviceName } from './devices';
 import { findClippedText, findSeriousAxeViolations } from './layout-checks';
 import { expect, test } from './test';
 
