@@ -15,6 +15,9 @@ export const deviceScenarios = {
   failedWrite: ({ services }) => services.databaseFile.failWrite(),
   corruptDatabase: ({ services }) =>
     services.databaseFile.replaceBytes(new Uint8Array(4096).fill(0xff)),
+  unavailableDatabase({ services }) {
+    services.databaseFile.open = () => Promise.reject(new Error('database or disk is full'));
+  },
   newerSchema({ database }) {
     database.run(
       sql`insert into __drizzle_migrations (hash, created_at) values ('', ${NEWER_MIGRATION_TIMESTAMP})`,

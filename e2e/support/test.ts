@@ -3,8 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 export { expect };
 
 /** Every test fails on a console error, an uncaught exception or a request to another origin. */
-export const test = baseTest.extend({
-  page: async ({ page, baseURL }, runTest) => {
+export const test = baseTest.extend<{ expectedErrorText: string | null }>({
+  expectedErrorText: [null, { option: true }],
+  page: async ({ page, baseURL, expectedErrorText }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.message));
     page.on('console', (message) => {
@@ -15,6 +16,8 @@ export const test = baseTest.extend({
       if (url.protocol !== 'data:' && url.origin !== baseURL) errors.push(`Request to ${url}`);
     });
     await runTest(page);
-    expect(errors).toEqual([]);
+    expect(
+      errors.filter((error) => !(expectedErrorText && error.includes(expectedErrorText))),
+    ).toEqual([]);
   },
 });
