@@ -1,5 +1,6 @@
 import { PRESET_CARD_SETS } from '../content/card-sets';
 import { buildCustomCardSet } from './card-sets';
+import { OPPONENT_IDS } from './karuta/opponent';
 import {
   isCourseLocked,
   isNewReciterSessionLocked,
@@ -40,7 +41,7 @@ test('a custom course of only locked poems is locked', () => {
 });
 
 test('only the master opponent needs the purchase', () => {
-  expect(['fawn', 'cat', 'master'].filter((id) => isOpponentLocked(id, false))).toEqual(['master']);
+  expect(OPPONENT_IDS.filter((id) => isOpponentLocked(id, false))).toEqual(['master']);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendar-date';
 import type { CardSet, CardSetActivity } from './card-sets';
+import type { OpponentId } from './karuta/opponent';
 
 export const FREE_POEM_COUNT = 20;
 
@@ -34,7 +35,7 @@ export function isCourseLocked(course: CardSet, isUnlocked: boolean): boolean {
   return course.poemNumbers.length > 0 && removeLockedPoems(course.poemNumbers, false).length === 0;
 }
 
-export function isOpponentLocked(opponentId: string, isUnlocked: boolean): boolean {
+export function isOpponentLocked(opponentId: OpponentId, isUnlocked: boolean): boolean {
   return !isUnlocked && opponentId === 'master';
 }
 

@@ -1,6 +1,6 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Icon } from '../controls/icon';
 import { AnimatedView } from '../motion/animated-view';
@@ -15,7 +15,7 @@ const STROKE_COLOR = colors.onPrimary;
 
 /** Draws the circle clockwise, one quarter at a time. */
 const DRAW_CIRCLE: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: {
       borderLeftColor: TRANSPARENT_COLOR,
       borderTopColor: TRANSPARENT_COLOR,
@@ -36,12 +36,13 @@ const DRAW_CIRCLE: CSSAnimationProperties = {
       borderTopColor: STROKE_COLOR,
       borderRightColor: STROKE_COLOR,
     },
-  },
+  }),
   animationDuration: durationsMs.mark,
 };
 
 interface AnswerMarkProps {
-  isCorrect: boolean;
+  /** Null points the parent out without a verdict, so it has no symbol. */
+  isCorrect: boolean | null;
   label: string;
   /** Use `start` or `end` for a card at the edge of the screen that is narrower than `label`. */
   align?: 'start' | 'center' | 'end';
@@ -49,17 +50,15 @@ interface AnswerMarkProps {
 
 /** Outlines its parent, a card or a choice, with a vermilion ○ or an indigo × and a word. */
 export function AnswerMark({ isCorrect, label, align = 'center' }: AnswerMarkProps) {
-  const color = isCorrect ? colors.primary : colors.secondary;
+  const verdictColor = isCorrect ? colors.primary : colors.secondary;
+  const color = isCorrect === null ? colors.accentText : verdictColor;
   const drawCircle = useAnimation(DRAW_CIRCLE);
   return (
     <View style={[styles.outline, { borderColor: color }]}>
       <View style={[styles.labelRow, styles[align]]}>
         <View style={[styles.label, { backgroundColor: color }]}>
-          {isCorrect ? (
-            <AnimatedView style={[styles.circle, drawCircle]} />
-          ) : (
-            <Icon glyph={XIcon} color="onSecondary" size={14} />
-          )}
+          {isCorrect && <AnimatedView style={[styles.circle, drawCircle]} />}
+          {isCorrect === false && <Icon glyph={XIcon} color="onSecondary" size={14} />}
           <Text variant="label" color="onPrimary" maxScale={textScaleLimits.tight}>
             {label}
           </Text>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { createRange, getItemAt } from '../../domain/arrays';
 import { AnimatedView } from '../motion/animated-view';
@@ -10,7 +10,10 @@ import { colors, radii } from '../theme';
 const BAR_HEIGHTS = [10, 20, 28, 14, 22];
 const BAR_DELAY_MS = 110;
 const PULSE: CSSAnimationProperties = {
-  animationName: { from: { transform: [{ scaleY: 1 }] }, to: { transform: [{ scaleY: 0.4 }] } },
+  animationName: css.keyframes({
+    from: { transform: [{ scaleY: 1 }] },
+    to: { transform: [{ scaleY: 0.4 }] },
+  }),
   animationDuration: 420,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',

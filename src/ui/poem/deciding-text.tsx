@@ -13,6 +13,7 @@ interface DecidingTextProps {
   rest?: string;
   /** The size before text scaling. */
   fontSize?: number;
+  maxScale?: number;
   /** What a screen reader says, in kana. Omit it inside an accessible parent. */
   reading?: string;
 }
@@ -22,12 +23,19 @@ export const DecidingText = memo(function DecidingText({
   deciding,
   rest = '',
   fontSize,
+  maxScale,
   reading,
 }: DecidingTextProps) {
   const phrases = rest === '' ? [] : rest.split(' ');
   return (
     <View {...(reading !== undefined && getReadingAccessibilityProps(reading))} style={styles.line}>
-      <Text variant="heading" color="primary" size={fontSize} style={styles.box}>
+      <Text
+        variant="heading"
+        color="primary"
+        size={fontSize}
+        maxScale={maxScale}
+        style={styles.box}
+      >
         {deciding}
       </Text>
       {phrases.map((phrase, index) => (
@@ -35,6 +43,7 @@ export const DecidingText = memo(function DecidingText({
           key={index}
           variant="heading"
           size={fontSize}
+          maxScale={maxScale}
           style={[styles.phrase, index < phrases.length - 1 && styles.spaced]}
         >
           {phrase}

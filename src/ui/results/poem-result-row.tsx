@@ -39,7 +39,7 @@ export function PoemResultRow({
 
   return (
     <Touchable
-      label={`${getModernReading(poem, 'upper')}, ${outcomeLabel}`}
+      label={`${isEnglish ? romanization : getModernReading(poem, 'upper')}, ${outcomeLabel}`}
       onPress={() => openPoemDetail(poem.number)}
       style={styles.row}
     >

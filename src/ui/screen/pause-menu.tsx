@@ -35,7 +35,7 @@ export function PauseMenu({
   children,
 }: PauseMenuProps) {
   const { isShort, isNarrowForText } = useLayout();
-  const mayScroll = isShort || isNarrowForText;
+  const showsButtonsFirst = isShort || isNarrowForText;
   const rows = (
     <ListPanel>
       {children}
@@ -44,10 +44,10 @@ export function PauseMenu({
   );
   return (
     <>
-      {!mayScroll && rows}
+      {!showsButtonsFirst && rows}
       <Button label={resumeLabel} icon={PlayIcon} isIconFilled onPress={onResume} />
       <Button variant="secondary" label={quitLabel} onPress={onQuit} />
-      {mayScroll && rows}
+      {showsButtonsFirst && rows}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Character, type RabbitPose } from '../art/character';
@@ -13,10 +13,10 @@ import { colors, radii, spacing } from '../theme';
 const RABBIT_HEIGHT = 150;
 const RABBIT_OVERHANG = 66;
 const SLIDE_UP: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: { transform: [{ translateY: 80 }] },
     to: { transform: [{ translateY: 0 }] },
-  },
+  }),
   animationDuration: 200,
   animationTimingFunction: 'ease-out',
 };

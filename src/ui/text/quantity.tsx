@@ -8,6 +8,8 @@ interface QuantityProps {
   prefix?: string;
   unit?: string;
   size?: number;
+  /** Limits the text scale of the numeral. */
+  maxScale?: number;
   color?: ColorName;
   unitColor?: ColorName;
   /** Pass false inside an accessible parent, or TalkBack stops on both. */
@@ -20,6 +22,7 @@ export function Quantity({
   prefix,
   unit,
   size = 26,
+  maxScale = textScaleLimits.regular,
   color = 'text',
   unitColor = color,
   accessible = true,
@@ -31,7 +34,7 @@ export function Quantity({
           {prefix}
         </Text>
       )}
-      <Text variant="score" size={size} color={color} maxScale={textScaleLimits.regular}>
+      <Text variant="score" size={size} color={color} maxScale={maxScale}>
         {value}
       </Text>
       {!!unit && (
