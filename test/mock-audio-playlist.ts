@@ -72,6 +72,13 @@ export class MockAudioPlaylist {
     this.setWantsToPlay(false);
   }
 
+  skipTo(trackIndex: number) {
+    this.assertNotReleased();
+    this.trackIndex = trackIndex;
+    this.timeMs = 0;
+    this.emitStatus();
+  }
+
   release() {
     this.assertNotReleased();
     this.isReleased = true;

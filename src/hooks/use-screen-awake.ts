@@ -5,3 +5,9 @@ export function useScreenAwake(): void {
   // Deactivation rejects when Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 }
+
+/** Applies `useScreenAwake` under a condition. */
+export function ScreenAwake(): null {
+  useScreenAwake();
+  return null;
+}

@@ -106,6 +106,22 @@ describe.each(['ios', 'android', 'web'] as const)('on %s', (platform) => {
     expect([playback.getStatus(), playlist.wantsToPlay]).toEqual([status, isAudible]);
   });
 
+  test.each([
+    [30_000, 0],
+    [300, 1],
+  ])('after a call of %d ms during a verse, continues with clip %d', (callMs, expectedIndex) => {
+    const { playlist, playback } = startPlayback(
+      [CLIP_5000_MS, { kind: 'upper', poemNumber: 17 }],
+      { allowsNativeResume: true },
+    );
+    jest.advanceTimersByTime(6000);
+    playlist.beginCall();
+    jest.advanceTimersByTime(callMs);
+    playlist.endCall();
+    jest.advanceTimersByTime(1000);
+    expect(playback.getPosition().clipIndex).toBe(expectedIndex);
+  });
+
   test('reads the position in 700 clips after timers and events were lost', () => {
     const { playlist, playback } = startPlayback(Array(700).fill(CLIP_5000_MS));
     advanceWithScreenOff(playlist, 601_500);

@@ -11,6 +11,8 @@ import type { PlaybackState } from './playback-state';
 
 /** Short enough to read the position at least twice during the shortest clip, of 300 ms. */
 const POLL_INTERVAL_MS = 100;
+/** A shorter pause may be only the transition between two tracks. */
+const MIN_IDLE_DURATION_MS = 1000;
 
 /** `destroy` only unregisters the playlist; `release` frees its native player. */
 export function releasePlaylist(playlist: AudioPlaylist): void {
@@ -44,6 +46,7 @@ export function createPlaylistPlayback(
     clock: INITIAL_CLOCK_STATE,
     lastProgressAtMs: performance.now(),
   };
+  let pausedAtMs = performance.now();
   const notifier = createChangeNotifier();
   const pollTimer = setInterval(() => synchronizeState(), POLL_INTERVAL_MS);
   // An event may arrive late, so all its other fields are read again.
@@ -64,6 +67,7 @@ export function createPlaylistPlayback(
 
   function updateState(changes: Partial<PlaybackState>): void {
     const hadEnded = hasPlaybackEnded(state.status);
+    if (changes.status === 'paused' && state.status !== 'paused') pausedAtMs = performance.now();
     state = { ...state, ...changes };
     if (!hadEnded && hasPlaybackEnded(state.status)) {
       clearInterval(pollTimer);
@@ -76,10 +80,20 @@ export function createPlaylistPlayback(
     notifier.notifyIfChanged(state.status, state.position.clipIndex);
   }
 
+  /** Bluetooth speakers drop the first sound after idle time. */
+  function rewindToLastSilence(): void {
+    const startedClips = clips.slice(0, state.position.clipIndex + 1);
+    const silenceIndex = startedClips.findLastIndex(({ kind }) => kind === 'silence');
+    const wasIdle = performance.now() - pausedAtMs >= MIN_IDLE_DURATION_MS;
+    if (wasIdle && silenceIndex >= 0) playlist.skipTo(silenceIndex);
+  }
+
   function synchronizeState(didJustFinish = false): void {
     const wasPaused = state.status === 'paused';
     updateState(readState(didJustFinish));
     if (mustStayPaused(state) && (!wasPaused || playlist.playing)) playlist.pause();
+    const hasResumedNatively = wasPaused && state.status === 'playing';
+    if (hasResumedNatively) rewindToLastSilence();
     notifyListeners();
   }
 

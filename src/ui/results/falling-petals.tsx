@@ -6,7 +6,7 @@ import { Decoration } from '../art/decoration';
 import { AnimatedView } from '../motion/animated-view';
 import { useAnimation } from '../motion/use-animation';
 
-/** Where each blossom comes to rest. */
+/** Where each blossom comes to rest, measured from the top of a screen. */
 const BLOSSOMS = [
   { left: '7%', top: 76, size: 19 },
   { left: '5%', top: 176, size: 16 },
@@ -24,10 +24,15 @@ const FALL: CSSAnimationProperties = {
   animationTimingFunction: 'ease-out',
 };
 
-export const FallingPetals = memo(function FallingPetals() {
+/** `topOffset` is the distance from the top of the screen to the parent. */
+export const FallingPetals = memo(function FallingPetals({
+  topOffset = 0,
+}: {
+  topOffset?: number;
+}) {
   const animation = useAnimation(FALL);
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, { top: -topOffset }]}>
       {BLOSSOMS.map(({ left, top, size }) => (
         <AnimatedView key={top} style={[{ position: 'absolute', left, top }, animation]}>
           <Decoration name="blossom" width={size} />
@@ -38,5 +43,5 @@ export const FallingPetals = memo(function FallingPetals() {
 });
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });
