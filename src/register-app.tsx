@@ -3,7 +3,6 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrashScreen } from './features/startup/crash-screen';
 import { ServicesContext, type Services } from './services/services';
@@ -30,12 +29,7 @@ export function registerApp(createServices: () => Promise<Services>): void {
       );
     }, []);
 
-    if (hasFailed)
-      return (
-        <SafeAreaProvider>
-          <CrashScreen />
-        </SafeAreaProvider>
-      );
+    if (hasFailed) return <CrashScreen />;
     if (!services) return null;
     return (
       <ServicesContext value={services}>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { Decoration } from '../art/decoration';
 import { AnimatedView } from '../motion/animated-view';
@@ -16,10 +16,10 @@ const BLOSSOMS = [
 ] as const;
 
 const FALL: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: { opacity: 0, transform: [{ translateY: -140 }, { rotate: '-160deg' }] },
     to: { opacity: 1, transform: [{ translateY: 0 }, { rotate: '0deg' }] },
-  },
+  }),
   animationDuration: 1600,
   animationTimingFunction: 'ease-out',
 };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native';
 
 import { Decoration } from '../art/decoration';
@@ -8,11 +8,11 @@ import { useAnimation } from '../motion/use-animation';
 import { durationsMs } from '../theme';
 
 const APPEAR: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: { opacity: 0, transform: [{ scale: 0.6 }, { rotate: '-30deg' }] },
     '70%': { opacity: 1, transform: [{ scale: 1.05 }, { rotate: '4deg' }] },
     to: { opacity: 1, transform: [{ scale: 1 }, { rotate: '0deg' }] },
-  },
+  }),
   animationDuration: durationsMs.celebration,
   animationTimingFunction: 'ease-out',
 };
