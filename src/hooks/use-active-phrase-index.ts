@@ -1,16 +1,40 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { getPhraseIndex } from '../content/clip-timing';
 import type { Clip } from '../domain/clip';
-import { hasPlaybackEnded, type Playback } from '../domain/playback';
+import { hasPlaybackEnded, type Playback, type PlaybackPosition } from '../domain/playback';
 
 const POLL_INTERVAL_MS = 100;
 
-function readPhraseIndex(playback: Playback | null, clips: readonly Clip[]): number | null {
-  if (!playback || hasPlaybackEnded(playback.getStatus())) return null;
-  const { clipIndex, timeMs } = playback.getPosition();
-  const clip = clips[clipIndex];
-  return clip && clip.kind !== 'silence' ? getPhraseIndex(clip, timeMs) : null;
+/** Caches the position of `playback`, because `getPosition` would block a render on Android. */
+function createPositionStore(playback: Playback | null) {
+  let position: PlaybackPosition | null = null;
+
+  function subscribe(listener: () => void) {
+    let pollTimer: ReturnType<typeof setTimeout> | undefined;
+    function pollPosition() {
+      position =
+        playback && !hasPlaybackEnded(playback.getStatus()) ? playback.getPosition() : null;
+      listener();
+      clearTimeout(pollTimer);
+      if (playback?.getStatus() !== 'playing') return;
+      pollTimer = setTimeout(pollPosition, POLL_INTERVAL_MS);
+    }
+    pollPosition();
+    const unsubscribe = playback?.subscribe(pollPosition);
+    return () => {
+      clearTimeout(pollTimer);
+      unsubscribe?.();
+    };
+  }
+
+  return { subscribe, getCachedPosition: () => position };
+}
+
+function findPhraseIndex(position: PlaybackPosition | null, clips: readonly Clip[]): number | null {
+  if (!position) return null;
+  const clip = clips[position.clipIndex];
+  return clip && clip.kind !== 'silence' ? getPhraseIndex(clip, position.timeMs) : null;
 }
 
 /**
@@ -21,24 +45,6 @@ export function useActivePhraseIndex(
   playback: Playback | null,
   clips: readonly Clip[],
 ): number | null {
-  const subscribe = useCallback(
-    (refresh: () => void) => {
-      let pollTimer: ReturnType<typeof setTimeout> | undefined;
-      function refreshAndSchedule() {
-        refresh();
-        clearTimeout(pollTimer);
-        if (playback?.getStatus() !== 'playing') return;
-        pollTimer = setTimeout(refreshAndSchedule, POLL_INTERVAL_MS);
-      }
-      refreshAndSchedule();
-      const unsubscribe = playback?.subscribe(refreshAndSchedule);
-      return () => {
-        clearTimeout(pollTimer);
-        unsubscribe?.();
-      };
-    },
-    [playback],
-  );
-
-  return useSyncExternalStore(subscribe, () => readPhraseIndex(playback, clips));
+  const { subscribe, getCachedPosition } = useMemo(() => createPositionStore(playback), [playback]);
+  return useSyncExternalStore(subscribe, () => findPhraseIndex(getCachedPosition(), clips));
 }

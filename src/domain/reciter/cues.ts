@@ -5,7 +5,7 @@ import { getCards, PREFACE_CARD_INDEX, type ReciterCard, type ReciterSession } f
 /** Bluetooth speakers drop the first sound after idle time. */
 const LEAD_IN: SilenceClip = { kind: 'silence', durationMs: 500 };
 /** With the silence at the edges of the two verse clips, this is 1 s. */
-export const VERSE_GAP: SilenceClip = { kind: 'silence', durationMs: 850 };
+const VERSE_GAP: SilenceClip = { kind: 'silence', durationMs: 850 };
 const CARD_GAPS = {
   0: null,
   5: { kind: 'silence', durationMs: 5000 },
@@ -18,6 +18,7 @@ export interface Cue {
   /** `previousLower` is the lower verse that announces a card in the competition order. */
   kind: 'upper' | 'lower' | 'repeatedLower' | 'previousLower';
   poemNumber: number;
+  isLastOfCard: boolean;
   /** Null where the reading stops. */
   gapAfter: SilenceClip | null;
 }
@@ -27,33 +28,40 @@ export interface CuePosition {
   phase: 'pending' | 'started' | 'ended';
 }
 
+type CueVerse = Omit<Cue, 'isLastOfCard' | 'gapAfter'>;
+
+function createInnerCue(verse: CueVerse): Cue {
+  return { ...verse, isLastOfCard: false, gapAfter: VERSE_GAP };
+}
+
+function createLastCue(verse: CueVerse, { autoAdvanceSeconds }: ReciterOptions): Cue {
+  return { ...verse, isLastOfCard: true, gapAfter: CARD_GAPS[autoAdvanceSeconds] };
+}
+
 function buildStandardCues(card: ReciterCard, options: ReciterOptions): Cue[] {
-  const cardGap = CARD_GAPS[options.autoAdvanceSeconds];
-  const upper: Cue = { ...card, kind: 'upper', gapAfter: VERSE_GAP };
-  if (!options.readsLowerTwice) return [upper, { ...card, kind: 'lower', gapAfter: cardGap }];
+  const upper = createInnerCue({ ...card, kind: 'upper' });
+  if (!options.readsLowerTwice) return [upper, createLastCue({ ...card, kind: 'lower' }, options)];
   return [
     upper,
-    { ...card, kind: 'lower', gapAfter: VERSE_GAP },
-    { ...card, kind: 'repeatedLower', gapAfter: cardGap },
+    createInnerCue({ ...card, kind: 'lower' }),
+    createLastCue({ ...card, kind: 'repeatedLower' }, options),
   ];
 }
 
 function buildCompetitionCues(card: ReciterCard, options: ReciterOptions): Cue[] {
-  const nextCardOpening: Cue = {
+  const nextCardOpening = createInnerCue({
     ...card,
     cardIndex: card.cardIndex + 1,
     kind: 'previousLower',
-    gapAfter: VERSE_GAP,
-  };
+  });
   if (card.cardIndex === PREFACE_CARD_INDEX) {
     return [
-      { ...card, kind: 'upper', gapAfter: VERSE_GAP },
-      { ...card, kind: 'lower', gapAfter: VERSE_GAP },
+      createInnerCue({ ...card, kind: 'upper' }),
+      createInnerCue({ ...card, kind: 'lower' }),
       nextCardOpening,
     ];
   }
-  const cardGap = CARD_GAPS[options.autoAdvanceSeconds];
-  return [{ ...card, kind: 'upper', gapAfter: cardGap }, nextCardOpening];
+  return [createLastCue({ ...card, kind: 'upper' }, options), nextCardOpening];
 }
 
 /** Returns every verse of a session, in order. */

@@ -1,6 +1,6 @@
 import { getItemAt } from '../arrays';
 import { PREFACE_POEM_NUMBER } from '../poem';
-import { buildCues, VERSE_GAP, type Cue, type CuePosition } from './cues';
+import { buildCues, type Cue, type CuePosition } from './cues';
 import type { ReciterOptions } from './options';
 import { getCardNumber, isPoemUnread, PREFACE_CARD_INDEX, type ReciterSession } from './session';
 
@@ -55,7 +55,7 @@ export function moveToResumePosition(reading: ReciterProgress): ReciterProgress 
 
 /** True during the auto-advance gap, and at the stop that replaces it. */
 export function isAwaitingNextCard(reading: ReciterProgress): boolean {
-  return reading.position.phase === 'ended' && getCurrentCue(reading).gapAfter !== VERSE_GAP;
+  return reading.position.phase === 'ended' && getCurrentCue(reading).isLastOfCard;
 }
 
 export function isLastCard({ session, cues }: ReciterProgress): boolean {
@@ -89,9 +89,9 @@ export function applyOptions(
   if (changes.readsPreface && session.cardIndex === 0) {
     return moveToCard(changed, PREFACE_CARD_INDEX);
   }
-  if (!isAwaitingNextCard(reading) || options.readingOrder !== session.options.readingOrder) {
-    return changed;
-  }
+  const isSameCard = changed.session.cardIndex === session.cardIndex;
+  const isSameOrder = options.readingOrder === session.options.readingOrder;
+  if (!isAwaitingNextCard(reading) || !isSameCard || !isSameOrder) return changed;
   const nextCard = moveToCard(changed, session.cardIndex + 1);
   return moveToPosition(changed, { cueIndex: nextCard.position.cueIndex - 1, phase: 'ended' });
 }

@@ -130,6 +130,18 @@ describe('changing options while paused', () => {
     expect(reciter.getSession()).toMatchObject({ cardIndex: 0, readCount: 0 });
   });
 
+  test.each([0, 5] as const)(
+    'moves to card 1 when the prefatory poem is turned off after it, with auto-advance %i',
+    (autoAdvanceSeconds) => {
+      const reciter = startReciter({ readsPreface: true, autoAdvanceSeconds });
+      reciter.playUntilClip('000-lower');
+      jest.advanceTimersToNextTimer();
+      reciter.actor.send({ type: 'changeOptions', changes: { readsPreface: false } });
+      reciter.actor.send({ type: 'play' });
+      expect(reciter.playUntilStop().slice(0, 2)).toEqual(['silence-500', '017-upper']);
+    },
+  );
+
   test('moves to the last card when the competition order ends during its final verse', () => {
     const reciter = startReciter({ readingOrder: 'competition', autoAdvanceSeconds: 5 });
     reciter.playUntilClip('099-lower');

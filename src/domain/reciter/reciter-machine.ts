@@ -50,7 +50,7 @@ function applyReport(context: ReciterContext, { playback, status, position }: Pl
   return { ...reading, session: { ...reading.session, startDate }, playback };
 }
 
-function matchStatus(status: PlaybackStatus) {
+function createStatusGuard(status: PlaybackStatus) {
   return { type: 'hasStatus', params: { status } } as const;
 }
 
@@ -130,10 +130,10 @@ export const reciterMachine = setup({
             pause: { actions: forwardTo('playlist') },
             synchronize: { actions: forwardTo('playlist') },
             playbackChanged: [
-              { guard: matchStatus('finished'), target: 'waiting', actions: 'applyReport' },
-              { guard: matchStatus('stopped'), target: 'stopped', actions: 'applyReport' },
-              { guard: matchStatus('failed'), target: 'failed', actions: 'applyReport' },
-              { guard: matchStatus('paused'), target: '.paused', actions: 'applyReport' },
+              { guard: createStatusGuard('finished'), target: 'waiting', actions: 'applyReport' },
+              { guard: createStatusGuard('stopped'), target: 'stopped', actions: 'applyReport' },
+              { guard: createStatusGuard('failed'), target: 'failed', actions: 'applyReport' },
+              { guard: createStatusGuard('paused'), target: '.paused', actions: 'applyReport' },
               { target: '.reading', actions: 'applyReport' },
             ],
           },
