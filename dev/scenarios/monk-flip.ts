@@ -117,6 +117,12 @@ export const monkFlipScenarios = {
     handCounts: [52, 30, 17],
     topCards: [SAMPLE_CARDS.nobleman],
   }),
+  monkFlipWinner: createFlipScenario(SAMPLE_CARDS.nobleman, {
+    names: SHORT_NAMES,
+    hasComputers: true,
+    handCounts: [30, 52, 17],
+    pileCount: 0,
+  }),
   monkFlipTie: createFlipScenario(SAMPLE_CARDS.nobleman, {
     handCounts: [26, 27, 19, 8, 13, 0],
     pileCount: 6,

@@ -23,6 +23,7 @@ function countCardsAt(target: Locator): Promise<number> {
 
 test('plays a whole game against five computers', async ({ page }) => {
   await page.clock.install();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, { path: '/group' });
   await getButton(page, /^Monk-Flip/).tap();
   await page.getByRole('radio', { name: 'Computer' }).tap();
@@ -33,13 +34,16 @@ test('plays a whole game against five computers', async ({ page }) => {
   await getButton(page, 'Start with 6 players').tap();
   await expect(page.getByRole('heading', { name: 'Next: Sakura' })).toBeVisible();
 
-  const flipButton = page.getByRole('button', { name: 'Flip', exact: true, disabled: false });
-  while (await getVisibleText(page, '0 left').isHidden()) {
-    if (await flipButton.isVisible()) await flipButton.tap();
+  const deckButton = page.getByRole('button', { name: /^(Flip|Result)$/, disabled: false });
+  const { x, y } = await page.getByTestId('deck').evaluate((deck) => {
+    const box = deck.getBoundingClientRect();
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  });
+  // A tap by coordinates never waits for a deck that a computer's turn has just disabled.
+  while (await page.getByText('Ranking').isHidden()) {
+    if (await deckButton.isVisible()) await page.touchscreen.tap(x, y);
     await page.clock.fastForward(1000);
   }
-  await page.clock.fastForward(1000);
-  await getButton(page, 'Result').tap();
 
   await expect(page.getByLabel('Rank 1, Rabbit, 62 cards')).toBeVisible();
   await expect(page.getByLabel('Rank 4, Tie, Sakura, 7 cards')).toBeVisible();
@@ -73,6 +77,13 @@ test('an IME composition over the limit converts to a name within it', async ({ 
   await expect(getVisibleText(page, 'Only the first 12 characters are used.')).toBeVisible();
   await session.send('Input.insertText', { text: '勘解由小路左衛門三郎' });
   await expect(getNameField(page, 1)).toHaveValue('勘解由小路左衛門三郎');
+});
+
+test('the focused name stays in view when a keyboard opens', async ({ page }) => {
+  await openApp(page, { path: '/monk-flip', scenarios: ['monkFlipFamilySetup'], device: 'small' });
+  await getNameField(page, 4).tap();
+  await page.setViewportSize(SMALL_WINDOW_WITH_KEYBOARD);
+  await expect(getNameField(page, 4)).toBeInViewport({ ratio: 1 });
 });
 
 test('the return key reaches each name in the space above a keyboard', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { getVisibleText } from '../support/app';
 import { testScreenStates } from '../support/screen-states';
 
 testScreenStates([
@@ -12,13 +13,20 @@ testScreenStates([
     name: 'rules-guide-scrolled',
     path: '/rules/monk-flip',
     prepare: (page, { rules }) =>
-      page.getByText(rules.monkFlip.empressNote).scrollIntoViewIfNeeded(),
+      getVisibleText(page, rules.monkFlip.empressNote).scrollIntoViewIfNeeded(),
   },
   { name: 'rules-scattered', path: '/rules/scattered' },
+  {
+    name: 'rules-scattered-scrolled',
+    path: '/rules/scattered',
+    prepare: (page, { rules }) =>
+      getVisibleText(page, rules.scattered.win.body).scrollIntoViewIfNeeded(),
+  },
   { name: 'rules-two-team', path: '/rules/two-team' },
   {
     name: 'rules-two-team-scrolled',
     path: '/rules/two-team',
-    prepare: (page, { rules }) => page.getByText(rules.twoTeam.win.body).scrollIntoViewIfNeeded(),
+    prepare: (page, { rules }) =>
+      getVisibleText(page, rules.twoTeam.win.body).scrollIntoViewIfNeeded(),
   },
 ]);

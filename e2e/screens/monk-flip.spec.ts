@@ -53,6 +53,7 @@ testScreenStates([
     },
   },
   { name: 'monk-flip-ranking', path: PLAY_PATH, scenarios: ['monkFlipTie'] },
+  { name: 'monk-flip-ranking-winner', path: PLAY_PATH, scenarios: ['monkFlipWinner'] },
   { name: 'monk-flip-ranking-long-names', path: PLAY_PATH, scenarios: ['monkFlipLongNamesTie'] },
   { name: 'monk-flip-ranking-draw', path: PLAY_PATH, scenarios: ['monkFlipDraw'] },
 ]);

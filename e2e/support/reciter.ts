@@ -11,13 +11,13 @@ export async function startReading(page: Page): Promise<void> {
   await getButton(page, /^Read List, [1-9]/).waitFor();
 }
 
-/** Plays every later clip at 8 times its speed. Returns a getter for the names of those clips. */
+/** Plays every later clip at 16 times its speed. Returns a getter for the names of those clips. */
 export async function accelerateAudio(page: Page): Promise<() => Promise<string[]>> {
   const sourcesHandle = await page.evaluateHandle(() => {
     const sourcesByElement = new Map<HTMLMediaElement, string>();
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      this.playbackRate = 8;
+      this.playbackRate = 16;
       this.addEventListener('playing', () => sourcesByElement.set(this, this.src), { once: true });
       return play.call(this);
     };

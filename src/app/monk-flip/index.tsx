@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '../../features/monk-flip/setup/setup-screen';
+export { MonkFlipSetupScreen as default } from '../../features/monk-flip/setup/setup-screen';

@@ -1,1 +1,1 @@
-export { GameScreen as default } from '../../features/monk-flip/game-screen';
+export { MonkFlipGameScreen as default } from '../../features/monk-flip/game-screen';

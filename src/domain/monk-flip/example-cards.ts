@@ -1,5 +1,8 @@
 import type { CardKind } from './game';
 
+/** The kinds that exist without an optional rule. */
+export const BASIC_CARD_KINDS = ['nobleman', 'princess', 'monk'] as const;
+
 /** The poem whose portrait stands for each kind of card. */
 export const EXAMPLE_POEM_NUMBERS = {
   nobleman: 24,

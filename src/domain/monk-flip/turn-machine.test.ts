@@ -17,7 +17,7 @@ function startWithFlip(options: SampleGameOptions = {}) {
     clock,
     input: { game: createSampleGame(options), getPoem, saveGame },
   }).start();
-  actor.send({ type: 'FLIP' });
+  actor.send({ type: 'flip' });
   return {
     actor,
     clock,
@@ -29,14 +29,14 @@ function startWithFlip(options: SampleGameOptions = {}) {
 test('ignores a second tap within 500 ms', () => {
   const { actor, clock, getGame } = startWithFlip();
   clock.increment(499);
-  actor.send({ type: 'FLIP' });
+  actor.send({ type: 'flip' });
   expect(getGame().deck).toHaveLength(99);
 });
 
 test('accepts the next tap after 500 ms', () => {
   const { actor, clock, getGame } = startWithFlip();
   clock.increment(500);
-  actor.send({ type: 'FLIP' });
+  actor.send({ type: 'flip' });
   expect(getGame().deck).toHaveLength(98);
 });
 
@@ -51,7 +51,7 @@ test('a computer flips after exactly 1 s', () => {
 test("ignores a tap during a computer's turn", () => {
   const { actor, clock, getGame } = startWithFlip({ hasComputers: true });
   clock.increment(700);
-  actor.send({ type: 'FLIP' });
+  actor.send({ type: 'flip' });
   expect(getGame().deck).toHaveLength(99);
 });
 
@@ -69,9 +69,9 @@ test('a computer that flips an emperor flips again', () => {
 test('a computer waits a full second after a pause', () => {
   const { actor, clock, getGame } = startWithFlip({ hasComputers: true });
   clock.increment(900);
-  actor.send({ type: 'PAUSE' });
+  actor.send({ type: 'pause' });
   clock.increment(30_000);
-  actor.send({ type: 'RESUME', game: getGame() });
+  actor.send({ type: 'resume', game: getGame() });
   clock.increment(999);
   expect(getGame().deck).toHaveLength(99);
 });
@@ -80,17 +80,17 @@ test("a computer's failed flip is repeated only by a tap", () => {
   const { actor, clock, getGame, failNextSave } = startWithFlip({ hasComputers: true });
   failNextSave();
   clock.increment(1000);
-  actor.send({ type: 'PAUSE' });
-  actor.send({ type: 'RESUME', game: getGame() });
+  actor.send({ type: 'pause' });
+  actor.send({ type: 'resume', game: getGame() });
   clock.increment(30_000);
   expect(getGame().deck).toHaveLength(99);
-  actor.send({ type: 'FLIP' });
+  actor.send({ type: 'flip' });
   expect(getGame().deck).toHaveLength(98);
 });
 
 test('a double tap on the last card does not skip to the ranking', () => {
   const { actor, clock } = startWithFlip({ handCounts: [50, 49] });
-  actor.send({ type: 'SHOW_RANKING' });
+  actor.send({ type: 'showRanking' });
   clock.increment(30_000);
   expect(actor.getSnapshot().value).toEqual({ playing: 'showingLastCard' });
 });

@@ -1,4 +1,4 @@
-import { assertEvent, assign, setup } from 'xstate';
+import { assertEvent, assign, setup, type ActorRefFrom } from 'xstate';
 
 import { flipCard, type PoemLookup } from './flip';
 import { isComputerTurn, type MonkFlipGame } from './game';
@@ -15,11 +15,11 @@ interface TurnContext {
 }
 
 type TurnEvent =
-  | { type: 'FLIP' }
-  | { type: 'FLIP_SAVED'; game: MonkFlipGame }
-  | { type: 'PAUSE' }
-  | { type: 'RESUME'; game: MonkFlipGame }
-  | { type: 'SHOW_RANKING' };
+  | { type: 'flip' }
+  | { type: 'flipSaved'; game: MonkFlipGame }
+  | { type: 'pause' }
+  | { type: 'resume'; game: MonkFlipGame }
+  | { type: 'showRanking' };
 
 export const turnMachine = setup({
   types: { context: {} as TurnContext, input: {} as TurnContext, events: {} as TurnEvent },
@@ -29,12 +29,12 @@ export const turnMachine = setup({
   },
   actions: {
     assignGame: assign(({ event }) => {
-      assertEvent(event, ['FLIP_SAVED', 'RESUME']);
+      assertEvent(event, ['flipSaved', 'resume']);
       return { game: event.game };
     }),
     saveFlip({ context, self }) {
       const game = flipCard(context.game, context.getPoem);
-      context.saveGame(game, () => self.send({ type: 'FLIP_SAVED', game }));
+      context.saveGame(game, () => self.send({ type: 'flipSaved', game }));
     },
   },
 }).createMachine({
@@ -46,9 +46,9 @@ export const turnMachine = setup({
     playing: {
       initial: 'selectingTurn',
       on: {
-        PAUSE: 'paused',
+        pause: 'paused',
         // Another actor on the same stored game has flipped cards in the meantime.
-        RESUME: {
+        resume: {
           guard: ({ context, event }) => event.game.deck.length < context.game.deck.length,
           target: '.selectingTurn',
           actions: 'assignGame',
@@ -62,31 +62,33 @@ export const turnMachine = setup({
             { target: 'humanTurn' },
           ],
         },
-        humanTurn: { on: { FLIP: 'saving' } },
+        humanTurn: { on: { flip: 'saving' } },
         computerTurn: { after: { [COMPUTER_DELAY_MS]: 'saving' } },
-        // A failed write stays here until the user retries. It ignores PAUSE, because resuming
+        // A failed write stays here until the user retries. It ignores `pause`, because resuming
         // would restart a computer's timer while that retry is pending.
         saving: {
           entry: 'saveFlip',
           on: {
-            FLIP_SAVED: {
+            flipSaved: {
               target: 'cooldown',
               actions: 'assignGame',
             },
-            FLIP: { actions: 'saveFlip' },
-            PAUSE: {},
+            flip: { actions: 'saveFlip' },
+            pause: {},
           },
         },
         cooldown: {
           always: { guard: 'isComputerTurn', target: 'computerTurn' },
           after: { [FLIP_COOLDOWN_MS]: 'selectingTurn' },
         },
-        showingLastCard: { on: { SHOW_RANKING: '#monkFlip.ranking' } },
+        showingLastCard: { on: { showRanking: '#monkFlip.ranking' } },
       },
     },
     paused: {
-      on: { RESUME: { target: 'playing', actions: 'assignGame' } },
+      on: { resume: { target: 'playing', actions: 'assignGame' } },
     },
     ranking: {},
   },
 });
+
+export type TurnActor = ActorRefFrom<typeof turnMachine>;

@@ -4,7 +4,7 @@ import { readUnfinishedMonkFlipGame } from '../../db/monk-flip-games';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { Columns } from '../../ui/layout/columns';
-import { useLayout } from '../../ui/layout/use-layout';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { SectionHeader } from '../../ui/text/section-header';
@@ -12,19 +12,14 @@ import { MonkFlipArt, ReciterArt } from './activity-art';
 import { ActivityTile } from './activity-tile';
 import { RulesTiles } from './rules-tiles';
 
-/** Relative to the width of the window. */
-const ART_HEIGHT_RATIOS = { stacked: 0.425, sideBySide: 0.24 };
-const MAX_ART_HEIGHT = 270;
+/** Relative to the width of a tile. */
+const ART_HEIGHT_RATIO = 0.47;
 
 export function GroupScreen() {
   const { t } = useTranslation(['group', 'monkFlip', 'rules']);
-  const { width, isWide } = useLayout();
   const { isUnlocked } = useEntitlement();
   const hasUnfinishedGame = useDatabaseQuery(readUnfinishedMonkFlipGame) !== null;
-  const artHeight = Math.min(
-    MAX_ART_HEIGHT,
-    Math.round(width * ART_HEIGHT_RATIOS[isWide ? 'sideBySide' : 'stacked']),
-  );
+  const artHeight = Math.round(useContentSize().columnWidth * ART_HEIGHT_RATIO);
 
   return (
     <Screen header={<Header title={t('title')} />}>

@@ -6,6 +6,7 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 import { getPoem } from '../../content/poems';
 import { GROUP_GAME_IDS, type GroupGameId } from '../../domain/group-games';
 import { EXAMPLE_POEM_NUMBERS } from '../../domain/monk-flip/example-cards';
+import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { Touchable } from '../../ui/controls/touchable';
 import { useLayout } from '../../ui/layout/use-layout';
 import { PoetAvatar } from '../../ui/poem/poet-avatar';
@@ -13,31 +14,37 @@ import { panelSurface } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { colors, spacing } from '../../ui/theme';
 
-/** The center and the rotation in degrees of each card, in a view box of 72 by 52. */
+const DIAGRAM_NAMES = {
+  'monk-flip': 'monk-flip-table',
+  scattered: 'scattered-play',
+  'two-team': 'two-team-play',
+} as const;
+const VIEW_BOX = { width: 72, height: 52 };
+/** The center of each card in `VIEW_BOX`, and its rotation. */
 const CARD_PLACEMENTS = {
   scattered: [
-    [13, 15, -22],
-    [36, 13, 14],
-    [59, 18, 52],
-    [23, 38, 76],
-    [49, 39, -18],
+    { x: 13, y: 15, degrees: -22 },
+    { x: 36, y: 13, degrees: 14 },
+    { x: 59, y: 18, degrees: 52 },
+    { x: 23, y: 38, degrees: 76 },
+    { x: 49, y: 39, degrees: -18 },
   ],
   'two-team': [
-    [17, 12, 0],
-    [36, 12, 0],
-    [55, 12, 0],
-    [17, 40, 0],
-    [36, 40, 0],
-    [55, 40, 0],
+    { x: 17, y: 12, degrees: 0 },
+    { x: 36, y: 12, degrees: 0 },
+    { x: 55, y: 12, degrees: 0 },
+    { x: 17, y: 40, degrees: 0 },
+    { x: 36, y: 40, degrees: 0 },
+    { x: 55, y: 40, degrees: 0 },
   ],
 };
 
-function GameIcon({ gameId, height }: { gameId: GroupGameId; height: number }) {
+function GameIcon({ gameId }: { gameId: GroupGameId }) {
   if (gameId === 'monk-flip')
-    return <PoetAvatar poem={getPoem(EXAMPLE_POEM_NUMBERS.monk)} size={height} />;
+    return <PoetAvatar poem={getPoem(EXAMPLE_POEM_NUMBERS.monk)} size={VIEW_BOX.height} />;
   return (
-    <Svg width={(height * 72) / 52} height={height} viewBox="0 0 72 52">
-      {CARD_PLACEMENTS[gameId].map(([x, y, degrees], cardIndex) => (
+    <Svg {...VIEW_BOX} viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
+      {CARD_PLACEMENTS[gameId].map(({ x, y, degrees }, cardIndex) => (
         <G key={cardIndex} transform={`translate(${x} ${y}) rotate(${degrees})`}>
           <Rect
             x={-7}
@@ -59,6 +66,7 @@ function GameIcon({ gameId, height }: { gameId: GroupGameId; height: number }) {
 export function RulesTiles() {
   const { t } = useTranslation('rules');
   const { isWide, isNarrowForText } = useLayout();
+  const hasDiagrams = isWide && !isNarrowForText;
   const align = isNarrowForText ? undefined : 'center';
   return (
     <View style={[styles.tiles, !isNarrowForText && styles.tileRow]}>
@@ -70,12 +78,16 @@ export function RulesTiles() {
           style={[
             styles.tile,
             isNarrowForText ? styles.stackedTile : styles.rowTile,
-            isWide && styles.wideTile,
+            hasDiagrams && styles.diagramTile,
           ]}
         >
-          <View style={styles.icon}>
-            <GameIcon gameId={gameId} height={isWide ? 76 : 50} />
-          </View>
+          {hasDiagrams ? (
+            <RuleDiagram name={DIAGRAM_NAMES[gameId]} />
+          ) : (
+            <View style={styles.icon}>
+              <GameIcon gameId={gameId} />
+            </View>
+          )}
           <View style={styles.texts}>
             <Text variant="bodyBold" size={isWide ? 17 : 15} align={align}>
               {t(`games.${gameId}.title`)}
@@ -94,9 +106,9 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.xs },
   tileRow: { flexDirection: 'row' },
   tile: { ...panelSurface, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
-  rowTile: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xxs },
+  rowTile: { flex: 1, paddingHorizontal: spacing.xxs },
   stackedTile: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  wideTile: { minHeight: 220 },
-  icon: { minWidth: 72, alignItems: 'center' },
+  diagramTile: { paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
+  icon: { minWidth: VIEW_BOX.width, alignItems: 'center' },
   texts: { flexShrink: 1, maxWidth: '100%' },
 });

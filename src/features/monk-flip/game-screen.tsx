@@ -9,10 +9,13 @@ import { isComputerTurn, type MonkFlipGame } from '../../domain/monk-flip/game';
 import { turnMachine } from '../../domain/monk-flip/turn-machine';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIsScreenActive } from '../../hooks/use-is-screen-active';
+import { ScreenAwake } from '../../hooks/use-screen-awake';
 import { useTransaction } from '../../hooks/use-transaction';
 import { useServices } from '../../services/services';
+import { durationsMs } from '../../ui/theme';
 import { PauseSheet } from './play/pause-sheet';
 import { PlayScreen } from './play/play-screen';
+import { useDelayedValue } from './play/use-delayed-value';
 import { RankingScreen } from './ranking/ranking-screen';
 
 function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
@@ -30,18 +33,20 @@ function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
     );
   }
 
-  const [snapshot, send] = useMachine(turnMachine, {
+  const [snapshot, send, actor] = useMachine(turnMachine, {
     input: { game: storedGame, getPoem, saveGame },
   });
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const isRunning = useIsScreenActive() && !isPauseSheetOpen;
 
   useEffect(() => {
-    send(isRunning ? { type: 'RESUME', game: storedGame } : { type: 'PAUSE' });
+    send(isRunning ? { type: 'resume', game: storedGame } : { type: 'pause' });
   }, [isRunning, send, storedGame]);
 
   const { game } = snapshot.context;
-  const deckEventType = game.state === 'finished' ? 'SHOW_RANKING' : 'FLIP';
+  // A tap renders only the turning card. The rest of the screen changes once that is face up.
+  const revealedGame = useDelayedValue(game, durationsMs.flip);
+  const deckEventType = revealedGame.state === 'finished' ? 'showRanking' : 'flip';
   const sendDeckEvent = useCallback(() => send({ type: deckEventType }), [deckEventType, send]);
   const openPauseSheet = useCallback(() => setIsPauseSheetOpen(true), []);
 
@@ -49,11 +54,13 @@ function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
   return (
     <>
       <PlayScreen
-        game={game}
-        isDeckEnabled={!isComputerTurn(game) || snapshot.matches({ playing: 'saving' })}
+        actor={actor}
+        game={revealedGame}
+        isDeckEnabled={!isComputerTurn(revealedGame) || snapshot.matches({ playing: 'saving' })}
         onDeckPress={sendDeckEvent}
         onPause={openPauseSheet}
       />
+      {isRunning && <ScreenAwake />}
       {isPauseSheetOpen && (
         <PauseSheet
           poemNumber={game.lastFlip?.poemNumber ?? null}
@@ -64,7 +71,7 @@ function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
   );
 }
 
-export function GameScreen() {
+export function MonkFlipGameScreen() {
   const storedGame = useDatabaseQuery(readMonkFlipGame);
   if (!storedGame) return <Redirect href="/monk-flip" />;
   return <GameSession key={storedGame.id} storedGame={storedGame} />;

@@ -1,9 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Decoration } from '../../ui/art/decoration';
-import { Mist } from '../../ui/art/mist';
 import { colors } from '../../ui/theme';
 
 export function NightSky() {
@@ -11,23 +8,7 @@ export function NightSky() {
     <LinearGradient
       colors={[colors.inverseSurfaceDeep, colors.inverseSurface]}
       locations={[0, 0.4]}
-      style={styles.sky}
+      style={StyleSheet.absoluteFill}
     />
   );
 }
-
-export const Moon = memo(function Moon({ size, style }: { size: number; style?: ViewStyle }) {
-  return (
-    <View style={style}>
-      <Decoration name="gold-flecks" width={size * 1.6} style={styles.flecks} />
-      <Decoration name="full-moon" width={size} />
-      <Mist isNight width={size * 1.2} style={styles.mist} />
-    </View>
-  );
-});
-
-const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0 },
-  flecks: { position: 'absolute', top: '-25%', left: '-25%' },
-  mist: { top: '60%', left: '15%' },
-});

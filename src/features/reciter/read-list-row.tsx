@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoemText } from '../../content/poems';
-import { getPoemClips } from '../../domain/clip';
 import { PREFACE_POEM_NUMBER } from '../../domain/poem';
 import { getAuthorName } from '../../domain/poem-text/author-name';
 import type { ReciterCard } from '../../domain/reciter/session';
-import { useRecitation } from '../../hooks/use-recitation';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -24,23 +22,26 @@ import { colors, spacing } from '../../ui/theme';
 
 interface ReadListRowProps extends ReciterCard {
   isCurrent: boolean;
+  hasFailed: boolean;
+  onPlay: (poemNumber: number) => void;
+  /** Null unless this poem is playing. */
+  onStop: (() => void) | null;
 }
 
 export const ReadListRow = memo(function ReadListRow({
   poemNumber,
   cardIndex,
   isCurrent,
+  hasFailed,
+  onPlay,
+  onStop,
 }: ReadListRowProps) {
   const { t } = useTranslation(['reciter', 'poem']);
   const language = useLanguage();
-  const { isPlaying, hasFailed, playClips, stopClips } = useRecitation();
+  const isPlaying = onStop !== null;
   const poem = getPoemText(poemNumber);
   const isPreface = poemNumber === PREFACE_POEM_NUMBER;
   const name = isPreface ? t('preface') : t('readList.cardNumber', { cardNumber: cardIndex + 1 });
-
-  function playPoem() {
-    playClips(getPoemClips(poemNumber));
-  }
 
   return (
     <Panel style={[styles.panel, isCurrent && styles.currentPanel]}>
@@ -61,7 +62,7 @@ export const ReadListRow = memo(function ReadListRow({
           icon={isPlaying ? StopIcon : SpeakerHighIcon}
           isIconFilled={isPlaying}
           label={t(isPlaying ? 'readList.stop' : 'readList.listen', { name })}
-          onPress={isPlaying ? stopClips : playPoem}
+          onPress={onStop ?? (() => onPlay(poemNumber))}
         />
       </View>
       <Touchable

@@ -3,19 +3,14 @@ import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { readReciterSession } from '../../db/reciter-sessions';
-import {
-  getReadCards,
-  isSessionUnfinished,
-  type ReciterSession,
-} from '../../domain/reciter/session';
+import type { ReciterSession } from '../../domain/reciter/session';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Button } from '../../ui/controls/button';
 import { Icon } from '../../ui/controls/icon';
 import { Touchable } from '../../ui/controls/touchable';
-import { useLayout } from '../../ui/layout/use-layout';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
@@ -23,14 +18,15 @@ import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { MIN_TOUCH_SIZE, spacing, textScaleLimits } from '../../ui/theme';
 import { AUTOPLAY_HREF } from './navigation';
-import { ReadListRow } from './read-list-row';
+import { ReadCards } from './read-cards';
 
-interface ListProps {
+interface ListSummaryProps {
   session: ReciterSession;
   isReversed: boolean;
+  onReverse: () => void;
 }
 
-function ListSummary({ session, isReversed, onReverse }: ListProps & { onReverse: () => void }) {
+function ListSummary({ session, isReversed, onReverse }: ListSummaryProps) {
   const { t } = useTranslation(['reciter', 'poem']);
   const orderLabel = t(isReversed ? 'readList.reversedOrder' : 'readList.order');
   return (
@@ -47,30 +43,6 @@ function ListSummary({ session, isReversed, onReverse }: ListProps & { onReverse
         </Text>
       </Touchable>
     </View>
-  );
-}
-
-function ReadCards({ session, isReversed }: ListProps) {
-  const { isWide } = useLayout();
-  const columnCount = isWide ? 2 : 1;
-  const cards = getReadCards(session);
-  // A row holds the state of its own playback, so the list must not recycle rows.
-  return (
-    <FlatList
-      key={`${columnCount}-${isReversed}`}
-      numColumns={columnCount}
-      data={isReversed ? cards.reverse() : cards}
-      keyExtractor={({ poemNumber }) => String(poemNumber)}
-      contentContainerStyle={styles.list}
-      renderItem={({ item }) => (
-        <View style={[styles.cell, isWide && styles.wideCell]}>
-          <ReadListRow
-            {...item}
-            isCurrent={isSessionUnfinished(session) && item.cardIndex === session.cardIndex}
-          />
-        </View>
-      )}
-    />
   );
 }
 
@@ -138,7 +110,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
   },
-  list: { paddingHorizontal: spacing.xxs, paddingVertical: spacing.sm },
-  cell: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
-  wideCell: { width: '50%' },
 });

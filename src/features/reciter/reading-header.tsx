@@ -17,15 +17,8 @@ function ReadingTitle({ cardNumber, cardCount }: { cardNumber: number; cardCount
   const { t } = useTranslation('reciter');
   if (cardNumber === 0) {
     return (
-      <Text
-        role="heading"
-        variant="heading"
-        size={20}
-        maxScale={1}
-        color="onInverse"
-        align="center"
-      >
-        {t('play.prefaceTitle')}
+      <Text role="heading" variant="heading" maxScale={1} color="onInverse" align="center">
+        {t('preface')}
       </Text>
     );
   }

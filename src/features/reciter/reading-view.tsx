@@ -1,16 +1,18 @@
+import { useSelector } from '@xstate/react';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ReciterActor } from '../../domain/reciter/reciter-machine';
-import { useScreenAwake } from '../../hooks/use-screen-awake';
+import { getReciterStatus, type ReciterActor } from '../../domain/reciter/reciter-machine';
+import { ScreenAwake } from '../../hooks/use-screen-awake';
 import { Character } from '../../ui/art/character';
 import { Waves } from '../../ui/art/waves';
 import { useLayout } from '../../ui/layout/use-layout';
 import { useSideInsetStyles } from '../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../ui/screen/screen';
 import { colors, radii, spacing } from '../../ui/theme';
-import { Moon, NightSky } from './night-sky';
+import { Moon } from './moon';
+import { NightSky } from './night-sky';
 import { OptionsSheet } from './options-sheet';
 import { PlaybackControls } from './playback-controls';
 import { ReadingHeader } from './reading-header';
@@ -56,10 +58,14 @@ function WideLayout({ actor }: { actor: ReciterActor }) {
   );
 }
 
+function ReadingWakeLock({ actor }: { actor: ReciterActor }) {
+  const status = useSelector(actor, getReciterStatus);
+  return (status === 'reading' || status === 'waiting') && <ScreenAwake />;
+}
+
 export const ReadingView = memo(function ReadingView({ actor }: { actor: ReciterActor }) {
   const { isWide } = useLayout();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  useScreenAwake();
 
   function openOptions() {
     actor.send({ type: 'pause' });
@@ -74,6 +80,7 @@ export const ReadingView = memo(function ReadingView({ actor }: { actor: Reciter
       backdrop={<NightSky />}
       header={<ReadingHeader actor={actor} onOpenOptions={openOptions} />}
     >
+      <ReadingWakeLock actor={actor} />
       {isWide ? <WideLayout actor={actor} /> : <CompactLayout actor={actor} />}
       {isOptionsSheetOpen && (
         <OptionsSheet actor={actor} onClose={() => setIsOptionsSheetOpen(false)} />

@@ -15,7 +15,7 @@ import { FADE_IN } from '../../ui/motion/use-animation';
 import { VerticalAuthorName } from '../../ui/poem/vertical-author-name';
 import { VerticalPoem } from '../../ui/poem/vertical-poem';
 import { spacing } from '../../ui/theme';
-import { Moon } from './night-sky';
+import { Moon } from './moon';
 import { RomanizedVerse } from './romanized-verse';
 
 const POEM_FONT_SIZE = 35;

@@ -1,18 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 
 import { createCardSetSelectionScenario } from '../../../dev/scenarios/card-set';
 import { createReciterScenario } from '../../../dev/scenarios/reciter';
 import { setAppState } from '../../../test/app-state';
+import { isScreenKeptAwake } from '../../../test/keep-awake-mock';
 import { getStartedClipNames, MANUAL_OPTIONS } from '../../../test/reciter-actor';
 import { advanceToClip, getListedPoemNumbers } from '../../../test/reciter-screens';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
-import { setWindow, UNFOLDED_WINDOW } from '../../../test/window';
+import { PHONE_WINDOW, setWindow, UNFOLDED_WINDOW } from '../../../test/window';
 import { readReciterSession } from '../../db/reciter-sessions';
+import type { Playback } from '../../domain/playback';
 import type { ReciterOptions } from '../../domain/reciter/options';
 
-jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => jest.requireActual('../../../test/keep-awake-mock'));
 
 function expectHeading(name: string): void {
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
@@ -32,6 +33,12 @@ async function startReading(options: Partial<ReciterOptions> = { autoAdvanceSeco
 }
 
 describe('setup', () => {
+  test('starts with the prefatory poem by default', async () => {
+    await renderApp({ url: '/reciter' });
+    await pressControl('Start reading');
+    expectHeading('Prefatory poem');
+  });
+
   test('recites a set of locked poems for a free user', async () => {
     const { database } = await renderApp({
       url: '/reciter',
@@ -110,20 +117,35 @@ describe('the daily limit', () => {
 });
 
 describe('play', () => {
-  test('moves the highlight with the voice, and clears it on next', async () => {
+  test('moves the highlight with the voice', async () => {
     await startReading();
     expect(screen.getByTestId('active-phrase-ちはやぶる')).toBeOnTheScreen();
     await advanceTime(2500);
     expect(screen.getByTestId('active-phrase-神代も聞かず')).toBeOnTheScreen();
-    await pressControl('Next');
-    expectHeading('Card 2 of 3');
+  });
+
+  test.each(['Next', 'Repeat'])('clears the highlight on %s', async (controlName) => {
+    await startReading();
+    await pressControl(controlName);
     expect(screen.queryByTestId(/^active-phrase/)).toBeNull();
   });
 
-  test('keeps the screen awake and offers lock-screen controls', async () => {
-    jest.mocked(useKeepAwake).mockClear();
+  test('does not read the position of the player while rendering', async () => {
     const { audio } = await startReading();
-    expect(useKeepAwake).toHaveBeenCalled();
+    const getPosition = jest.spyOn(audio.getCurrentPlayback() as Playback, 'getPosition');
+    await setWindow({ ...PHONE_WINDOW, height: 800 });
+    expect(getPosition).not.toHaveBeenCalled();
+  });
+
+  test('keeps the screen awake until it is paused', async () => {
+    await startReading();
+    expect(isScreenKeptAwake()).toBe(true);
+    await pressControl('Pause');
+    expect(isScreenKeptAwake()).toBe(false);
+  });
+
+  test('offers lock-screen controls', async () => {
+    const { audio } = await startReading();
     expect(audio.getCurrentOptions()).toEqual({ lockScreenTitle: 'Hyakunin Isshu reciter' });
   });
 
@@ -207,6 +229,26 @@ describe('play', () => {
     const { audio } = await startReading();
     await pressControl('Close');
     expect(audio.getCurrentPlayback()?.getStatus()).toBe('stopped');
+  });
+});
+
+describe('the Read List', () => {
+  test('offers to stop only the poem that is playing', async () => {
+    await renderApp({ url: '/reciter/read-list', scenarios: ['reciterAtCard4'] });
+    await pressControl('Listen: Card 1');
+    await pressControl('Listen: Card 2');
+    expect(screen.getByRole('button', { name: /^Stop/ })).toHaveAccessibleName('Stop: Card 2');
+  });
+
+  test('reports a poem that fails to play', async () => {
+    const { services } = await renderApp({
+      url: '/reciter/read-list',
+      scenarios: ['reciterAtCard4'],
+    });
+    services.audio.setLoadFailure(true);
+    await pressControl('Listen: Card 1');
+    await advanceTime(1000);
+    expect(screen.getByRole('alert')).toHaveTextContent('The audio did not play.');
   });
 
   test('can list the newest card first', async () => {

@@ -6,6 +6,7 @@ import { getPoem } from '../../content/poems';
 import { ReadingCard } from '../../ui/cards/reading-card';
 import { TakingCard } from '../../ui/cards/taking-card';
 import { Panel } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { spacing, textScaleLimits } from '../../ui/theme';
 
@@ -20,9 +21,9 @@ function CardType({ type, children }: { type: 'readingCard' | 'takingCard'; chil
       <Text variant="bodyBold" maxScale={textScaleLimits.regular} align="center">
         {t(`cards.${type}.title`)}
       </Text>
-      <Text variant="caption" color="textSecondary" align="center">
+      <PhraseText variant="caption" color="textSecondary" align="center">
         {t(`cards.${type}.body`)}
-      </Text>
+      </PhraseText>
     </View>
   );
 }
@@ -44,9 +45,12 @@ export function CardTypesPanel() {
           <TakingCard poem={poem} width={CARD_WIDTH} noVoicingMarks />
         </CardType>
       </View>
-      <Text size={15} color="textSecondary">
+      <PhraseText size={15} color="textSecondary">
         {t('cards.body')}
-      </Text>
+      </PhraseText>
+      <PhraseText size={15} color="textSecondary">
+        {t('cards.spelling')}
+      </PhraseText>
     </Panel>
   );
 }

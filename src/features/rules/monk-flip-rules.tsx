@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
-import { OPTIONAL_RULES } from '../../domain/monk-flip/example-cards';
+import { BASIC_CARD_KINDS, OPTIONAL_RULES } from '../../domain/monk-flip/example-cards';
 import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { ListRow } from '../../ui/controls/list-row';
 import { Columns } from '../../ui/layout/columns';
@@ -14,8 +14,6 @@ import { SectionHeader } from '../../ui/text/section-header';
 import { Text } from '../../ui/text/text';
 import { cardKindColors, radii, spacing } from '../../ui/theme';
 import { RuleStep } from './rule-step';
-
-const BASIC_CARD_KINDS = ['nobleman', 'princess', 'monk'] as const;
 
 function CardEffect({ cardKind }: { cardKind: (typeof BASIC_CARD_KINDS)[number] }) {
   const { t } = useTranslation(['rules', 'monkFlip']);

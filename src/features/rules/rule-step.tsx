@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { colors, radii, spacing } from '../../ui/theme';
 
@@ -23,12 +24,12 @@ export function RuleStep({ stepNumber, title, body, children }: RuleStepProps) {
           </Text>
         </View>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <PhraseText role="heading" variant="heading">
             {title}
-          </Text>
-          <Text size={15} color="textSecondary">
+          </PhraseText>
+          <PhraseText size={15} color="textSecondary">
             {body}
-          </Text>
+          </PhraseText>
         </View>
       </View>
       {children}

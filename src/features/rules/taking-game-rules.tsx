@@ -20,7 +20,8 @@ export function ScatteredRules() {
         <ListPanel>
           <RuleStep stepNumber={1} title={t('arrange.title')} body={t('arrange.body')} />
           <RuleStep stepNumber={2} title={t('take.title')} body={t('take.body')} />
-          <RuleStep stepNumber={3} title={t('win.title')} body={t('win.body')} />
+          <RuleStep stepNumber={3} title={t('fault.title')} body={t('fault.body')} />
+          <RuleStep stepNumber={4} title={t('win.title')} body={t('win.body')} />
         </ListPanel>
       }
     />

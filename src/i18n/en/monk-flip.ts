@@ -3,7 +3,7 @@ export const monkFlip = {
   defaultName: 'Player {{playerNumber}}',
   computerNames: {
     fawn: 'Fawn',
-    cat: 'White Cat',
+    cat: 'White-cat princess',
     rabbit: 'Rabbit',
     sarumaru: 'Sarumaru',
     akahito: 'Akahito',
@@ -52,9 +52,9 @@ export const monkFlip = {
     effects: {
       nobleman: 'A nobleman! Keep the card.',
       emperor: 'An emperor! Keep the card.',
-      princess: 'A princess! Take {{cards}} from the pile.',
+      princess: 'A princess! Take <em>{{cards}}</em> from the pile.',
       princessWithoutPile: 'A princess! The pile is empty, so keep the card.',
-      monk: 'A monk! Put {{cards}} on the pile.',
+      monk: 'A monk! Put <em>{{cards}}</em> on the pile.',
       specialMonk: 'Semimaru! Everyone’s cards go to the pile.',
     },
     extraFlip: '{{sentence}} Flip again!',

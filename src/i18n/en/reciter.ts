@@ -46,7 +46,6 @@ export const reciter = {
   },
   play: {
     lockScreenTitle: 'Hyakunin Isshu reciter',
-    prefaceTitle: 'Preface',
     pause: 'Pause',
     resume: 'Resume',
     readNext: 'Read the next card',

@@ -1,23 +1,25 @@
 export const rules = {
   title: 'Rules Guide',
   games: {
-    'monk-flip': { title: 'Monk-flip', summary: 'Pure luck' },
+    'monk-flip': { title: 'Monk-Flip', summary: 'Pure luck' },
     scattered: { title: 'Scattered play', summary: 'Free-for-all' },
     'two-team': { title: 'Two-team play', summary: 'In teams' },
   },
-  playMonkFlip: 'Play monk-flip',
+  playMonkFlip: 'Play Monk-Flip',
   returnToGame: 'Back to the game',
   openReciter: 'Set up the reciter',
   cards: {
     title: 'Each poem has two cards',
-    body: 'The app reads the picture cards aloud, so you need only the cards without a picture.',
+    body: 'The app recites the reading cards, so you need only the taking cards.',
+    spelling:
+      'Taking cards use the old spelling, without voicing marks: きょう (kyo) is printed けふ.',
     readingCard: { title: 'Reading card', body: 'The poet and the whole poem' },
     takingCard: { title: 'Taking card', body: 'Only the second half, the lower verse' },
   },
   monkFlip: {
     flip: {
       title: 'Take turns flipping a card',
-      body: 'The 100 picture cards lie face down in a deck. You need not read or know the poems.',
+      body: 'The app holds all 100 reading cards, face down in a deck. You need not read or know the poems.',
       diagram: 'Four players sit around the deck and the pile.',
     },
     move: {
@@ -44,7 +46,7 @@ export const rules = {
       diagram: 'The player’s cards move to the pile.',
     },
     empressNote:
-      'Empress Jito is both a princess and an emperor. Without his rule, Semimaru is an ordinary monk.',
+      'Empress Jito counts as both a princess and an emperor. Without his rule, Semimaru is an ordinary monk.',
   },
   scattered: {
     arrange: {
@@ -54,23 +56,27 @@ export const rules = {
     },
     take: {
       title: 'Take the card of the poem you hear',
-      body: 'Look for the second half of the poem. The first to touch the card keeps it. It is fine to wait until you hear that half.',
+      body: 'The reading starts with the first half (the upper verse), which is not on your cards. Wait for the second half or, if you know the poem, take its card at once. The first to touch it keeps it.',
+    },
+    fault: {
+      title: 'A wrong card is a fault',
+      body: 'If you touch a wrong card, sit out the next poem.',
     },
     win: { title: 'The most cards wins', body: 'Count when all 100 poems have been read.' },
   },
   twoTeam: {
     arrange: {
       title: 'Form two teams',
-      body: 'Each team lays out 50 taking cards in three rows, facing itself.',
+      body: 'Each team lays out 50 taking cards in three rows, turned toward its own side.',
       diagram: 'Two teams face each other, each behind three rows of cards.',
     },
     take: {
       title: 'Take the card of the poem you hear',
-      body: 'Look for the second half of the poem on both sides. The first to touch the card takes it.',
+      body: 'The reading starts with the first half (the upper verse), which is not on your cards. Look for the second half on both sides, at once if you know the poem. The first to touch the card takes it.',
     },
     send: {
       title: 'Send a card across',
-      body: 'If you take a card from the other side, give that team one of yours. If you touch a wrong card, they give you one.',
+      body: 'If you take a card from the other side, give that team one of yours. If you touch a wrong card (a fault), they give you one.',
       diagram: 'A player sends one card to the other team’s side.',
     },
     win: {

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
+import type { TurnActor } from '../../../domain/monk-flip/turn-machine';
 import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
@@ -20,15 +21,15 @@ const DECK_CONTROLS_HEIGHT = { fixed: 62, scaled: 26 };
 const MIN_DECK_HEIGHT = 48;
 
 interface CardAreaProps {
+  actor: TurnActor;
   game: MonkFlipGame;
-  revealedGame: MonkFlipGame;
   pile: ReactNode;
   isDeckEnabled: boolean;
   onDeckPress: () => void;
 }
 
 /** Sizes the face-up card and the deck to the space that the rest of the screen leaves. */
-export function CardArea({ game, revealedGame, pile, isDeckEnabled, onDeckPress }: CardAreaProps) {
+export function CardArea({ actor, game, pile, isDeckEnabled, onDeckPress }: CardAreaProps) {
   const [{ width, height }, setSize] = useState(INITIAL_SIZE);
   const textScale = useTextScale();
   const controlsHeight = DECK_CONTROLS_HEIGHT.fixed + DECK_CONTROLS_HEIGHT.scaled * textScale;
@@ -48,9 +49,9 @@ export function CardArea({ game, revealedGame, pile, isDeckEnabled, onDeckPress 
         {pile}
         <FlippedCards
           width={cardWidth}
-          poemNumber={game.lastFlip?.poemNumber}
-          revealedPoemNumber={revealedGame.lastFlip?.poemNumber}
-          preloadedPoemNumber={revealedGame.deck[0]}
+          actor={actor}
+          revealedPoemNumber={game.lastFlip?.poemNumber ?? null}
+          nextPoemNumber={game.deck[0] ?? null}
         />
         <Deck
           width={deckWidth}

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getItemAt } from '../../../domain/arrays';
 import type { CardKind, Flip } from '../../../domain/monk-flip/game';
+import { preventMidPhraseBreaks } from '../../../i18n/phrase-wrapping';
+import { useLanguage } from '../../../i18n/use-language';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { panelSurface } from '../../../ui/surfaces/panel';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text, TextSpan } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { cardKindColors, colors, radii, spacing } from '../../../ui/theme';
@@ -41,17 +44,18 @@ function CardKindBadge({ cardKind, size }: { cardKind: CardKind; size: number })
 
 function EffectText({ flip, name, size }: { flip: Flip; name: string; size: number }) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { sentence, cards } = describeEffect(flip, t);
-  const [prefix, ...suffixes] = sentence.split(cards);
+  const language = useLanguage();
+  const parts = describeEffect(flip, t);
+  const [prefix, emphasis, suffix] = parts.map((part) => preventMidPhraseBreaks(part, language));
   return (
     <View accessible style={styles.texts}>
       <Text isUserText variant="bodyBold" size={size - 1} color="secondary">
         {name}
       </Text>
-      <Text variant="bodyBold" size={size}>
+      <Text aria-label={parts.join('')} variant="bodyBold" size={size}>
         {prefix}
-        {suffixes.length > 0 && <TextSpan color="primary">{cards}</TextSpan>}
-        {suffixes.join(cards)}
+        {emphasis !== undefined && <TextSpan color="primary">{emphasis}</TextSpan>}
+        {suffix}
       </Text>
     </View>
   );
@@ -89,9 +93,9 @@ export const EffectPanel = memo(function EffectPanel({
             size={textSize}
           />
         ) : (
-          <Text variant="bodyBold" size={textSize} align="center" style={styles.texts}>
+          <PhraseText variant="bodyBold" size={textSize} align="center" style={styles.texts}>
             {t('play.instruction')}
-          </Text>
+          </PhraseText>
         )}
         {!isLarge && pile}
       </View>

@@ -10,14 +10,15 @@ import type { PlayerProfile } from '../player-profiles';
 
 type Translate = TFunction<['monkFlip', 'poem']>;
 
-/** `cards` is the part of `sentence` that states a number of cards, if it has one. */
-export function describeEffect(flip: Flip, t: Translate) {
+/** Returns the text before, inside and after the `<em>` tag, or one part for a message without it. */
+export function describeEffect(flip: Flip, t: Translate): string[] {
   const pileCountChange = getPileCountChange(flip);
   const effect =
     flip.cardKind === 'princess' && pileCountChange === 0 ? 'princessWithoutPile' : flip.cardKind;
-  const cards = t('poem:cardCount', { count: Math.max(1, Math.abs(pileCountChange)) });
+  const cards = t('poem:cardCount', { count: Math.abs(pileCountChange) });
   const sentence = t(`play.effects.${effect}`, { cards });
-  return { cards, sentence: flip.hasExtraFlip ? t('play.extraFlip', { sentence }) : sentence };
+  const message = flip.hasExtraFlip ? t('play.extraFlip', { sentence }) : sentence;
+  return message.split(/<\/?em>/);
 }
 
 export function describeTurn(game: MonkFlipGame, profiles: PlayerProfile[], t: Translate): string {
@@ -41,7 +42,7 @@ export function createFlipAnnouncement(
   return [
     `${getItemAt(profiles, lastFlip.playerIndex).name}:`,
     t('play.cardAnnouncement', { cardName }),
-    describeEffect(lastFlip, t).sentence,
+    describeEffect(lastFlip, t).join(''),
     describeTurn(game, profiles, t),
   ].join(' ');
 }

@@ -1,38 +1,26 @@
-import { memo } from 'react';
+import { useSelector } from '@xstate/react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
 
 import { getPoem } from '../../../content/poems';
+import type { TurnActor } from '../../../domain/monk-flip/turn-machine';
 import { Character } from '../../../ui/art/character';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { ReadingCard } from '../../../ui/cards/reading-card';
 import { AnimatedView } from '../../../ui/motion/animated-view';
-import { useAnimation } from '../../../ui/motion/use-animation';
+import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { colors, durationsMs, FLIP_PERSPECTIVE, radii } from '../../../ui/theme';
 import { CardAnchor } from './card-anchors';
 
-const FLIP_FROM_DECK: CSSAnimationProperties = {
-  animationName: {
-    from: {
-      transform: [
-        { perspective: FLIP_PERSPECTIVE },
-        { translateX: '70%' },
-        { scale: 0.65 },
-        { rotateY: '80deg' },
-      ],
-    },
-    to: {
-      transform: [
-        { perspective: FLIP_PERSPECTIVE },
-        { translateX: '0%' },
-        { scale: 1 },
-        { rotateY: '0deg' },
-      ],
-    },
-  },
-  animationDuration: durationsMs.flip,
-  animationTimingFunction: 'ease-out',
-};
+const FLIP_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: durationsMs.flip,
+  transitionTimingFunction: 'ease-out',
+} as const;
+const FADE_TRANSITION = {
+  transitionProperty: 'opacity',
+  transitionDuration: durationsMs.reducedMotion,
+} as const;
 
 interface StackedCardProps {
   poemNumber: number;
@@ -41,16 +29,16 @@ interface StackedCardProps {
 }
 
 const StackedCard = memo(function StackedCard({ poemNumber, width, isFaceUp }: StackedCardProps) {
-  const animation = useAnimation(FLIP_FROM_DECK);
+  const transition = useIsMotionReduced() ? FADE_TRANSITION : FLIP_TRANSITION;
   // On iOS, a rotating card without a native parent of its own would intersect the one below.
   return (
     <View
       collapsable={false}
       aria-hidden={!isFaceUp}
       testID={isFaceUp ? 'face-up-card' : undefined}
-      style={[styles.card, !isFaceUp && styles.hidden]}
+      style={[styles.card, !isFaceUp && styles.untouchable]}
     >
-      <AnimatedView style={isFaceUp && animation}>
+      <AnimatedView style={[transition, isFaceUp ? styles.faceUp : styles.faceDown]}>
         <ReadingCard poem={getPoem(poemNumber)} width={width} />
       </AnimatedView>
     </View>
@@ -58,27 +46,32 @@ const StackedCard = memo(function StackedCard({ poemNumber, width, isFaceUp }: S
 });
 
 interface FlippedCardsProps {
+  actor: TurnActor;
   width: number;
-  poemNumber: number | undefined;
-  /** Stays below `poemNumber` while that card turns over. */
-  revealedPoemNumber: number | undefined;
-  /** Is mounted invisibly, so that its portrait is decoded before it is flipped. */
-  preloadedPoemNumber: number | undefined;
+  /** Stays below the latest card of `actor` while that turns over. */
+  revealedPoemNumber: number | null;
+  /** Is mounted invisibly, so that its flip changes only a style. */
+  nextPoemNumber: number | null;
 }
 
 export function FlippedCards({
+  actor,
   width,
-  poemNumber,
   revealedPoemNumber,
-  preloadedPoemNumber,
+  nextPoemNumber,
 }: FlippedCardsProps) {
-  const faceUpNumbers = [revealedPoemNumber, poemNumber];
+  const latestPoemNumber = useSelector(
+    actor,
+    ({ context }) => context.game.lastFlip?.poemNumber ?? null,
+  );
+  const preloadedPoemNumber = useDeferredValue(nextPoemNumber, null);
+  const faceUpNumbers = [revealedPoemNumber, latestPoemNumber];
   const mountedNumbers = [...new Set([...faceUpNumbers, preloadedPoemNumber])].filter(
-    (number) => number !== undefined,
+    (number) => number !== null,
   );
   return (
     <CardAnchor name="flippedCard" style={[styles.stack, { width, height: getCardHeight(width) }]}>
-      {revealedPoemNumber === undefined && (
+      {revealedPoemNumber === null && (
         <View style={styles.emptySlot}>
           <Character name="rabbit-greeting" height={width * 0.9} />
         </View>
@@ -98,7 +91,25 @@ export function FlippedCards({
 const styles = StyleSheet.create({
   stack: { zIndex: 1 },
   card: { position: 'absolute', transform: [{ rotate: '-2deg' }] },
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  untouchable: { pointerEvents: 'none' },
+  faceDown: {
+    opacity: 0,
+    transform: [
+      { perspective: FLIP_PERSPECTIVE },
+      { translateX: '70%' },
+      { scale: 0.65 },
+      { rotateY: '80deg' },
+    ],
+  },
+  faceUp: {
+    opacity: 1,
+    transform: [
+      { perspective: FLIP_PERSPECTIVE },
+      { translateX: '0%' },
+      { scale: 1 },
+      { rotateY: '0deg' },
+    ],
+  },
   emptySlot: {
     flex: 1,
     alignItems: 'center',

@@ -34,7 +34,7 @@ export function Pile({ cardCount, isLarge }: { cardCount: number; isLarge: boole
             <CardBack width={width * CARD_WIDTH_RATIO} />
           </View>
         ))}
-        <View style={[styles.count, { minWidth: width * CARD_WIDTH_RATIO }]}>
+        <View style={cardCount > 0 && [styles.countBadge, { minWidth: width * CARD_WIDTH_RATIO }]}>
           <Text variant="score" size={isLarge ? 32 : 17} maxScale={1} align="center">
             {cardCount}
           </Text>
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   card: { position: 'absolute', top: '12%', transformOrigin: '50% 90%' },
-  count: {
+  countBadge: {
     position: 'absolute',
     right: -6,
     bottom: -4,

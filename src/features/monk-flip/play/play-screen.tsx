@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
-import { useScreenAwake } from '../../../hooks/use-screen-awake';
+import type { TurnActor } from '../../../domain/monk-flip/turn-machine';
 import { useLanguage } from '../../../i18n/use-language';
 import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { useLayout } from '../../../ui/layout/use-layout';
@@ -20,16 +20,23 @@ import { createFlipAnnouncement } from './flip-text';
 import { HandGrid } from './hand-grid';
 import { Pile } from './pile';
 import { TurnHeader } from './turn-header';
-import { useDelayedValue } from './use-delayed-value';
 
 interface PlayScreenProps {
+  actor: TurnActor;
+  /** The game as of the last card that has finished turning over. */
   game: MonkFlipGame;
   isDeckEnabled: boolean;
   onDeckPress: () => void;
   onPause: () => void;
 }
 
-export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlayScreenProps) {
+export const PlayScreen = memo(function PlayScreen({
+  actor,
+  game,
+  isDeckEnabled,
+  onDeckPress,
+  onPause,
+}: PlayScreenProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
   const { isWide, isShort } = useLayout();
   const { margins, padding } = useSideInsetStyles();
@@ -38,23 +45,20 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
     () => initialPlayers.map((player, playerIndex) => createPlayerProfile(player, playerIndex, t)),
     [initialPlayers, t],
   );
-  // The hands, the pile and the next name change only once the card is face up.
-  const revealedGame = useDelayedValue(game, durationsMs.flip);
-  useScreenAwake();
   useAnnouncement(createFlipAnnouncement(game, profiles, useLanguage(), t), { isQueued: true });
 
   const isLarge = isWide && !isShort;
   const isCompact = isShort && !isWide;
   const pile = useMemo(
-    () => <Pile cardCount={revealedGame.pileCount} isLarge={isLarge} />,
-    [isLarge, revealedGame.pileCount],
+    () => <Pile cardCount={game.pileCount} isLarge={isLarge} />,
+    [isLarge, game.pileCount],
   );
 
   return (
     <Screen
       tone="indigo"
       contentWidth="full"
-      header={<TurnHeader game={revealedGame} profiles={profiles} onPause={onPause} />}
+      header={<TurnHeader game={game} profiles={profiles} onPause={onPause} />}
     >
       <ScrollView
         alwaysBounceVertical={false}
@@ -65,15 +69,15 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
         <CardAnchorProvider>
           <TatamiFloor style={[styles.mat, isShort && styles.shortMat, isWide && styles.wideMat]}>
             <CardArea
+              actor={actor}
               game={game}
-              revealedGame={revealedGame}
               pile={isCompact ? pile : null}
               isDeckEnabled={isDeckEnabled}
               onDeckPress={onDeckPress}
             />
             <View style={isWide && styles.effectColumn}>
               <EffectPanel
-                flip={revealedGame.lastFlip}
+                flip={game.lastFlip}
                 profiles={profiles}
                 pile={isCompact ? null : pile}
                 isLarge={isLarge}
@@ -81,13 +85,13 @@ export function PlayScreen({ game, isDeckEnabled, onDeckPress, onPause }: PlaySc
             </View>
           </TatamiFloor>
           {!isShort && <TatamiEdge />}
-          <HandGrid game={revealedGame} profiles={profiles} />
-          <CardTransferLayer flip={revealedGame.lastFlip} />
+          <HandGrid game={game} profiles={profiles} />
+          <CardTransferLayer flip={game.lastFlip} />
         </CardAnchorProvider>
       </ScrollView>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { TatamiEdge } from '../../../ui/art/tatami';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { AnimatedView } from '../../../ui/motion/animated-view';
 import { Header } from '../../../ui/screen/header';
 import { PauseButton } from '../../../ui/screen/pause-menu';
 import { Text } from '../../../ui/text/text';
-import { durationsMs, spacing, textScaleLimits } from '../../../ui/theme';
+import { durationsMs, MIN_TOUCH_SIZE, spacing, textScaleLimits } from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
@@ -19,6 +20,9 @@ import { describeTurn } from './flip-text';
 const REGULAR_SIZES = { avatarSize: 56, minSize: 36, maxSize: 60 };
 const SHORT_SIZES = { avatarSize: 42, minSize: 28, maxSize: 42 };
 const NAME_LINE_HEIGHT_RATIO = 1.2;
+const MAX_CAPTION_WIDTH = 100;
+/** In landscape, the name shares the header bar with two buttons and the caption. */
+const BAR_ITEMS_WIDTH = 2 * (MIN_TOUCH_SIZE + spacing.sm) + MAX_CAPTION_WIDTH;
 const FADE_TRANSITION = {
   transitionProperty: 'opacity',
   transitionDelay: durationsMs.take,
@@ -37,18 +41,34 @@ function BannerLayer({ isVisible, children }: { isVisible: boolean; children: Re
   );
 }
 
-const NextPlayer = memo(function NextPlayer({
-  profile,
-  isVisible,
-}: {
+function Caption({ text }: { text: string }) {
+  return (
+    <Text
+      aria-hidden
+      variant="button"
+      size={22}
+      maxScale={textScaleLimits.regular}
+      color="onInverseAccent"
+    >
+      {text}
+    </Text>
+  );
+}
+
+interface NextPlayerProps {
   profile: PlayerProfile;
   isVisible: boolean;
-}) {
-  const { width, isShort } = useLayout();
+}
+
+const NextPlayer = memo(function NextPlayer({ profile, isVisible }: NextPlayerProps) {
+  const { t } = useTranslation('monkFlip');
+  const { isShort, isLandscapePhone } = useLayout();
+  const width = useContentSize().safeWidth - (isLandscapePhone ? BAR_ITEMS_WIDTH : 0);
   const sizes = isShort ? SHORT_SIZES : REGULAR_SIZES;
   const nameSize = fitNameSize(profile.name, width - sizes.avatarSize - 3 * spacing.sm, sizes);
   return (
     <BannerLayer isVisible={isVisible}>
+      {isLandscapePhone && <Caption text={t('play.next')} />}
       <PlayerAvatar {...profile} size={sizes.avatarSize} />
       <Text
         isUserText
@@ -72,53 +92,50 @@ interface TurnHeaderProps {
 
 export const TurnHeader = memo(function TurnHeader({ game, profiles, onPause }: TurnHeaderProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { isShort } = useLayout();
+  const { isShort, isLandscapePhone } = useLayout();
   const isFinished = game.state === 'finished';
-  const caption = (
-    <Text
-      aria-hidden
-      variant="button"
-      size={22}
-      maxScale={textScaleLimits.regular}
-      color="onInverseAccent"
+  const banner = (
+    <View
+      accessible
+      role="heading"
+      aria-label={describeTurn(game, profiles, t)}
+      style={styles.banner}
     >
-      {t(isFinished ? 'title' : 'play.next')}
-    </Text>
+      {profiles.map((profile) => (
+        <NextPlayer
+          key={profile.playerIndex}
+          profile={profile}
+          isVisible={!isFinished && profile.playerIndex === game.currentPlayerIndex}
+        />
+      ))}
+      <BannerLayer isVisible={isFinished}>
+        {isFinished && (
+          <Text variant="button" size={26} maxScale={1} color="onInverse" align="center">
+            {t('play.finished')}
+          </Text>
+        )}
+      </BannerLayer>
+    </View>
   );
 
   return (
     <Header
-      center={caption}
+      center={isLandscapePhone ? banner : <Caption text={t(isFinished ? 'title' : 'play.next')} />}
       leading={<PauseButton onPress={onPause} />}
       trailing={<RulesButton origin="game" />}
     >
-      <View
-        accessible
-        role="heading"
-        aria-label={describeTurn(game, profiles, t)}
-        style={[styles.banner, isShort && styles.shortBanner]}
-      >
-        {profiles.map((profile) => (
-          <NextPlayer
-            key={profile.playerIndex}
-            profile={profile}
-            isVisible={!isFinished && profile.playerIndex === game.currentPlayerIndex}
-          />
-        ))}
-        <BannerLayer isVisible={isFinished}>
-          <Text variant="button" size={26} maxScale={1} color="onInverse" align="center">
-            {t('play.finished')}
-          </Text>
-        </BannerLayer>
-      </View>
+      {!isLandscapePhone && (
+        <View style={[styles.bannerRow, isShort && styles.shortBannerRow]}>{banner}</View>
+      )}
       <TatamiEdge />
     </Header>
   );
 });
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', marginTop: -spacing.xxs, marginBottom: spacing.md },
-  shortBanner: { marginBottom: spacing.xxs },
+  banner: { alignSelf: 'stretch', flexDirection: 'row' },
+  bannerRow: { marginTop: -spacing.xxs, marginBottom: spacing.md },
+  shortBannerRow: { marginBottom: spacing.xxs },
   layer: {
     width: '100%',
     marginRight: '-100%',

@@ -3,19 +3,24 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Rank } from '../../../domain/monk-flip/ranking';
 import { Tag } from '../../../ui/indicators/tag';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Seal } from '../../../ui/results/seal';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { artTints, breakpoints, spacing } from '../../../ui/theme';
+import { artTints, spacing } from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
 
 const RANK_MARK_SIZE = 40;
-/** The margins, the rank, the avatar and the count. */
-const WIDTH_AROUND_NAME = 212;
+const AVATAR_SIZE = 32;
+const COUNT_WIDTH = 44;
+const ROW_PADDING = spacing.sm;
+const CELL_GAP = spacing.xs;
+const WIDTH_AROUND_NAME =
+  RANK_MARK_SIZE + AVATAR_SIZE + COUNT_WIDTH + 2 * ROW_PADDING + 3 * CELL_GAP;
 const MIN_NAME_SIZE = 14;
 const NAME_SIZE = 16;
 const RANK_SUFFIX_KEYS = ['first', 'second', 'third'] as const;
@@ -43,12 +48,12 @@ interface RankingRowProps extends Rank {
 
 export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { width, isNarrowForText } = useLayout();
-  const nameSize = fitNameSize(
-    profile.name,
-    Math.min(width, breakpoints.wide) - WIDTH_AROUND_NAME,
-    { minSize: MIN_NAME_SIZE, maxSize: NAME_SIZE * useTextScale() },
-  );
+  const { isWide, isShort, isNarrowForText } = useLayout();
+  const { endColumnWidth } = useContentSize();
+  const nameSize = fitNameSize(profile.name, endColumnWidth - WIDTH_AROUND_NAME, {
+    minSize: MIN_NAME_SIZE,
+    maxSize: NAME_SIZE * useTextScale(),
+  });
   const label = [
     t('ranking.rank', { rank }),
     isTied && t('ranking.tie'),
@@ -63,10 +68,10 @@ export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps
       accessible
       role="img"
       aria-label={label}
-      style={[styles.row, rank === 1 && styles.winnerRow]}
+      style={[styles.row, isWide && !isShort && styles.tallRow, rank === 1 && styles.winnerRow]}
     >
       <RankMark rank={rank} />
-      <PlayerAvatar {...profile} size={32} />
+      <PlayerAvatar {...profile} size={AVATAR_SIZE} />
       <View style={styles.nameCell}>
         <Text isUserText variant="bodyBold" size={nameSize} maxScale={1} style={styles.name}>
           {profile.name}
@@ -90,10 +95,11 @@ const styles = StyleSheet.create({
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    gap: CELL_GAP,
+    paddingHorizontal: ROW_PADDING,
     paddingVertical: spacing.xs,
   },
+  tallRow: { minHeight: 74 },
   winnerRow: { backgroundColor: artTints.gold },
   ordinal: {
     width: RANK_MARK_SIZE,

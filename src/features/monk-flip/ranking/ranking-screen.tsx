@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { replaceMonkFlipGame } from '../../../db/monk-flip-games';
 import { createGame, type MonkFlipGame } from '../../../domain/monk-flip/game';
@@ -16,7 +16,8 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { CloseButton, Header } from '../../../ui/screen/header';
 import { Screen } from '../../../ui/screen/screen';
 import { ListPanel } from '../../../ui/surfaces/panel';
-import { Text } from '../../../ui/text/text';
+import { PhraseText } from '../../../ui/text/phrase-text';
+import { spacing } from '../../../ui/theme';
 import { createPlayerProfile } from '../player-profiles';
 import { RankingRow } from './ranking-row';
 import { WinnerBanner } from './winner-banner';
@@ -56,9 +57,9 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
         ))}
       </ListPanel>
       {game.pileCount > 0 && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <PhraseText variant="caption" color="textSecondary" align="center">
           {t('ranking.unownedPile', { count: game.pileCount })}
-        </Text>
+        </PhraseText>
       )}
       {isNarrowForText && setupButton}
     </>
@@ -84,11 +85,16 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
         </ButtonRow>
       }
     >
-      {isWide ? <Columns start={banner} end={list} /> : list}
+      {isWide ? (
+        <Columns start={banner} end={<View style={styles.listColumn}>{list}</View>} />
+      ) : (
+        list
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  listColumn: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   list: { overflow: 'hidden', paddingHorizontal: 0 },
 });

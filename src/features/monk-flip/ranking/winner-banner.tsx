@@ -4,29 +4,47 @@ import { StyleSheet, View } from 'react-native';
 
 import { Character } from '../../../ui/art/character';
 import { Decoration } from '../../../ui/art/decoration';
+import { TATAMI_EDGE_HEIGHT } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
 import { Icon } from '../../../ui/controls/icon';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { FallingPetals } from '../../../ui/results/falling-petals';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
-import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
+import {
+  colors,
+  FOOTER_HEIGHT,
+  HEADER_HEIGHT,
+  radii,
+  spacing,
+  textScaleLimits,
+} from '../../../ui/theme';
 import { fitNameSize } from '../name-size';
 import { PlayerAvatar } from '../player-avatar';
 import type { PlayerProfile } from '../player-profiles';
 
 /** With more winners the banner shows only their avatars. */
 const MAX_NAMED_WINNER_COUNT = 2;
-const REGULAR_SIZES = { artSize: 180, avatarSize: 44, minSize: 16, maxSize: 32 };
-const SHORT_SIZES = { artSize: 104, avatarSize: 28, minSize: 14, maxSize: 22 };
+const SIZES = {
+  short: { artSize: 104, avatarSize: 28, minSize: 14, maxSize: 22 },
+  landscape: { artSize: 150, avatarSize: 36, minSize: 12, maxSize: 24 },
+  regular: { artSize: 180, avatarSize: 44, minSize: 14, maxSize: 28 },
+  stacked: { artSize: 260, avatarSize: 52, minSize: 16, maxSize: 40 },
+};
+/** The height that the screen uses above and below the panel, without its header bar. */
+const HEIGHT_AROUND_PANEL = TATAMI_EDGE_HEIGHT + spacing.sm + spacing.md + FOOTER_HEIGHT;
 
 /** Lies on the header of a phone, and is a panel of its own on a wide screen. */
 export function WinnerBanner({ winners, isDraw }: { winners: PlayerProfile[]; isDraw: boolean }) {
   const { t } = useTranslation('monkFlip');
-  const { width, isShort, isWide } = useLayout();
-  const sizes = isShort ? SHORT_SIZES : REGULAR_SIZES;
-  const isStacked = isWide && !isShort;
-  const bannerWidth = isWide ? width / 2 - 2 * spacing.xxl : width;
+  const { width, isShort, isWide, isLandscapePhone } = useLayout();
+  const { columnWidth, height } = useContentSize();
+  const isStacked = isWide && !isLandscapePhone;
+  const panelSizes = isStacked ? SIZES.stacked : SIZES.landscape;
+  const headerSizes = isShort ? SIZES.short : SIZES.regular;
+  const sizes = isWide ? panelSizes : headerSizes;
+  const bannerWidth = isWide ? columnWidth : width;
   const textWidth = bannerWidth - spacing.xl - (isStacked ? 0 : sizes.artSize);
   const nameSize = Math.min(...winners.map(({ name }) => fitNameSize(name, textWidth, sizes)));
   const winTitle =
@@ -38,20 +56,24 @@ export function WinnerBanner({ winners, isDraw }: { winners: PlayerProfile[]; is
   useAnnouncement(label);
 
   return (
-    <View style={[styles.banner, isWide && styles.panel, isStacked && styles.stackedPanel]}>
+    <View
+      style={[
+        styles.banner,
+        isWide && [styles.panel, { minHeight: height - HEIGHT_AROUND_PANEL }],
+        isStacked && styles.stackedPanel,
+      ]}
+    >
       {isWide && <Waves />}
       <View style={[styles.art, isStacked && styles.stackedArt, { width: sizes.artSize }]}>
         <Decoration name="full-moon" width={sizes.artSize} style={styles.moon} />
-        <View style={styles.petals}>
-          <FallingPetals />
-        </View>
+        <FallingPetals topOffset={HEADER_HEIGHT + spacing.lg} />
         <Character name="rabbit-cheering" height={sizes.artSize} />
       </View>
       <View
         accessible
         role="heading"
         aria-label={label}
-        style={[styles.texts, { width: textWidth }]}
+        style={[styles.texts, isStacked && styles.stackedTexts, { width: textWidth }]}
       >
         <View style={styles.row}>
           {winners.map((winner) => (
@@ -95,15 +117,13 @@ const styles = StyleSheet.create({
   stackedPanel: {
     flexGrow: 1,
     flexDirection: 'column-reverse',
-    justifyContent: 'space-between',
-    paddingTop: spacing.xl,
+    paddingTop: spacing.sm,
   },
-  // `FallingPetals` positions its blossoms from the top of a screen.
-  petals: { position: 'absolute', top: -72, right: 0, bottom: 0, left: 0 },
   art: { alignSelf: 'flex-end', alignItems: 'center', marginBottom: -spacing.xs },
   stackedArt: { alignSelf: 'center' },
   moon: { position: 'absolute', top: 0 },
   texts: { maxWidth: '100%', gap: 2, paddingBottom: spacing.xs },
+  stackedTexts: { flexGrow: 1, justifyContent: 'center' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -14,6 +14,7 @@ import type { SetupPanelProps } from './use-setup-draft';
 
 export function ComputerPlayersPanel({
   setup: { names, computerCount },
+  inputsRef,
   onChange,
 }: SetupPanelProps) {
   const { t } = useTranslation('monkFlip');
@@ -21,6 +22,9 @@ export function ComputerPlayersPanel({
     <Panel>
       <Text variant="bodyBold">{t('setup.ownName')}</Text>
       <NameField
+        ref={(input) => {
+          inputsRef.current[0] = input;
+        }}
         playerIndex={0}
         label={t('setup.ownName')}
         value={getItemAt(names, 0)}

@@ -1,6 +1,5 @@
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,10 +16,9 @@ import type { SetupPanelProps } from './use-setup-draft';
 /** A narrower window omits the turn numbers, to leave more width for the names. */
 const MIN_WIDTH_FOR_NUMBERS = 360;
 
-export function GroupPlayersPanel({ setup: { names }, onChange }: SetupPanelProps) {
+export function GroupPlayersPanel({ setup: { names }, inputsRef, onChange }: SetupPanelProps) {
   const { t } = useTranslation('monkFlip');
   const hasNumbers = useLayout().width >= MIN_WIDTH_FOR_NUMBERS;
-  const inputsRef = useRef<({ focus(): void } | null)[]>([]);
 
   return (
     <Panel style={styles.panel}>

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { getPoem } from '../../../content/poems';
 import { readUnfinishedMonkFlipGame, replaceMonkFlipGame } from '../../../db/monk-flip-games';
-import { OPTIONAL_RULES } from '../../../domain/monk-flip/example-cards';
 import { createGame, createPlayers } from '../../../domain/monk-flip/game';
 import { PLAY_MODES } from '../../../domain/monk-flip/setup';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
@@ -15,32 +13,35 @@ import { useServices } from '../../../services/services';
 import { TatamiEdge } from '../../../ui/art/tatami';
 import { Button } from '../../../ui/controls/button';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
-import { ToggleRow } from '../../../ui/controls/toggle-row';
 import { Columns } from '../../../ui/layout/columns';
+import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
-import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { ConfirmationSheet } from '../../../ui/screen/confirmation-sheet';
 import { Header } from '../../../ui/screen/header';
 import { Screen } from '../../../ui/screen/screen';
-import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
+import { spacing } from '../../../ui/theme';
 import { RulesButton } from '../rules-button';
+import { CardKindsPanel } from './card-kinds-panel';
 import { ComputerPlayersPanel } from './computer-players-panel';
 import { GroupPlayersPanel } from './group-players-panel';
+import { OptionalRulesPanel } from './optional-rules-panel';
 import { UnfinishedGamePanel } from './unfinished-game-panel';
+import { useNameFieldScroll } from './use-name-field-scroll';
 import { useSetupDraft } from './use-setup-draft';
 
 function openGame() {
   router.replace('/monk-flip/play');
 }
 
-export function SetupScreen() {
+export function MonkFlipSetupScreen() {
   const { t } = useTranslation(['monkFlip', 'common']);
-  const { isNarrowForText } = useLayout();
+  const { isWide, isLandscapePhone, isNarrowForText } = useLayout();
   const { random } = useServices();
   const runTransaction = useTransaction();
   const unfinishedGame = useDatabaseQuery(readUnfinishedMonkFlipGame);
   const [setup, updateSetup] = useSetupDraft();
+  const { scrollViewRef, contentRef, inputsRef, scrollToFocusedField } = useNameFieldScroll();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const players = createPlayers(setup);
   const PlayersPanel = setup.mode === 'group' ? GroupPlayersPanel : ComputerPlayersPanel;
@@ -63,6 +64,7 @@ export function SetupScreen() {
   return (
     <Screen
       tone="indigo"
+      contentWidth="full"
       header={
         <Header title={t('setup.title')} trailing={<RulesButton origin="setup" />}>
           <TatamiEdge />
@@ -77,40 +79,38 @@ export function SetupScreen() {
         />
       }
     >
-      {unfinishedGame && <UnfinishedGamePanel game={unfinishedGame} onResume={openGame} />}
-      <SegmentedControl
-        label={t('setup.mode')}
-        options={PLAY_MODES.map((mode) => ({ value: mode, label: t(`setup.modes.${mode}`) }))}
-        selectedValue={setup.mode}
-        onSelect={(mode) => updateSetup({ mode })}
-      />
-      <Columns
-        start={
-          <>
-            <SectionHeader title={t('setup.players')} note={t(`setup.notes.${setup.mode}`)} />
-            <PlayersPanel setup={setup} onChange={updateSetup} />
-          </>
-        }
-        end={
-          <>
-            <SectionHeader title={t('setup.optionalRules')} />
-            <ListPanel>
-              {OPTIONAL_RULES.map(({ ruleName, poemNumber }) => (
-                <ToggleRow
-                  key={ruleName}
-                  title={t(`${ruleName}.title`)}
-                  subtitle={t(`${ruleName}.description`)}
-                  leading={
-                    <PoetAvatar poem={getPoem(poemNumber)} size={isNarrowForText ? 32 : 48} />
-                  }
-                  isOn={setup[ruleName]}
-                  onChange={(isOn) => updateSetup({ [ruleName]: isOn })}
-                />
-              ))}
-            </ListPanel>
-          </>
-        }
-      />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedField}
+      >
+        <View ref={contentRef} collapsable={false} style={styles.content}>
+          <ContentColumn>
+            {unfinishedGame && <UnfinishedGamePanel game={unfinishedGame} onResume={openGame} />}
+            <SegmentedControl
+              label={t('setup.mode')}
+              options={PLAY_MODES.map((mode) => ({ value: mode, label: t(`setup.modes.${mode}`) }))}
+              selectedValue={setup.mode}
+              onSelect={(mode) => updateSetup({ mode })}
+            />
+            <Columns
+              start={
+                <>
+                  <SectionHeader title={t('setup.players')} note={t(`setup.notes.${setup.mode}`)} />
+                  <PlayersPanel setup={setup} inputsRef={inputsRef} onChange={updateSetup} />
+                </>
+              }
+              end={
+                <>
+                  <SectionHeader title={t('setup.optionalRules')} />
+                  <OptionalRulesPanel rules={setup} onChange={updateSetup} />
+                  {isWide && !isLandscapePhone && <CardKindsPanel />}
+                </>
+              }
+            />
+          </ContentColumn>
+        </View>
+      </ScrollView>
       {isConfirmingDiscard && (
         <ConfirmationSheet
           title={t('setup.discardTitle')}
@@ -124,3 +124,7 @@ export function SetupScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

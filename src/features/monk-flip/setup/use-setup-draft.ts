@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { normalizePlayerName } from '../../../domain/monk-flip/player-name';
 import { MONK_FLIP_SETUP, type MonkFlipSetup } from '../../../domain/monk-flip/setup';
 import { useSettingsSection } from '../../../hooks/use-settings';
+import type { NameInputsRef } from './use-name-field-scroll';
 
 export interface SetupPanelProps {
   setup: MonkFlipSetup;
+  inputsRef: NameInputsRef;
   onChange: (changes: Partial<MonkFlipSetup>) => void;
 }
 
