@@ -20,10 +20,11 @@ function joinReadings(segments: RubySegment[]): string {
   return segments.map(({ text, ruby }) => ruby || text).join('');
 }
 
-/** Without macrons, Hepburn writes a long o or u as one letter. */
+/** Without macrons, Hepburn writes a long o or u as one letter, and いう as `iu`. */
 function normalizeRomanization(text: string): string {
   return text
     .toLowerCase()
+    .replace(/\biu/g, 'yu')
     .replace(/[ ']/g, '')
     .replace(/o[ou]+/g, 'o')
     .replace(/u+/g, 'u');
@@ -136,6 +137,11 @@ test('romanizes every phrase as it is spoken', () => {
       getPhrases(poem, 'spoken').map((phrase) => normalizeRomanization(toRomaji(phrase))),
     );
   }
+});
+
+test('romanizes いう as iu', () => {
+  const poems = POEMS.filter(({ romanization }) => /\biu/.test(romanization));
+  expect(poems.map((poem) => poem.number)).toEqual([8, 22, 45, 63]);
 });
 
 describe('deciding syllables', () => {

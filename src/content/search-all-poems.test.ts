@@ -152,6 +152,16 @@ test('finds every poem by each name of its author, its reading and its romanizat
   expect(findFailingQueries(getNames)).toEqual([]);
 });
 
+test('finds every author with a の dropped from a reading or added to a name', () => {
+  const getNames = ({ author, authorKana, authorAliases }: Poem) =>
+    [{ name: author, kana: authorKana }, ...authorAliases].flatMap(({ name, kana }) => [
+      kana.replace('の', ''),
+      kana.replace('あそん', 'のあそん'),
+      name.replace(/^(.原|大江|大伴|源|平|紀)/, '$1の'),
+    ]);
+  expect(findFailingQueries(getNames)).toEqual([]);
+});
+
 test('ranks every poem first for its number in each notation', () => {
   const getNumerals = ({ number }: Poem) => [
     String(number),

@@ -29,8 +29,17 @@ describe('text', () => {
     ['TIHAYABURU', 17],
     ['Ōeyama', 60],
     ['おおさかやま', 25],
+    ['天香具山', 2],
+    ['天香久山', 2],
+    ['田子浦', 4],
+    ['富士山', 4],
+    ['ふじさん', 4],
   ])('finds only the right poem for %j', (query, expected) => {
     expect(findPoemNumbers(query)).toEqual([expected]);
+  });
+
+  test('finds a place name without its の, also across a phrase break', () => {
+    expect(findPoemNumbers('逢坂関')).toEqual([10, 62]);
   });
 
   test('does not match a kanji by its reading alone', () => {
@@ -49,6 +58,13 @@ describe('author', () => {
     ['大江匡房', 73],
     ['藤原 ていか', 97],
     ['小野の小町', 9],
+    ['藤原の定家', 97],
+    ['菅原の道真', 24],
+    ['源の実朝', 93],
+    ['おのこまち', 9],
+    ['ふじわらていか', 97],
+    ['かきのもとひとまろ', 3],
+    ['ありわらのなりひらのあそん', 17],
     ['Sei Shōnagon', 62],
     ["Shun'e", 85],
     ['Impumon-in', 90],
@@ -59,12 +75,23 @@ describe('author', () => {
 });
 
 describe('number', () => {
-  test.each(['17', '１７', '017', '17番', '17 番', '17ばん', '十七', '第十七首', 'No. 17', '#17'])(
-    'reads %j as poem 17',
-    (query) => {
-      expect(findPoemNumbers(query)).toEqual([17]);
-    },
-  );
+  test.each([
+    '17',
+    '１７',
+    '017',
+    '17番',
+    '17 番',
+    '17ばん',
+    '17ばんめ',
+    '17番の歌',
+    '17ばんのうた',
+    '十七',
+    '第十七首',
+    'No. 17',
+    '#17',
+  ])('reads %j as poem 17', (query) => {
+    expect(findPoemNumbers(query)).toEqual([17]);
+  });
 
   test('lists a kanji numeral as a number before it as text', () => {
     expect(findPoemNumbers('八十')).toEqual([80, 11]);
@@ -78,6 +105,13 @@ describe('number', () => {
 describe('translation', () => {
   test('finds English words by their start', () => {
     expect(searchPoems('Crims', 'en')).toEqual([{ poemNumber: 17, isTranslationMatch: true }]);
+  });
+
+  test.each([
+    ['mount fuji', 4],
+    ['maple deer', 5],
+  ])('finds %j first', (query, expected) => {
+    expect(findPoemNumbers(query, 'en')[0]).toBe(expected);
   });
 
   test('is not searched in Japanese', () => {

@@ -4,7 +4,7 @@ import { normalizeText, toSearchKey } from './search-key';
 import { addEdge, addPath, type SpellingGraph } from './spelling-graph';
 
 /** Mora `m` of phrase `p` starts at node `p * NODES_PER_PHRASE + m`. */
-export const NODES_PER_PHRASE = 100;
+const NODES_PER_PHRASE = 100;
 
 const KANJI_RUN = /[^ぁ-ん]+/g;
 /** The keys of the moras whose romanization depends on the next mora. */
@@ -32,6 +32,11 @@ function getLongVowelKeys(key: string, nextMora: string | undefined): string[] {
 /** The readings of a phrase differ in length, but all end where the next phrase starts. */
 function getNode(phraseIndex: number, moraIndex: number, moraCount: number): number {
   return phraseIndex * NODES_PER_PHRASE + (moraIndex < moraCount ? moraIndex : NODES_PER_PHRASE);
+}
+
+/** Returns the index of the phrase that starts at `node`, or null for a node inside a phrase. */
+export function getStartedPhraseIndex(node: number): number | null {
+  return node % NODES_PER_PHRASE === 0 ? node / NODES_PER_PHRASE : null;
 }
 
 export function addReading(graph: SpellingGraph, phraseIndex: number, kana: string): void {

@@ -4,10 +4,11 @@ import { normalizeText, splitWords, toSearchKey } from './search-key';
 /** Longer than any poem or translation together with its number and author. */
 export const MAX_QUERY_LENGTH = 250;
 
+/** As in `No. 17` and 第十七. */
 const NUMBER_PREFIX = /(?:\b(?:no|number|poem)\W*|第\s*)([\d一二三四五六七八九十百])/g;
-/** Normalization has turned ばん into はん. */
-const NUMBER_SUFFIX = /([\d一二三四五六七八九十百])\s*(?:[番首][目歌]?|はん)/g;
-/** Kana and the Latin letters after them, or full-width Latin letters. */
+/** As in 17番, 十七首目, 17番の歌 and 17ばんめ. Normalization has turned ばん into はん. */
+const NUMBER_SUFFIX = /([\d一二三四五六七八九十百])\s*(?:[番首]|はん)[目め]?の?(?:歌|うた)?/g;
+/** Kana and the Latin letters after them (ちはy), or full-width Latin letters (ｙ). */
 const COMPOSITION_ENDING = /(?:[ぁ-ん][a-z]*|[\uff41-\uff5a])$/;
 
 export interface SearchTerm {

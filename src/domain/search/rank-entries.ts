@@ -1,5 +1,5 @@
 import { PHRASE_INDEXES } from '../poem-text/phrases';
-import { NODES_PER_PHRASE } from './phrase-spellings';
+import { getStartedPhraseIndex } from './phrase-spellings';
 import { joinTerms, type SearchTerm } from './query';
 import type { SearchEntry } from './search-entry';
 import { findStartNodes } from './spelling-graph';
@@ -18,6 +18,8 @@ const RANKS = {
 const PREFIX_MATCH_PENALTY = 10;
 const SEPARATE_TERMS_PENALTY = 20;
 const NO_MATCH = Infinity;
+/** The key of a の between two kanji, which people add to a name: 藤原の定家. */
+const NAME_PARTICLE = /([^a-z])no(?=[^a-z])/g;
 
 export interface SearchResult {
   poemNumber: number;
@@ -26,16 +28,19 @@ export interface SearchResult {
 }
 
 function rankStartNode(node: number): number {
-  const phrasePosition = node / NODES_PER_PHRASE;
-  if (phrasePosition === PHRASE_INDEXES.upper[0]) return RANKS.upperVerseStart;
-  if (phrasePosition === PHRASE_INDEXES.lower[0]) return RANKS.lowerVerseStart;
-  return Number.isInteger(phrasePosition) ? RANKS.phraseStart : RANKS.insidePhrase;
+  const phraseIndex = getStartedPhraseIndex(node);
+  if (phraseIndex === PHRASE_INDEXES.upper[0]) return RANKS.upperVerseStart;
+  if (phraseIndex === PHRASE_INDEXES.lower[0]) return RANKS.lowerVerseStart;
+  return phraseIndex === null ? RANKS.insidePhrase : RANKS.phraseStart;
 }
 
 function rankKey({ text, authorNames }: SearchEntry, key: string, isPrefix: boolean): number {
   const startNodes = findStartNodes(text, key, isPrefix);
   if (startNodes.length > 0) return Math.min(...startNodes.map(rankStartNode));
-  const isAuthorMatch = authorNames.some((name) => findStartNodes(name, key, isPrefix).length > 0);
+  const nameKeys = [...new Set([key, key.replace(NAME_PARTICLE, '$1')])];
+  const isAuthorMatch = nameKeys.some((nameKey) =>
+    authorNames.some((name) => findStartNodes(name, nameKey, isPrefix).length > 0),
+  );
   return isAuthorMatch ? RANKS.author : NO_MATCH;
 }
 

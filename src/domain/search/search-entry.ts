@@ -2,9 +2,13 @@ import type { Poem } from '../poem';
 import { getPhrases } from '../poem-text/phrases';
 import { addKanji, addReading, addSpelling } from './phrase-spellings';
 import { normalizeText, splitWords, toSearchKey } from './search-key';
-import { addPath, type SpellingGraph } from './spelling-graph';
+import { addPath, makeLabelOptional, type SpellingGraph } from './spelling-graph';
 
 const READINGS = ['historical', 'modern', 'spoken'] as const;
+/** The search key of の. */
+const PARTICLE_KEY = 'no';
+const KANJI_LABEL = /[^a-z]/;
+const ANY_LABEL = /./;
 
 export interface SearchEntry {
   poemNumber: number;
@@ -23,12 +27,15 @@ function buildTextGraph(poem: Poem): SpellingGraph {
   for (const { phraseIndex, text, kana } of poem.variants) {
     addSpelling(graph, phraseIndex, text, kana);
   }
+  // Place names are also written without their の: 天香具山, 逢坂関.
+  makeLabelOptional(graph, PARTICLE_KEY, KANJI_LABEL);
   return graph;
 }
 
 function buildCardNameGraph({ authorKana, authorRuby }: Poem): SpellingGraph {
   const graph: SpellingGraph = new Map();
   addReading(graph, 0, authorKana);
+  addReading(graph, 0, authorKana.replace('あそん', 'のあそん'));
   addKanji(graph, 0, authorRuby);
   // People also type the の that a name has only in its reading: 小野の小町.
   addKanji(graph, 0, authorRuby.replaceAll('の]', ']の'));
@@ -49,14 +56,17 @@ function buildEnglishNameGraph({ authorEnglish }: Poem): SpellingGraph {
 }
 
 export function buildSearchEntry(poem: Poem, englishTranslation: string): SearchEntry {
+  const authorNames = [
+    buildCardNameGraph(poem),
+    buildEnglishNameGraph(poem),
+    ...poem.authorAliases.map(buildAliasGraph),
+  ];
+  // People also read a name without its unwritten の: ふじわらていか.
+  for (const graph of authorNames) makeLabelOptional(graph, PARTICLE_KEY, ANY_LABEL);
   return {
     poemNumber: poem.number,
     text: buildTextGraph(poem),
-    authorNames: [
-      buildCardNameGraph(poem),
-      buildEnglishNameGraph(poem),
-      ...poem.authorAliases.map(buildAliasGraph),
-    ],
+    authorNames,
     translationWords: ` ${splitWords(normalizeText(englishTranslation)).join(' ')}`,
   };
 }

@@ -8,14 +8,14 @@ const WORD_PATTERN = /\d+|[a-z\u3005\u3007\u3041-\u3096\u30a1-\u30fa\u3400-\u9ff
 
 /** Applied in order to Hepburn or Kunrei text. */
 const KEY_REPLACEMENTS: [RegExp, string][] = [
-  [/'/g, ''],
-  [/(?:sh|j)(?=[aueo])/g, 'sy'],
-  [/ch(?=[aueo])/g, 'ty'],
-  [/sh|[jz]/g, 's'],
-  [/ch|c$|[td]s|d/g, 't'],
-  [/[fbp]/g, 'h'],
-  [/g/g, 'k'],
-  [/([ksthmr])y/g, '$1iy'],
+  [/'/g, ''], // shun'e to shune
+  [/(?:sh|j)(?=[aueo])/g, 'sy'], // sha and ja to sya
+  [/ch(?=[aueo])/g, 'ty'], // cho to tyo
+  [/sh|[jz]/g, 's'], // shi, ji and zi to si
+  [/ch|c$|[td]s|d/g, 't'], // chi to ti, tsu to tu, da to ta, and a half-typed c to t
+  [/[fbp]/g, 'h'], // fu, bu and pu to hu
+  [/g/g, 'k'], // ga to ka
+  [/([ksthmr])y/g, '$1iy'], // kyo to kiyo, so that きょ equals きよ
 ];
 
 /** Removes the differences of character width, letter case, voicing marks and macrons. */

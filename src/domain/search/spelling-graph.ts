@@ -28,18 +28,38 @@ export function addPath(
   labels.forEach((label, index) => addEdge(graph, getNode(index), getNode(index + 1), label));
 }
 
+/** Lets a path omit `optionalLabel` before a label that matches `nextLabelPattern`. */
+export function makeLabelOptional(
+  graph: SpellingGraph,
+  optionalLabel: string,
+  nextLabelPattern: RegExp,
+) {
+  graph.forEach((edges, node) => {
+    const nextEdges = edges
+      .filter(({ label }) => label === optionalLabel)
+      .flatMap(({ endNode }) => graph.get(endNode) ?? [])
+      .filter(({ label }) => nextLabelPattern.test(label));
+    for (const { endNode, label } of nextEdges) addEdge(graph, node, endNode, label);
+  });
+}
+
 /**
  * Returns the nodes from which a path spells `key`. With `isPrefix`, `key` may end inside the last
  * label of the path.
  */
 export function findStartNodes(graph: SpellingGraph, key: string, isPrefix: boolean): number[] {
-  function hasPath(edges: readonly Edge[] | undefined, remainingKey: string): boolean {
+  function hasPath(edges: readonly Edge[], remainingKey: string): boolean {
     if (remainingKey === '') return true;
-    return (edges ?? []).some(({ label, endNode }) =>
-      remainingKey.startsWith(label)
-        ? hasPath(graph.get(endNode), remainingKey.slice(label.length))
-        : isPrefix && label.startsWith(remainingKey),
-    );
+    const firstCharacterCode = remainingKey.charCodeAt(0);
+    for (const { label, endNode } of edges) {
+      // This rejects most edges, at a fraction of the cost of `startsWith`.
+      if (label.charCodeAt(0) !== firstCharacterCode) continue;
+      const isMatch = remainingKey.startsWith(label)
+        ? hasPath(graph.get(endNode) ?? [], remainingKey.slice(label.length))
+        : isPrefix && label.startsWith(remainingKey);
+      if (isMatch) return true;
+    }
+    return false;
   }
 
   const startNodes: number[] = [];
