@@ -36,3 +36,19 @@ export function getQualifiedTitleIds(
     (title) => title.id,
   );
 }
+
+/** Returns the earned title that requires the most poems. */
+export function findHighestTitle(earnedTitleIds: readonly TitleId[]): Title | undefined {
+  return TITLES.filter((title) => earnedTitleIds.includes(title.id)).sort(
+    (first, second) => second.requiredCount - first.requiredCount,
+  )[0];
+}
+
+export function findNextTitle(earnedTitleIds: readonly TitleId[]): Title | undefined {
+  return TITLES.find((title) => !earnedTitleIds.includes(title.id));
+}
+
+/** The titles for a number of memorized poems share their messages. */
+export function getTitleKind(title: Title) {
+  return title.decidingLength === null ? 'memorized' : title.id;
+}

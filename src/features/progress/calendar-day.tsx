@@ -6,7 +6,7 @@ import type { DayStatus } from '../../domain/progress-calendar';
 import { PlumBlossom } from '../../ui/art/plum-blossom';
 import { Text } from '../../ui/text/text';
 import { colors, radii, type ColorName } from '../../ui/theme';
-import { useGridMetrics } from './use-grid-metrics';
+import type { GridMetrics } from './use-grid-metrics';
 
 const STUDIED_MARK_RATIO = 0.85;
 
@@ -22,6 +22,7 @@ interface CalendarDayProps {
   today: CalendarDate;
   monthName: string;
   status: DayStatus;
+  metrics: GridMetrics;
 }
 
 function getNumberColor(status: DayStatus, isFuture: boolean): ColorName {
@@ -29,9 +30,9 @@ function getNumberColor(status: DayStatus, isFuture: boolean): ColorName {
   return isFuture ? 'textSecondary' : 'text';
 }
 
-export function CalendarDay({ date, today, monthName, status }: CalendarDayProps) {
+export function CalendarDay({ date, today, monthName, status, metrics }: CalendarDayProps) {
   const { t } = useTranslation('progress');
-  const { daySize, fontSize, maxTextScale } = useGridMetrics();
+  const { daySize, fontSize, maxTextScale } = metrics;
   const dayNumber = parseCalendarDate(date).getDate();
   const labelParts = [
     t('calendar.day', { monthName, dayNumber }),
@@ -44,12 +45,14 @@ export function CalendarDay({ date, today, monthName, status }: CalendarDayProps
       accessible
       role="img"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      style={[styles.centered, { width: daySize, height: daySize }]}
+      style={[styles.day, { height: daySize }]}
     >
-      <View style={[styles.centered, styles.markLayer]}>
-        <DayMark status={status} size={daySize} />
-      </View>
-      {date === today && <View style={styles.todayRing} />}
+      {status !== 'notStudied' && (
+        <View style={styles.mark}>
+          <DayMark status={status} size={daySize} />
+        </View>
+      )}
+      {date === today && <View style={[styles.todayRing, { width: daySize, height: daySize }]} />}
       <Text
         variant="label"
         size={fontSize + 1}
@@ -63,8 +66,8 @@ export function CalendarDay({ date, today, monthName, status }: CalendarDayProps
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center' },
-  markLayer: { position: 'absolute', inset: 0 },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  mark: { position: 'absolute' },
   studiedMark: {
     borderRadius: radii.round,
     borderWidth: 1,
@@ -73,7 +76,6 @@ const styles = StyleSheet.create({
   },
   todayRing: {
     position: 'absolute',
-    inset: 0,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.secondary,

@@ -17,6 +17,7 @@ import { IconButton } from '../../ui/controls/icon-button';
 import { Panel } from '../../ui/surfaces/panel';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
+import { useAnnouncement } from '../../ui/text/use-announcement';
 import { spacing } from '../../ui/theme';
 import { DayMark } from './calendar-day';
 import { MonthGrid } from './month-grid';
@@ -60,12 +61,20 @@ export function CalendarPanel() {
   const language = useLanguage();
   const today = useToday();
   const [monthOffset, setMonthOffset] = useState(0);
+  const [hasChangedMonth, setHasChangedMonth] = useState(false);
   const monthStart = getMonthStart(today, monthOffset);
   const { logs, firstStudyDate } = useDatabaseQuery(
     useCallback((database: Database) => readMonthSummary(database, monthStart), [monthStart]),
   );
-  const firstDay = parseCalendarDate(monthStart);
+  const year = parseCalendarDate(monthStart).getFullYear();
   const monthName = formatShortMonth(monthStart, language);
+  const title = t('calendar.month', { monthName, year });
+  useAnnouncement(hasChangedMonth ? title : null);
+
+  function changeMonth(monthCount: number) {
+    setMonthOffset(monthOffset + monthCount);
+    setHasChangedMonth(true);
+  }
 
   return (
     <Panel style={styles.panel}>
@@ -75,16 +84,16 @@ export function CalendarPanel() {
             label={t('calendar.previousMonth')}
             icon={CaretLeftIcon}
             isDisabled={firstStudyDate === null || firstStudyDate >= monthStart}
-            onPress={() => setMonthOffset(monthOffset - 1)}
+            onPress={() => changeMonth(-1)}
           />
-          <Text role="heading" aria-live="polite" variant="heading" size={17} maxScale={1.5}>
-            {t('calendar.month', { monthName, year: firstDay.getFullYear() })}
+          <Text role="heading" variant="heading" size={17} maxScale={1.5}>
+            {title}
           </Text>
           <IconButton
             label={t('calendar.nextMonth')}
             icon={CaretRightIcon}
             isDisabled={monthOffset === 0}
-            onPress={() => setMonthOffset(monthOffset + 1)}
+            onPress={() => changeMonth(1)}
           />
         </View>
         <Streak />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/calendar-date';
@@ -21,49 +22,57 @@ interface MonthGridProps {
   logs: readonly DailyLog[];
 }
 
-export function MonthGrid({ monthStart, monthName, today, logs }: MonthGridProps) {
+export const MonthGrid = memo(function MonthGrid({
+  monthStart,
+  monthName,
+  today,
+  logs,
+}: MonthGridProps) {
   const language = useLanguage();
   const { isWide } = useLayout();
-  const { fontSize, maxTextScale } = useGridMetrics();
+  const metrics = useGridMetrics();
 
   return (
     <View style={isWide && styles.wideGrid}>
       <View aria-hidden style={styles.row}>
         {getWeekDates(monthStart).map((date, weekdayIndex) => (
-          <View key={weekdayIndex} style={styles.cell}>
-            <Text
-              variant="micro"
-              size={fontSize}
-              maxScale={maxTextScale}
-              color={WEEKEND_COLORS[weekdayIndex] ?? 'textSecondary'}
-            >
-              {formatWeekday(date, language, 'short')}
-            </Text>
-          </View>
+          <Text
+            key={weekdayIndex}
+            variant="micro"
+            size={metrics.fontSize}
+            maxScale={metrics.maxTextScale}
+            color={WEEKEND_COLORS[weekdayIndex] ?? 'textSecondary'}
+            align="center"
+            style={styles.cell}
+          >
+            {formatWeekday(date, language, 'short')}
+          </Text>
         ))}
       </View>
       {buildMonthWeeks(monthStart).map((dates, weekIndex) => (
         <View key={weekIndex} style={styles.row}>
-          {dates.map((date, weekdayIndex) => (
-            <View key={weekdayIndex} style={styles.cell}>
-              {date !== null && (
-                <CalendarDay
-                  date={date}
-                  today={today}
-                  monthName={monthName}
-                  status={getDayStatus(logs, date)}
-                />
-              )}
-            </View>
-          ))}
+          {dates.map((date, weekdayIndex) =>
+            date === null ? (
+              <View key={weekdayIndex} style={styles.cell} />
+            ) : (
+              <CalendarDay
+                key={weekdayIndex}
+                date={date}
+                today={today}
+                monthName={monthName}
+                status={getDayStatus(logs, date)}
+                metrics={metrics}
+              />
+            ),
+          )}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wideGrid: { gap: spacing.sm, paddingVertical: spacing.xs },
   row: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { flex: 1 },
 });

@@ -10,12 +10,13 @@ import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Panel } from '../../ui/surfaces/panel';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
-import { levelColors, spacing, textScaleLimits, type ColorName } from '../../ui/theme';
+import { colors, levelColors, spacing, textScaleLimits, type ColorName } from '../../ui/theme';
 import { PanelHeader } from './panel-header';
-import { useGridMetrics } from './use-grid-metrics';
+import { useGridMetrics, type GridMetrics } from './use-grid-metrics';
 
 const COLUMN_COUNT = 10;
 const CELL_MARGIN = 1.5;
+const LEGEND_LEVELS = [undefined, ...createRange(MAX_LEVEL + 1)];
 const POEM_NUMBER_ROWS = createRange(POEM_COUNT / COLUMN_COUNT).map((rowIndex) =>
   ALL_POEM_NUMBERS.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
 );
@@ -25,12 +26,17 @@ interface PoemCellProps {
   /** Undefined for a new poem. */
   level: number | undefined;
   label: string;
-  metrics: ReturnType<typeof useGridMetrics>;
+  metrics: GridMetrics;
 }
 
 function getNumberColor(level: number | undefined): ColorName {
   if (level === undefined) return 'textSecondary';
   return level === MAX_LEVEL ? 'onSecondary' : 'text';
+}
+
+/** Level 0 has the color of a new poem, so an outline tells them apart. */
+function getLevelStyle(level: number | undefined) {
+  return [{ backgroundColor: levelColors[level ?? 0] }, level === 0 && styles.outlined];
 }
 
 const PoemCell = memo(function PoemCell({ poemNumber, level, label, metrics }: PoemCellProps) {
@@ -39,7 +45,7 @@ const PoemCell = memo(function PoemCell({ poemNumber, level, label, metrics }: P
       label={label}
       hitSlop={CELL_MARGIN}
       onPress={() => openPoemDetail(poemNumber)}
-      style={[styles.cell, { backgroundColor: levelColors[level ?? 0] }]}
+      style={[styles.cell, getLevelStyle(level)]}
     >
       <Text
         variant="label"
@@ -61,8 +67,8 @@ function LevelLegend() {
         {t('statuses.new')}
       </Text>
       <View style={styles.swatches}>
-        {levelColors.map((backgroundColor) => (
-          <View key={backgroundColor} style={[styles.swatch, { backgroundColor }]} />
+        {LEGEND_LEVELS.map((level, index) => (
+          <View key={index} style={[styles.swatch, getLevelStyle(level)]} />
         ))}
       </View>
       <Text variant="micro" color="textSecondary" maxScale={textScaleLimits.regular}>
@@ -72,7 +78,11 @@ function LevelLegend() {
   );
 }
 
-export function PoemLevelsPanel({ progressByPoem }: { progressByPoem: ProgressByPoem }) {
+export const PoemLevelsPanel = memo(function PoemLevelsPanel({
+  progressByPoem,
+}: {
+  progressByPoem: ProgressByPoem;
+}) {
   const { t } = useTranslation(['progress', 'poem']);
   const metrics = useGridMetrics();
   const memorizedCount = filterByStudyStatus(ALL_POEM_NUMBERS, progressByPoem, 'memorized').length;
@@ -119,7 +129,7 @@ export function PoemLevelsPanel({ progressByPoem }: { progressByPoem: ProgressBy
       )}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
@@ -133,7 +143,8 @@ const styles = StyleSheet.create({
     margin: CELL_MARGIN,
     borderRadius: 5,
   },
+  outlined: { borderWidth: 1, borderColor: colors.success },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
   swatches: { flexDirection: 'row', gap: 2 },
-  swatch: { width: 8, height: 11, borderRadius: 2 },
+  swatch: { width: 7, height: 11, borderRadius: 2 },
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { writeTitleAwards } from '../../db/title-awards';
@@ -32,6 +33,20 @@ test('the calendar pages between the first study month and the current one', asy
   expect(screen.getByLabelText('Previous month')).toBeDisabled();
   await pressControl('Next month');
   expect(screen.getByText('Nov 2026')).toBeOnTheScreen();
+});
+
+test('a screen reader hears the month only after it changes', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await renderApp({ url, scenarios: ['irregularStudyDays'] });
+  await pressControl('Previous month');
+  await pressControl('Next month');
+  expect(announce.mock.calls.flat()).toEqual(['Oct 2026', 'Nov 2026']);
+});
+
+test('a poem at level 0 has an outline that a new poem lacks', async () => {
+  await renderApp({ url, scenarios: ['advancedLearner'] });
+  expect(screen.getByLabelText('No. 25, Level 0 of 5')).toHaveStyle({ borderWidth: 1 });
+  expect(screen.getByLabelText('No. 100, New')).not.toHaveStyle({ borderWidth: 1 });
 });
 
 test('midnight after a missed day shows the new month and ends the streak', async () => {

@@ -1,22 +1,26 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { POEMS } from '../../content/poems';
 import type { MasterySummary } from '../../db/progress-summary';
-import { findHighestTitle, findNextTitle } from '../../domain/progress-titles';
-import { countRemainingPoems, TITLES } from '../../domain/study/titles';
+import {
+  countRemainingPoems,
+  findHighestTitle,
+  findNextTitle,
+  getTitleKind,
+  TITLES,
+} from '../../domain/study/titles';
 import { Touchable } from '../../ui/controls/touchable';
 import { TitleSeal } from '../../ui/results/seal';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { PanelHeader } from './panel-header';
-import { getTitleKind } from './title-kind';
 import { TitlesSheet } from './titles-sheet';
 import { useGridMetrics } from './use-grid-metrics';
 
-export function TitlesPanel({ summary }: { summary: MasterySummary }) {
+export const TitlesPanel = memo(function TitlesPanel({ summary }: { summary: MasterySummary }) {
   const { t } = useTranslation(['progress', 'poem']);
   const { sealSize, maxTextScale } = useGridMetrics();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -69,7 +73,7 @@ export function TitlesPanel({ summary }: { summary: MasterySummary }) {
       {isSheetOpen && <TitlesSheet summary={summary} onClose={() => setIsSheetOpen(false)} />}
     </Panel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, paddingVertical: 10 },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { POEMS } from '../../content/poems';
 import type { MasterySummary } from '../../db/progress-summary';
-import { countRemainingPoems, TITLES, type Title } from '../../domain/study/titles';
+import { countRemainingPoems, getTitleKind, TITLES, type Title } from '../../domain/study/titles';
 import { Button } from '../../ui/controls/button';
 import { Tag } from '../../ui/indicators/tag';
 import { useLayout } from '../../ui/layout/use-layout';
@@ -11,7 +11,6 @@ import { TitleSeal } from '../../ui/results/seal';
 import { Sheet } from '../../ui/screen/sheet';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
-import { getTitleKind } from './title-kind';
 
 function TitleRow({ title, summary }: { title: Title; summary: MasterySummary }) {
   const { t } = useTranslation(['progress', 'poem']);

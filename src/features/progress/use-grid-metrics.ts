@@ -18,8 +18,10 @@ const TABLET_METRICS = {
   maxTextScale: textScaleLimits.regular,
 };
 
+export type GridMetrics = typeof NARROW_METRICS;
+
 /** Returns the sizes at which a row of seals, days or poems fits the width of its panel. */
-export function useGridMetrics() {
+export function useGridMetrics(): GridMetrics {
   const { isTablet } = useLayout();
   const { columnWidth } = useContentSize();
   if (isTablet) return TABLET_METRICS;

@@ -10,7 +10,7 @@ export const poem: Japanese<typeof english> = {
   lowerVerse: '下の句',
   decidingSyllables: '決まり字',
   level: 'おぼえ度 {{level}} / 5',
-  statuses: { new: 'まだ', learning: '学習中', memorized: 'おぼえた' },
+  statuses: { new: '未学習', learning: '学習中', memorized: 'おぼえた' },
   dueToday: 'きょう',
   dueTomorrow: 'あした',
   dueInDays: '{{dayCount}}日後',

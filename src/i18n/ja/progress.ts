@@ -9,8 +9,8 @@ export const progress: Japanese<typeof english> = {
     none: 'これから',
     next_other: '「{{title}}」まで あと{{count}}首',
     allEarned: 'すべての称号が そろいました',
-    showAll: '称号の一覧: {{titleCount}}個のうち{{earnedCount}}個を獲得',
-    earned: '獲得',
+    showAll: '称号の一覧：{{titleCount}}個のうち{{earnedCount}}個を獲得',
+    earned: '獲得ずみ',
     remaining: 'あと{{poemCount}}首',
     captions: { memorized: '{{poemCount}}首', oneSyllable: '一字', longDeciding: '大山札' },
     requirements: {
