@@ -20,7 +20,16 @@ testScreenStates([
     },
   },
   {
-    name: 'library-level-filter',
+    name: 'library-filtered-no-result',
+    path: '/library',
+    async prepare(page, { library, poem }) {
+      await page.getByRole('radio', { name: poem.themes.spring }).tap();
+      await page.getByRole('searchbox').fill('17');
+      await getButton(page, library.noResult.clearFilters).waitFor();
+    },
+  },
+  {
+    name: 'library-status-filter',
     path: '/library',
     scenarios: ['reviewsDue'],
     async prepare(page, { library }) {

@@ -48,6 +48,8 @@ test.each([
   [64, 5, { prefix: 'あさぼらけ ', differingKana: 'う', suffix: 'じのかわぎり' }],
   [83, 4, { prefix: 'よのなか', differingKana: 'よ', suffix: '' }],
   [39, 2, { prefix: 'あさ', differingKana: 'じ', suffix: 'うの' }],
+  [44, 1, { prefix: 'お', differingKana: 'お', suffix: 'ことの' }],
+  [44, 2, { prefix: 'おお', differingKana: 'こ', suffix: 'との' }],
 ])('splits the opening of poem %i at index %i', (poemNumber, differenceIndex, expected) => {
   expect(splitAtDifference({ poem: getPoem(poemNumber), differenceIndex })).toEqual(expected);
 });

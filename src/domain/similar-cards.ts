@@ -37,12 +37,17 @@ export function findSameOpeningCards(poem: Poem, poems: readonly Poem[]): Simila
   ).filter(({ differenceIndex }) => differenceIndex >= minPrefixLength);
 }
 
-/** Splits the modern reading around the differing sound, up to the end of that sound's phrase. */
+/**
+ * Splits the modern reading around the differing sound, up to the end of that sound's phrase. The
+ * kana up to that sound are those of `decidingUpper`, which spells the おう of poem 44 as おお.
+ */
 export function splitAtDifference({ poem, differenceIndex }: SimilarCard) {
   const { deciding, rest } = splitUpperKana(poem, differenceIndex + 1);
+  const decidingKana = [...poem.decidingUpper];
+  const opening = deciding.replace(/\S/g, (kana) => decidingKana.shift() ?? kana);
   return {
-    prefix: deciding.slice(0, -1),
-    differingKana: deciding.slice(-1),
+    prefix: opening.slice(0, -1),
+    differingKana: opening.slice(-1),
     suffix: rest.slice(0, rest.indexOf(' ')),
   };
 }

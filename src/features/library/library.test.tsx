@@ -7,6 +7,8 @@ import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindow } from '../../../test/window';
 import { getClipDurationMs } from '../../content/clip-timing';
 import { writePoemProgress } from '../../db/poem-progress';
+import { writeSettings } from '../../db/settings';
+import { GENERAL_SETTINGS } from '../../domain/settings';
 import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 const TABLET_WINDOW = { width: 1000, height: 800 };
@@ -26,6 +28,9 @@ function createDueDateScenario(dueDate: string): Scenario {
   return ({ database }) =>
     writePoemProgress(database, createProgress({ poemNumber: 17, level: 3, dueDate }));
 }
+
+const disableVoice: Scenario = ({ database }) =>
+  writeSettings(database, GENERAL_SETTINGS, { isVoiceEnabled: false });
 
 describe('Library', () => {
   test('combines the search with the season and the level', async () => {
@@ -113,6 +118,13 @@ describe('Poem Detail', () => {
     expect(screen.getAllByTestId('deciding-box')).toHaveLength(2);
   });
 
+  test('romanizes the deciding syllables, the same openings and the similar cards', async () => {
+    await renderApp({ url: '/poems/1' });
+    for (const text of ['akino', 'wakakoromoteha', 'akika…', /kimigatameha$/]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
   test.each([
     ['Translation', /^Not even in the age/],
     ['Commentary', /^This is a screen poem/],
@@ -169,6 +181,14 @@ describe('Poem Detail', () => {
     expect(screen.getByText('Turn up the volume to hear the poem.')).toBeOnTheScreen();
   });
 
+  test('asks for the voice setting instead of reciting while it is off', async () => {
+    const { services } = await renderApp({ url: '/poems/17', scenarios: [disableVoice] });
+    expect(screen.queryByRole('alert')).toBeNull();
+    await pressControl('Play recitation');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Turn on the recitation voice/);
+    expect(services.audio.getCurrentPlayback()).toBeFalsy();
+  });
+
   test.each([
     ['/poems/1', 'Previous poem'],
     ['/poems/100', 'Next poem'],
@@ -178,7 +198,7 @@ describe('Poem Detail', () => {
   });
 
   test.each([
-    [/^No\. 50, きみがため .* differs at お$/, 'No. 50'],
+    [/^No\. 50, kimi ga tame .* differs at o$/, 'No. 50'],
     [/^Taking card of No\. 1, .* differs at は$/, 'No. 1'],
   ])('opens the similar card %s and returns from it', async (cardLabel, expectedTitle) => {
     await renderApp({ url: '/poems/15' });

@@ -7,6 +7,7 @@ export const poemDetail = {
   stop: 'Stop',
   playbackFailed: 'The recitation could not be played. Try again.',
   volumeZero: 'Turn up the volume to hear the poem.',
+  voiceDisabled: 'Turn on the recitation voice in Settings to hear the poem.',
   upperVerse: 'Upper',
   lowerVerse: 'Lower',
   source: 'Source',

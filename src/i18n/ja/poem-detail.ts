@@ -10,6 +10,7 @@ export const poemDetail: Japanese<typeof english> = {
   stop: 'とめる',
   playbackFailed: '読み上げを 再生できませんでした。もういちど おためしください。',
   volumeZero: '音量を上げると、読み上げが きこえます。',
+  voiceDisabled: '設定で 読み上げの声を オンにすると、きこえます。',
   upperVerse: '上',
   lowerVerse: '下',
   source: '出典',
@@ -18,12 +19,12 @@ export const poemDetail: Japanese<typeof english> = {
   record: { title: 'おぼえ度', nextReview: 'つぎの復習', notStudied: 'まだ 学習していません' },
   sameOpening: {
     title: '友札（はじめの音が同じ歌）',
-    hint: 'かこんだ音で 聞きわけます。',
+    hint: 'かこんだ音で ききわけます。',
     empty: 'この音ではじまる歌は、ほかにありません。',
     rowLabel: '{{poemNumber}}番、{{reading}}、ちがう音は {{kana}}',
   },
   similarTakingCards: {
-    title: 'にている取り札',
+    title: 'よく似た取り札',
     hint: 'まるをつけた字で 見わけます。',
     empty: 'はじめや おわりが同じ札は、ありません。',
     cardLabel: '{{poemNumber}}番の取り札、{{reading}}、ちがう字は {{kana}}',

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoemClips } from '../../../domain/clip';
@@ -47,7 +48,11 @@ function RecitedPoem({ poem, width, playback }: IllustratedPoemProps) {
   );
 }
 
-export function IllustratedPoem({ poem, width, playback }: IllustratedPoemProps) {
+export const IllustratedPoem = memo(function IllustratedPoem({
+  poem,
+  width,
+  playback,
+}: IllustratedPoemProps) {
   const innerWidth = width - 2 * POEM_PANEL_INSET;
   const isLandscape = width >= MIN_LANDSCAPE_WIDTH;
   const portraitWidth = innerWidth * PORTRAIT_WIDTH_RATIO;
@@ -79,7 +84,7 @@ export function IllustratedPoem({ poem, width, playback }: IllustratedPoemProps)
       <PoetPortrait poem={poem} width={portraitWidth} />
     </PoemPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xxs, paddingTop: spacing.lg, paddingBottom: spacing.xs },

@@ -1,4 +1,4 @@
-import { memo, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Playback } from '../../../domain/playback';
@@ -36,6 +36,8 @@ export const PoemDetail = memo(function PoemDetail({
   const { isWide, isNarrowForText } = useLayout();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [poem]);
+  // The panels below the first viewport follow the poem in a later frame.
+  const deferredPoem = useDeferredValue<Poem | null>(poem, null);
 
   const contentWidth = getContentWidth(width, isWide);
   const poemWidth = layout === 'poemBesideText' ? (contentWidth - COLUMN_GAP) / 2 : contentWidth;
@@ -50,10 +52,14 @@ export const PoemDetail = memo(function PoemDetail({
     <ReferenceSection key={name} name={name} poem={poem} />
   ));
   const [translation, commentary, glosses, author] = sections;
-  const record = <StudyRecordPanel poemNumber={poem.number} />;
-  const sameOpening = <SameOpeningPanel poem={poem} onOpenPoem={onOpenPoem} />;
-  const similarCards = <SimilarTakingCardsPanel poem={poem} onOpenPoem={onOpenPoem} />;
-  const feedback = (
+  const record = deferredPoem && <StudyRecordPanel poemNumber={deferredPoem.number} />;
+  const sameOpening = deferredPoem && (
+    <SameOpeningPanel poem={deferredPoem} onOpenPoem={onOpenPoem} />
+  );
+  const similarCards = deferredPoem && (
+    <SimilarTakingCardsPanel poem={deferredPoem} onOpenPoem={onOpenPoem} />
+  );
+  const feedback = deferredPoem && (
     <ListPanel>
       <FeedbackRows poemNumber={poem.number} />
     </ListPanel>
@@ -61,7 +67,7 @@ export const PoemDetail = memo(function PoemDetail({
 
   return (
     <ScrollView ref={scrollRef}>
-      <View style={[styles.content, { width: contentWidth }]}>
+      <View aria-busy={deferredPoem !== poem} style={[styles.content, { width: contentWidth }]}>
         {layout !== 'poemBesideText' && overview}
         {layout === 'singleColumn' && (
           <>

@@ -1,9 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { toRomaji } from 'wanakana';
 
 import type { Poem } from '../../../domain/poem';
-import { getPhrases, VERSES } from '../../../domain/poem-text/phrases';
+import { getPhrases, VERSES, type Verse } from '../../../domain/poem-text/phrases';
+import { romanizeSounds } from '../../../domain/poem-text/romanized-sounds';
+import { useLanguage } from '../../../i18n/use-language';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { getReadingAccessibilityProps } from '../../../ui/poem/reading-accessibility';
 import { Romanization } from '../../../ui/poem/romanization';
@@ -25,6 +28,26 @@ function SourceText({ poem }: { poem: Poem }) {
   );
 }
 
+function DecidingSyllables({ poem, verse }: { poem: Poem; verse: Verse }) {
+  const { t } = useTranslation('poemDetail');
+  const isEnglish = useLanguage() === 'en';
+  const isUpper = verse === 'upper';
+  return (
+    <View style={styles.decidingItem}>
+      <Text variant="micro" color="textSecondary">
+        {t(`${verse}Verse`)}
+      </Text>
+      <DecidingText deciding={isUpper ? poem.decidingUpper : poem.decidingLower} fontSize={17} />
+      {isEnglish && (
+        <Text variant="label" size={13} color="primary">
+          {/* Players hear the upper syllables, and read the lower ones from the card. */}
+          {isUpper ? romanizeSounds(poem, 0, poem.decidingLength) : toRomaji(poem.decidingLower)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** The deciding syllables, the source and the readings. */
 export const PoemSummary = memo(function PoemSummary({ poem }: { poem: Poem }) {
   const { t } = useTranslation(['poemDetail', 'poem']);
@@ -38,15 +61,7 @@ export const PoemSummary = memo(function PoemSummary({ poem }: { poem: Poem }) {
           </Text>
           <View style={[styles.row, styles.wrappingItem]}>
             {VERSES.map((verse) => (
-              <View key={verse} style={styles.decidingItem}>
-                <Text variant="micro" color="textSecondary">
-                  {t(`${verse}Verse`)}
-                </Text>
-                <DecidingText
-                  deciding={verse === 'upper' ? poem.decidingUpper : poem.decidingLower}
-                  fontSize={17}
-                />
-              </View>
+              <DecidingSyllables key={verse} poem={poem} verse={verse} />
             ))}
           </View>
         </View>
@@ -79,5 +94,11 @@ const styles = StyleSheet.create({
   },
   facts: { justifyContent: 'space-between', rowGap: 6 },
   wrappingItem: { maxWidth: '100%' },
-  decidingItem: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  decidingItem: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xxs,
+  },
 });

@@ -33,6 +33,9 @@ export function RecitationButton({ recitation, style }: RecitationButtonProps) {
 export function RecitationNotice({ recitation }: { recitation: PoemRecitation }) {
   const { t } = useTranslation('poemDetail');
   const isVolumeZero = useIsVolumeZero();
+  if (recitation.needsVoice) {
+    return <Notice isAlert icon={SpeakerSlashIcon} message={t('voiceDisabled')} />;
+  }
   if (recitation.hasFailed) return <Notice isAlert message={t('playbackFailed')} />;
   if (!recitation.isPlaying || !isVolumeZero) return null;
   return <Notice isAlert icon={SpeakerSlashIcon} message={t('volumeZero')} />;

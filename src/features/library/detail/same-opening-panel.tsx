@@ -6,20 +6,27 @@ import { StyleSheet, View } from 'react-native';
 import { POEMS } from '../../../content/poems';
 import type { Poem } from '../../../domain/poem';
 import { getModernReading, getPhrases } from '../../../domain/poem-text/phrases';
+import { romanizeSounds } from '../../../domain/poem-text/romanized-sounds';
 import { findSameOpeningCards, splitAtDifference } from '../../../domain/similar-cards';
 import type { SimilarCard } from '../../../domain/similar-cards';
+import { useLanguage } from '../../../i18n/use-language';
 import { Icon } from '../../../ui/controls/icon';
 import { Touchable } from '../../../ui/controls/touchable';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { Panel } from '../../../ui/surfaces/panel';
-import { Text } from '../../../ui/text/text';
+import { Text, TextSpan } from '../../../ui/text/text';
 import { colors, spacing } from '../../../ui/theme';
 import { DetailHeading } from './detail-heading';
 
 const OPENING_FONT_SIZE = 17;
 
+function romanizeDifferingSound({ poem, differenceIndex }: SimilarCard): string {
+  return romanizeSounds(poem, differenceIndex, differenceIndex + 1);
+}
+
 function Opening({ card, name }: { card: SimilarCard; name: string }) {
   const { prefix, differingKana, suffix } = splitAtDifference(card);
+  const isEnglish = useLanguage() === 'en';
   return (
     <View style={styles.opening}>
       <View style={styles.kanaLine}>
@@ -28,6 +35,12 @@ function Opening({ card, name }: { card: SimilarCard; name: string }) {
         </Text>
         <DecidingText deciding={differingKana} rest={suffix} fontSize={OPENING_FONT_SIZE} />
       </View>
+      {isEnglish && (
+        <Text size={14} color="textSecondary">
+          {romanizeSounds(card.poem, 0, card.differenceIndex)}
+          <TextSpan color="primary">{romanizeDifferingSound(card)}</TextSpan>…
+        </Text>
+      )}
       <View style={styles.captionLine}>
         <Text variant="label" size={13} color="secondary">
           {name}
@@ -54,6 +67,7 @@ export const SameOpeningPanel = memo(function SameOpeningPanel({
   const { t } = useTranslation(['poemDetail', 'poem']);
   const cards = findSameOpeningCards(poem, POEMS);
   const [closestCard] = cards;
+  const isEnglish = useLanguage() === 'en';
 
   return (
     <Panel style={styles.panel}>
@@ -71,8 +85,10 @@ export const SameOpeningPanel = memo(function SameOpeningPanel({
           key={card.poem.number}
           label={t('sameOpening.rowLabel', {
             poemNumber: card.poem.number,
-            reading: getModernReading(card.poem, 'upper'),
-            kana: splitAtDifference(card).differingKana,
+            reading: isEnglish
+              ? getPhrases(card.poem, 'romanized', 'upper').join(' ')
+              : getModernReading(card.poem, 'upper'),
+            kana: isEnglish ? romanizeDifferingSound(card) : splitAtDifference(card).differingKana,
           })}
           onPress={() => onOpenPoem(card.poem.number)}
           style={styles.row}

@@ -5,14 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { POEMS } from '../../../content/poems';
 import type { Poem } from '../../../domain/poem';
 import { getModernReading } from '../../../domain/poem-text/phrases';
+import { romanizeSounds } from '../../../domain/poem-text/romanized-sounds';
 import { getTakingCardText } from '../../../domain/poem-text/taking-card-text';
 import { findSimilarTakingCards, type SimilarCard } from '../../../domain/similar-cards';
 import { useSettings } from '../../../hooks/use-settings';
+import { useLanguage } from '../../../i18n/use-language';
 import { TakingCard } from '../../../ui/cards/taking-card';
 import { Touchable } from '../../../ui/controls/touchable';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
-import { spacing } from '../../../ui/theme';
+import { spacing, textScaleLimits } from '../../../ui/theme';
 import { DetailHeading } from './detail-heading';
 
 const CARD_WIDTH = 100;
@@ -24,6 +26,7 @@ interface MarkedCardProps {
 }
 
 function MarkedCard({ card, name, noVoicingMarks }: MarkedCardProps) {
+  const isEnglish = useLanguage() === 'en';
   return (
     <>
       <TakingCard
@@ -36,8 +39,9 @@ function MarkedCard({ card, name, noVoicingMarks }: MarkedCardProps) {
       <Text variant="label" size={13} color="secondary" align="center" style={styles.name}>
         {name}
       </Text>
-      <Text variant="micro" color="textSecondary" align="center">
+      <Text variant="micro" color="textSecondary" align="center" maxScale={textScaleLimits.regular}>
         {card.poem.decidingUpper}
+        {isEnglish && `\n${romanizeSounds(card.poem, 0, card.poem.decidingLength)}`}
       </Text>
     </>
   );

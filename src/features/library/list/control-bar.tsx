@@ -14,26 +14,26 @@ interface ControlBarProps {
   width: number;
   searchField: ReactNode;
   seasonFilter: ReactNode;
-  levelFilter: ReactNode;
+  statusFilter: ReactNode;
 }
 
 /** Arranges the controls in as few rows as fit, and keeps `searchField` mounted at any `width`. */
-export function ControlBar({ width, searchField, seasonFilter, levelFilter }: ControlBarProps) {
+export function ControlBar({ width, searchField, seasonFilter, statusFilter }: ControlBarProps) {
   const language = useLanguage();
   const unscaledWidth = width / useTextScale();
   const isSingleRow = unscaledWidth >= MIN_SINGLE_ROW_WIDTH;
-  const isLevelBesideSearch =
+  const isStatusBesideSearch =
     unscaledWidth >= MIN_SHARED_SEARCH_ROW_WIDTH && unscaledWidth < MIN_ALL_CHIPS_WIDTHS[language];
 
   return (
     <View style={isSingleRow ? styles.row : styles.column}>
       <View style={[styles.row, isSingleRow && styles.searchCell]}>
         <View style={styles.searchField}>{searchField}</View>
-        {isLevelBesideSearch && levelFilter}
+        {isStatusBesideSearch && statusFilter}
       </View>
       <View style={[styles.chips, isSingleRow && styles.chipCell]}>
         {seasonFilter}
-        {!isLevelBesideSearch && levelFilter}
+        {!isStatusBesideSearch && statusFilter}
       </View>
     </View>
   );

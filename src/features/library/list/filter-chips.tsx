@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { SEASONS, type Season } from '../../../domain/poem';
 import type { StudyStatus } from '../../../domain/study/progress';
 import { Chip } from '../../../ui/controls/chip';
-import { LevelFilterSheet } from './level-filter-sheet';
+import { StatusFilterSheet } from './status-filter-sheet';
 
 interface FilterProps<Value> {
   selectedValue: Value | null;
@@ -39,7 +39,7 @@ export const SeasonFilter = memo(function SeasonFilter({
   ));
 });
 
-export const LevelFilter = memo(function LevelFilter({
+export const StatusFilter = memo(function StatusFilter({
   selectedValue,
   onSelect,
 }: FilterProps<StudyStatus>) {
@@ -59,7 +59,7 @@ export const LevelFilter = memo(function LevelFilter({
         }}
       />
       {isSheetOpen && (
-        <LevelFilterSheet
+        <StatusFilterSheet
           selectedStatus={selectedValue}
           onSelect={(status) => {
             onSelect(status);

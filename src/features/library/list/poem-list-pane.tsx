@@ -12,10 +12,10 @@ import { TabHeader } from '../../../ui/screen/tab-header';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 import { ControlBar } from './control-bar';
-import { LevelFilter, SeasonFilter } from './filter-chips';
+import { StatusFilter, SeasonFilter } from './filter-chips';
 import { PoemList } from './poem-list';
 import { SearchField, type SearchFieldHandle } from './search-field';
-import { useSearchQuery } from './use-search-query';
+import { useSearchResults } from './use-search-results';
 
 /** At a text scale of 1. */
 const MIN_TWO_COLUMN_WIDTH = 570;
@@ -36,7 +36,7 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
   const hasTwoColumns = width / useTextScale() >= MIN_TWO_COLUMN_WIDTH;
 
   const searchFieldRef = useRef<SearchFieldHandle>(null);
-  const [query, updateQuery] = useSearchQuery();
+  const [queryResults, updateQuery] = useSearchResults();
   const [season, setSeason] = useState<Season | null>(null);
   const [status, setStatus] = useState<StudyStatus | null>(null);
   const filters = useMemo(() => ({ season, status }), [season, status]);
@@ -63,10 +63,12 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
           seasonFilter={
             showsFilters && <SeasonFilter selectedValue={season} onSelect={setSeason} />
           }
-          levelFilter={showsFilters && <LevelFilter selectedValue={status} onSelect={setStatus} />}
+          statusFilter={
+            showsFilters && <StatusFilter selectedValue={status} onSelect={setStatus} />
+          }
         />
         <PoemList
-          query={query}
+          queryResults={queryResults}
           filters={deferredFilters}
           columnCount={hasTwoColumns ? 2 : 1}
           selectedPoemNumber={selectedPoemNumber}

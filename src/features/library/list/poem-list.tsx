@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
   memo,
+  use,
   useCallback,
   useEffect,
   useEffectEvent,
@@ -13,13 +14,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getPoem } from '../../../content/poems';
-import { searchPoems } from '../../../content/search';
 import { readProgressByPoem } from '../../../db/poem-progress';
 import { POEM_COUNT } from '../../../domain/poem';
 import { matchesFilters, type PoemFilters } from '../../../domain/search/filters';
 import type { SearchResult } from '../../../domain/search/rank-entries';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
-import { useLanguage } from '../../../i18n/use-language';
+import { CoveredEdgeContext } from '../../../ui/layout/covered-edge';
 import { panelSurface } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
@@ -32,7 +32,8 @@ const DRAW_DISTANCE = 150;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface PoemListProps extends NoResultsActions {
-  query: string;
+  /** The results of the search, before `filters`. */
+  queryResults: readonly SearchResult[];
   filters: PoemFilters;
   columnCount: number;
   selectedPoemNumber: number | null;
@@ -44,7 +45,7 @@ function getResultKey({ poemNumber }: SearchResult): string {
 }
 
 export const PoemList = memo(function PoemList({
-  query,
+  queryResults,
   filters,
   columnCount,
   selectedPoemNumber,
@@ -52,12 +53,11 @@ export const PoemList = memo(function PoemList({
   ...noResultsActions
 }: PoemListProps) {
   const { t } = useTranslation('library');
-  const language = useLanguage();
   const insets = useSafeAreaInsets();
+  const paddingBottom = use(CoveredEdgeContext) === 'bottom' ? 0 : insets.bottom;
   const progressByPoem = useDatabaseQuery(readProgressByPoem);
   const listRef = useRef<FlashListRef<SearchResult>>(null);
 
-  const queryResults = useMemo(() => searchPoems(query, language), [query, language]);
   const results = useMemo(
     () =>
       queryResults.filter(({ poemNumber }) =>
@@ -69,7 +69,7 @@ export const PoemList = memo(function PoemList({
     results.length < POEM_COUNT ? t('resultCount', { count: results.length }) : null;
   useAnnouncement(countText);
 
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, filters]);
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [queryResults, filters]);
 
   const scrollToPoem = useEffectEvent((poemNumber: number | null) => {
     const list = listRef.current;
@@ -114,7 +114,7 @@ export const PoemList = memo(function PoemList({
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        contentContainerStyle={{ paddingBottom }}
       />
     </View>
   );

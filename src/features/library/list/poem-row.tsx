@@ -144,5 +144,5 @@ const styles = StyleSheet.create({
   },
   fullLine: { width: '100%' },
   iconLabel: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  level: { flexGrow: 1, minHeight: spacing.lg, justifyContent: 'flex-end' },
+  level: { minHeight: spacing.lg, marginLeft: 'auto' },
 });

@@ -12,13 +12,13 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { Sheet } from '../../../ui/screen/sheet';
 import { ListPanel } from '../../../ui/surfaces/panel';
 
-interface LevelFilterSheetProps {
+interface StatusFilterSheetProps {
   selectedStatus: StudyStatus | null;
   onSelect: (status: StudyStatus | null) => void;
   onClose: () => void;
 }
 
-export function LevelFilterSheet({ selectedStatus, onSelect, onClose }: LevelFilterSheetProps) {
+export function StatusFilterSheet({ selectedStatus, onSelect, onClose }: StatusFilterSheetProps) {
   const { t } = useTranslation(['library', 'poem']);
   const progressByPoem = useDatabaseQuery(readProgressByPoem);
 
