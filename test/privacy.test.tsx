@@ -67,7 +67,7 @@ test('feedback from a user with study records carries none of them', async () =>
   });
   const composeSpy = jest.spyOn(services.feedback, 'compose');
   await fireEvent.changeText(screen.getByLabelText('Details'), 'A typo.');
-  await pressControl('Send by mail');
+  await pressControl('Send by email');
   expect(composeSpy).toHaveBeenCalledWith({
     kind: 'cardError',
     poemNumber: 1,

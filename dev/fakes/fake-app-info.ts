@@ -3,6 +3,7 @@ import type { AppInfo } from '../../src/services/services';
 
 export const FAKE_APP_INFO: AppInfo = {
   version,
+  supportEmail: 'support@example.com',
   privacyPolicyUrl: 'https://example.com/privacy',
   legalNoticeUrl: 'https://example.com/legal-notice',
 };

@@ -41,6 +41,7 @@ export function createFakePurchaseService(
     ...initialOutcomes,
   };
   let storage: OwnershipStorage | null = null;
+  let isPending = false;
 
   function deliverPurchase(): PurchaseResult {
     if (outcomes.restore === 'nothingToRestore') outcomes.restore = 'owned';
@@ -49,6 +50,7 @@ export function createFakePurchaseService(
 
   async function resolveOutcome(status: PurchaseOutcomes['purchase']): Promise<PurchaseResult> {
     if (status === 'loading') return waitForTimeout();
+    isPending = status === 'pending';
     return status === 'owned' ? deliverPurchase() : { status };
   }
 
@@ -66,8 +68,8 @@ export function createFakePurchaseService(
     async fetchProduct() {
       const status = outcomes.fetchProduct;
       if (status === 'loading') return waitForTimeout();
-      if (status === 'available') return { status, productId, displayPrice: DISPLAY_PRICE };
-      return { status };
+      if (status !== 'available') return { status };
+      return { status, productId, displayPrice: DISPLAY_PRICE, isPending };
     },
 
     purchase: () => resolveOutcome(outcomes.purchase),

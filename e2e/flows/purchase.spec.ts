@@ -34,7 +34,7 @@ test('the feedback field stays in view when the window loses the height of a key
   await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
   await expect(getVisibleText(page, '0 / 1000')).toBeInViewport();
-  await expect(getButton(page, 'Send by mail')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Send by email')).toBeInViewport({ ratio: 1 });
 });
 
 test('unfolding the phone keeps the feedback text', async ({ page }) => {

@@ -1,16 +1,25 @@
 import type { Page } from '@playwright/test';
 
+import type { jaMessages } from '../../src/i18n/ja';
 import { getButton, getVisibleText } from '../support/app';
 import { testScreenStates } from '../support/screen-states';
 
 const path = '/unlock';
-const restorePath = '/unlock?restore=true';
 
 const clickBuy = (page: Page) => getButton(page, /¥600/).click();
 const waitForAlert = (page: Page) => page.getByRole('alert').waitFor();
 
 async function buyUntilAlert(page: Page) {
   await clickBuy(page);
+  await waitForAlert(page);
+}
+
+function clickRestore(page: Page, { unlock }: typeof jaMessages) {
+  return getButton(page, unlock.restore).click();
+}
+
+async function restoreUntilAlert(page: Page, messages: typeof jaMessages) {
+  await clickRestore(page, messages);
   await waitForAlert(page);
 }
 
@@ -31,18 +40,18 @@ testScreenStates([
       await getVisibleText(page, unlock.owned.title).waitFor();
     },
   },
-  { name: 'unlock-restoring', path: restorePath, scenarios: ['purchaseTimeout'] },
-  { name: 'unlock-nothing-to-restore', path: restorePath, prepare: waitForAlert },
+  { name: 'unlock-restoring', path, scenarios: ['purchaseTimeout'], prepare: clickRestore },
+  { name: 'unlock-nothing-to-restore', path, prepare: restoreUntilAlert },
   {
     name: 'unlock-owner-restored',
-    path: restorePath,
+    path,
     scenarios: ['unlocked', 'purchaseRestorable'],
-    prepare: waitForAlert,
+    prepare: restoreUntilAlert,
   },
   {
     name: 'unlock-owner-error',
-    path: restorePath,
+    path,
     scenarios: ['unlocked', 'storeUnreachable'],
-    prepare: waitForAlert,
+    prepare: restoreUntilAlert,
   },
 ]);

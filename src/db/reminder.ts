@@ -10,8 +10,8 @@ export function writeReminderTime(database: Database, reminderTime: TimeOfDay | 
   if (reminderTime) writeSettings(database, REMINDER_STATE, { lastSelectedTime: reminderTime });
 }
 
-/** A denied permission also turns the reminder off. */
-export function writeReminderFailure(database: Database, failure: ReminderFailure): void {
+/** A `failure` of null clears the stored one. A denied permission also turns the reminder off. */
+export function writeReminderFailure(database: Database, failure: ReminderFailure | null): void {
   if (failure === 'permissionDenied')
     writeSettings(database, GENERAL_SETTINGS, { reminderTime: null });
   writeSettings(database, REMINDER_STATE, { failure });

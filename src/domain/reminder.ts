@@ -12,7 +12,7 @@ const MIN_LEAD_TIME_MS = 5000;
 
 /** A local time as `HH:mm`. */
 export type TimeOfDay = string;
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const timeOfDaySchema = z.iso.time({ precision: z.TimePrecision.Minute });
 
 export const REMINDER_STATE = {
   name: 'reminder',
@@ -23,7 +23,7 @@ export const REMINDER_STATE = {
   }),
 };
 
-export type ReminderFailure = z.infer<typeof REMINDER_STATE.schema>['failure'];
+export type ReminderFailure = NonNullable<z.infer<typeof REMINDER_STATE.schema>['failure']>;
 
 /** A time that daylight saving skips moves forward by the skipped interval. */
 export function combineDateAndTime(date: CalendarDate, time: TimeOfDay): Date {

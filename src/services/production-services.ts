@@ -23,7 +23,7 @@ export async function createProductionServices(): Promise<Services> {
   const { backendUrl, supportEmail, privacyPolicyUrl, legalNoticeUrl } = extra;
   return {
     ...(await createDeviceServices()),
-    appInfo: { version, privacyPolicyUrl, legalNoticeUrl },
+    appInfo: { version, supportEmail, privacyPolicyUrl, legalNoticeUrl },
     feedback: createMailFeedbackService({ backendUrl, supportEmail }),
     purchase: createStorePurchaseService({ backendUrl, productId: FULL_UNLOCK_PRODUCT_ID }),
   };

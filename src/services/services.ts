@@ -14,6 +14,7 @@ import type { TimePickerProps } from './reminder/time-picker';
 
 export interface AppInfo {
   version: string;
+  supportEmail: string;
   privacyPolicyUrl: string;
   legalNoticeUrl: string;
 }

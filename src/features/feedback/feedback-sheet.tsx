@@ -1,6 +1,7 @@
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/button';
 import { TextButton } from '../../ui/controls/text-button';
 import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
@@ -42,6 +43,7 @@ function SheetActions({ flow }: { flow: FeedbackFlow }) {
 /** The outcome of a delivery, or the question before a draft is discarded. */
 export function FeedbackSheet({ flow }: { flow: FeedbackFlow }) {
   const { t } = useTranslation('feedback');
+  const { supportEmail } = useServices().appInfo;
   const { step, isDelivering, resumeEditing } = flow;
   const isOpen = step !== 'editing' && step !== 'closing' && step !== 'sent';
   useAnnouncement(isOpen && !isDelivering ? t(`steps.${step}.title`) : null);
@@ -56,7 +58,7 @@ export function FeedbackSheet({ flow }: { flow: FeedbackFlow }) {
     <Sheet
       pose={step === 'copied' || step === 'opened' ? 'reading' : 'thinking'}
       title={t(`steps.${step}.title`)}
-      message={t(`steps.${step}.message`)}
+      message={t(`steps.${step}.message`, { supportEmail })}
       onClose={closeSheet}
     >
       <SheetActions flow={flow} />

@@ -32,8 +32,8 @@ describe('draft', () => {
 
   test('a card error carries the poem number and the selected topics', async () => {
     const { composedDrafts } = await renderFilledForm({ url: CARD_URL });
-    for (const topic of ['Reading', 'Audio', 'Reading']) await pressControl(topic, 'checkbox');
-    await pressControl('Send by mail');
+    for (const topic of ['Reading', 'Recitation', 'Reading']) await pressControl(topic, 'checkbox');
+    await pressControl('Send by email');
     expect(composedDrafts).toMatchObject([
       { kind: 'cardError', poemNumber: 17, topics: ['recitation'], text: MESSAGE },
     ]);
@@ -41,9 +41,9 @@ describe('draft', () => {
 
   test('a request carries neither the poem number nor the topics', async () => {
     const { composedDrafts } = await renderFilledForm({ url: CARD_URL });
-    await pressControl('Audio', 'checkbox');
+    await pressControl('Recitation', 'checkbox');
     await pressControl('Request', 'radio');
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(composedDrafts).toMatchObject([
       { kind: 'request', poemNumber: null, topics: [], text: MESSAGE },
     ]);
@@ -61,7 +61,7 @@ describe('draft', () => {
   test('blank text is refused with a message', async () => {
     const { composedDrafts } = await renderFilledForm();
     await enterText(' \u3000\n');
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(screen.getByRole('alert')).toHaveTextContent('Write a few words before you send.');
     expect(composedDrafts).toEqual([]);
   });
@@ -70,7 +70,7 @@ describe('draft', () => {
     const { composedDrafts } = await renderFilledForm();
     await enterText(` ${'𠮷'.repeat(1000)}\n`);
     expect(screen.getByText('1000 / 1000')).toBeOnTheScreen();
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(composedDrafts).toHaveLength(1);
   });
 
@@ -80,7 +80,7 @@ describe('draft', () => {
       const { composedDrafts } = await renderFilledForm();
       await enterText('あ'.repeat(length));
       expect(screen.getByRole('alert')).toHaveTextContent(/Shorten it to 1000 characters/);
-      await pressControl('Send by mail');
+      await pressControl('Send by email');
       expect(composedDrafts).toEqual([]);
       expect(queryField()).toHaveDisplayValue('あ'.repeat(length));
     },
@@ -89,46 +89,52 @@ describe('draft', () => {
   test('a short window hides the send button only while the keyboard is open', async () => {
     await renderFilledForm({ window: { ...PHONE_WINDOW, width: 320, height: 568 } });
     await emitKeyboardEvent('keyboardDidShow');
-    expect(screen.queryByRole('button', { name: 'Send by mail' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Send by email' })).toBeNull();
     await pressControl('Hide the keyboard');
     await emitKeyboardEvent('keyboardDidHide');
-    expect(screen.getByRole('button', { name: 'Send by mail' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Send by email' })).toBeEnabled();
   });
 });
 
 describe('delivery', () => {
   test('a mail sent from the composer does not use the backend', async () => {
     const { sentDrafts } = await renderFilledForm({ scenarios: ['mailSent'] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
     expect(sentDrafts).toEqual([]);
   });
 
   test('a cancelled mail keeps the draft', async () => {
     await renderFilledForm({ scenarios: ['mailCancelled'] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(queryField()).toHaveDisplayValue(MESSAGE);
   });
 
   test('a mail with an unknown outcome keeps the draft', async () => {
     await renderFilledForm({ scenarios: ['mailOpened'] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     await pressControl('Back to my message');
     expect(queryField()).toHaveDisplayValue(MESSAGE);
   });
 
   test('without a composer, "Copied" shows and the backend is used only on request', async () => {
     const { sentDrafts } = await renderFilledForm();
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(screen.getByText('Copied')).toBeOnTheScreen();
     expect(sentDrafts).toEqual([]);
     await pressControl('Send from this app');
     expect(sentDrafts).toMatchObject([{ kind: 'bug', text: MESSAGE }]);
   });
 
+  test('"Copied" names the support address', async () => {
+    await renderFilledForm();
+    await pressControl('Send by email');
+    expect(screen.getByText(/an email to support@example\.com/)).toBeOnTheScreen();
+  });
+
   test('a failed copy offers the backend without saying "Copied"', async () => {
     await renderFilledForm({ scenarios: ['clipboardFailure'] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     expect(screen.queryByText('Copied')).toBeNull();
     await pressControl('Send from this app');
     expect(screen.getByText(SENT_TITLE)).toBeOnTheScreen();
@@ -140,7 +146,7 @@ describe('delivery', () => {
     ['feedbackRateLimited', 'Too many messages for now'],
   ] as const)('%s shows "%s" and keeps the draft', async (scenario, expectedTitle) => {
     await renderFilledForm({ scenarios: [scenario] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     await pressControl('Send from this app');
     await advanceTime(20_000);
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
@@ -151,7 +157,7 @@ describe('delivery', () => {
   test('a double tap sends once', async () => {
     const feedback = await renderFilledForm({ scenarios: ['feedbackTimeout'] });
     const sendSpy = jest.spyOn(feedback, 'send');
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     await doubleTapButton('Send from this app');
     expect(sendSpy).toHaveBeenCalledTimes(1);
   });
@@ -180,7 +186,7 @@ describe('closing', () => {
 
   test.each(['mailSent', 'mailOpened'] as const)('"Done" closes after %s', async (scenario) => {
     await renderFilledForm({ scenarios: [scenario] });
-    await pressControl('Send by mail');
+    await pressControl('Send by email');
     await pressControl('Done');
     expect(router.canGoBack()).toBe(false);
   });

@@ -23,7 +23,7 @@ export function ReminderScheduler() {
   const [{ failure: storedFailure }] = useSettingsSection(REMINDER_STATE);
   const isGoalMet = useTodayLog().goalMet;
 
-  async function replaceReminders(): Promise<ReminderFailure> {
+  async function replaceReminders(): Promise<ReminderFailure | null> {
     await reminder.cancelReminders();
     const needsPermission = reminderTime !== null || storedFailure === 'permissionDenied';
     if (needsPermission && !(await reminder.hasPermission())) return 'permissionDenied';

@@ -14,6 +14,7 @@ import { ListPanel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { Credits } from './credits';
+import { DeferredColumn } from './deferred-column';
 
 const TOPICS = [
   { name: 'records', icon: DeviceMobileIcon },
@@ -52,7 +53,14 @@ export function AboutScreen() {
   const { t } = useTranslation('settings');
   return (
     <Screen header={<Header title={t('about.title')} />}>
-      <Columns start={<Overview />} end={<Credits />} />
+      <Columns
+        start={<Overview />}
+        end={
+          <DeferredColumn>
+            <Credits />
+          </DeferredColumn>
+        }
+      />
     </Screen>
   );
 }

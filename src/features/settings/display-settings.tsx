@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../content/poems';
-import { getItemAt } from '../../domain/arrays';
-import { LANGUAGE_SETTINGS, TEXT_SCALES } from '../../domain/settings';
+import { LANGUAGE_SETTINGS, TEXT_SCALES, type Settings } from '../../domain/settings';
 import { useSettings } from '../../hooks/use-settings';
 import { ChoiceRow } from '../../ui/controls/choice-row';
 import { ToggleRow } from '../../ui/controls/toggle-row';
@@ -12,8 +11,10 @@ import { Text } from '../../ui/text/text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { TitledPanel } from './titled-panel';
 
-/** In the order of `TEXT_SCALES`. */
-const TEXT_SIZE_NAMES = ['standard', 'large', 'largest'] as const;
+const TEXT_SIZE_NAMES = { 1: 'standard', 1.15: 'large', 1.3: 'largest' } as const satisfies Record<
+  Settings['textScale'],
+  string
+>;
 const SAMPLE_POEM = getPoem(1);
 
 export function DisplaySettings() {
@@ -36,9 +37,9 @@ export function DisplaySettings() {
       />
       <ChoiceRow
         label={t('textSize.title')}
-        options={TEXT_SCALES.map((value, index) => ({
+        options={TEXT_SCALES.map((value) => ({
           value,
-          label: t(`textSize.${getItemAt(TEXT_SIZE_NAMES, index)}`),
+          label: t(`textSize.${TEXT_SIZE_NAMES[value]}`),
         }))}
         selectedValue={settings.textScale}
         onSelect={(textScale) => updateSettings({ textScale })}

@@ -5,6 +5,7 @@ import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { useTranslation } from 'react-i18next';
 
 import { useEntitlement } from '../../hooks/use-entitlement';
+import { requestRestore } from '../../hooks/use-restore-request';
 import { Icon } from '../../ui/controls/icon';
 import { LinkRow, ListRow } from '../../ui/controls/list-row';
 import { TitledPanel } from './titled-panel';
@@ -31,7 +32,7 @@ export function PurchaseLinks() {
       <LinkRow
         title={t('purchase.restore')}
         leading={<Icon glyph={ArrowCounterClockwiseIcon} color="secondary" />}
-        onPress={() => router.navigate('/unlock?restore=true')}
+        onPress={requestRestore}
       />
     </TitledPanel>
   );

@@ -7,6 +7,7 @@ import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
+import { DeferredColumn } from './deferred-column';
 import { DisplaySettings } from './display-settings';
 import { PurchaseLinks } from './purchase-links';
 import { SoundSettings } from './sound-settings';
@@ -25,7 +26,7 @@ export function SettingsScreen() {
           </>
         }
         end={
-          <>
+          <DeferredColumn>
             <SoundSettings />
             <PurchaseLinks />
             <SupportLinks />
@@ -35,7 +36,7 @@ export function SettingsScreen() {
                 {t('privacyNote')}
               </Text>
             </View>
-          </>
+          </DeferredColumn>
         }
       />
     </Screen>

@@ -8,7 +8,7 @@ import { Notice } from '../../ui/surfaces/notice';
 
 /** Opens the seller's notice under Japan's Act on Specified Commercial Transactions. */
 export function LegalNoticeLink() {
-  const { t } = useTranslation('unlock');
+  const { t } = useTranslation('settings');
   const { openUrl, failureMessage } = useWebLink(useServices().appInfo.legalNoticeUrl);
   return (
     <View style={failureMessage !== null && styles.withNotice}>

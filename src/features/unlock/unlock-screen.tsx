@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
@@ -18,8 +17,7 @@ import { usePurchaseFlow } from './use-purchase-flow';
 export function UnlockScreen() {
   const { t } = useTranslation('unlock');
   const { isWide, isShort, isNarrowForText } = useLayout();
-  const { restore } = useLocalSearchParams();
-  const flow = usePurchaseFlow({ restoresOnOpen: restore === 'true' });
+  const flow = usePurchaseFlow();
   const { isUnlocked, noticeStatus } = flow;
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   useAnnouncement(isUnlocked ? t('owned.title') : null);

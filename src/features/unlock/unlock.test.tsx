@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import type { ScenarioName } from '../../../dev/scenarios';
 import { doubleTapButton } from '../../../test/double-tap';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { readIsUnlocked } from '../../db/entitlement';
@@ -9,6 +10,12 @@ const url = '/unlock';
 const BUY_LABEL = 'Buy for ¥600';
 const OWNED_TITLE = 'All 100 poems are yours';
 const UNREACHABLE_TITLE = 'Store unreachable, try again';
+
+async function restoreFromSettings(scenarios: ScenarioName[]) {
+  const app = await renderApp({ url: '/settings', scenarios });
+  await pressControl('Restore purchase');
+  return app;
+}
 
 describe('price', () => {
   test('a silent store is unreachable after 20 s, and not before', async () => {
@@ -94,6 +101,15 @@ describe('purchase', () => {
     },
   );
 
+  test('a pending purchase is still shown when Unlock opens again', async () => {
+    await renderApp({ url: '/settings', scenarios: ['purchasePending'] });
+    await pressControl('Unlock all 100 poems');
+    await pressControl(BUY_LABEL);
+    await pressControl('Close');
+    await pressControl('Unlock all 100 poems');
+    expect(screen.getByText('Waiting for approval or payment')).toBeOnTheScreen();
+  });
+
   test('a purchase that completes on another screen is saved', async () => {
     const { services } = await renderApp({ url: '/settings' });
     await act(() => services.purchase.deliverPurchase());
@@ -117,18 +133,30 @@ describe('restore', () => {
     expect(screen.getByText('No purchase to restore')).toBeOnTheScreen();
   });
 
-  test('restore=true restores at launch, without a tap', async () => {
+  test('a link cannot start a restore', async () => {
     await renderApp({ url: '/unlock?restore=true', scenarios: ['purchaseRestorable'] });
+    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeEnabled();
+  });
+
+  test('a restore from Settings is not repeated when Unlock opens again', async () => {
+    await restoreFromSettings([]);
+    await pressControl('Close');
+    await pressControl('Unlock all 100 poems');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('the row in Settings restores without a second tap', async () => {
+    await restoreFromSettings(['purchaseRestorable']);
     expect(screen.getByText(OWNED_TITLE)).toBeOnTheScreen();
   });
 
   test('an owner is told that a restore succeeded', async () => {
-    await renderApp({ url: '/unlock?restore=true', scenarios: ['unlocked', 'purchaseRestorable'] });
+    await restoreFromSettings(['unlocked', 'purchaseRestorable']);
     expect(screen.getByText('Purchase restored')).toBeOnTheScreen();
   });
 
   test('an owner keeps the unlock when the account has no purchase', async () => {
-    const { database } = await renderApp({ url: '/unlock?restore=true', scenarios: ['unlocked'] });
+    const { database } = await restoreFromSettings(['unlocked']);
     expect(screen.getByText('Your unlock stays active on this device.')).toBeOnTheScreen();
     expect(readIsUnlocked(database)).toBe(true);
   });
@@ -141,10 +169,7 @@ describe('restore', () => {
   });
 
   test('the retry of a failed restore restores, and does not buy', async () => {
-    const { services } = await renderApp({
-      url: '/unlock?restore=true',
-      scenarios: ['storeUnreachable'],
-    });
+    const { services } = await restoreFromSettings(['storeUnreachable']);
     Object.assign(services.purchase.outcomes, {
       fetchProduct: 'available',
       purchase: 'owned',

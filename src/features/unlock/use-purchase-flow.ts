@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { useExclusiveTask } from '../../hooks/use-exclusive-task';
+import { useRestoreRequest } from '../../hooks/use-restore-request';
 import type {
   ProductResult,
   PurchaseState,
@@ -24,11 +25,12 @@ export type PurchaseFlow = ReturnType<typeof usePurchaseFlow>;
 
 function getNoticeStatus(state: Attempt | ProductState | null): NoticeStatus | null {
   if (!state) return null;
+  if (state.status === 'available') return state.isPending ? 'pending' : null;
   const { status } = state;
-  return status === 'loading' || status === 'available' || status === 'cancelled' ? null : status;
+  return status === 'loading' || status === 'cancelled' ? null : status;
 }
 
-export function usePurchaseFlow({ restoresOnOpen }: { restoresOnOpen: boolean }) {
+export function usePurchaseFlow() {
   const { haptics, purchase } = useServices();
   const { isUnlocked } = useEntitlement();
   const runExclusiveTask = useExclusiveTask();
@@ -55,10 +57,7 @@ export function usePurchaseFlow({ restoresOnOpen }: { restoresOnOpen: boolean })
     });
   }
 
-  const startRestore = useEffectEvent(() => startAttempt('restore'));
-  useEffect(() => {
-    if (restoresOnOpen) startRestore();
-  }, [restoresOnOpen]);
+  useRestoreRequest(() => startAttempt('restore'));
 
   // A late success arrives only as a saved entitlement, which supersedes the attempt's result.
   const attempt = lastAttempt?.wasUnlocked === isUnlocked ? lastAttempt : null;

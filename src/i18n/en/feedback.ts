@@ -7,10 +7,10 @@ export const feedback = {
   topics: {
     poemText: 'Poem text',
     reading: 'Reading',
-    recitation: 'Audio',
+    recitation: 'Recitation',
     decidingSyllables: 'Deciding syllables',
-    commentary: 'Meaning',
-    author: 'Poet or picture',
+    commentary: 'Translation, notes',
+    author: 'Author, picture',
   },
   hints: {
     bug: 'Sorry about that! What did you do, and what happened?',
@@ -32,7 +32,7 @@ export const feedback = {
     general: 'The app version is attached. Your study records are not sent.',
   },
   hideKeyboard: 'Hide the keyboard',
-  sendByMail: 'Send by mail',
+  sendByMail: 'Send by email',
   sendFromApp: 'Send from this app',
   backToMessage: 'Back to my message',
   keepWriting: 'Keep writing',
@@ -44,16 +44,16 @@ export const feedback = {
       message: 'It has not been sent from here.',
     },
     opened: {
-      title: 'Handed to your mail app',
+      title: 'Opened in your email app',
       message: 'Once you have sent it from there, you are done. Thank you!',
     },
     copied: {
       title: 'Copied',
       message:
-        'No mail app could open, so your message was copied. You can also send it from here.',
+        'No email app is available, so your message was copied. Paste it into an email to {{supportEmail}}, or send it from here.',
     },
     copyFailed: {
-      title: 'No mail app could open',
+      title: 'No email app is available',
       message: 'You can send your message from here.',
     },
     unreachable: {

@@ -13,7 +13,7 @@ export const settings = {
   },
   seasonalDecor: {
     title: 'Seasonal decoration',
-    subtitle: 'On Home from 15 December to 15 January',
+    subtitle: 'On Home from December 15 to January 15',
   },
   noVoicingMarks: {
     title: 'No voicing marks on taking cards',
@@ -36,7 +36,7 @@ export const settings = {
     restore: 'Restore purchase',
   },
   privacyPolicy: 'Privacy policy',
-  legalNotice: 'Commercial transactions notice',
+  legalNotice: 'Legal notice',
   linkFailure: 'The page could not be opened. Its address is {{url}}',
   privacyNote: 'Your study records exist on this device only. There is no advertising.',
   about: {

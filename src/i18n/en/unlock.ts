@@ -16,7 +16,6 @@ export const unlock = {
   restore: 'Restore purchase',
   restoring: 'Restoring your purchase',
   continue: 'Continue',
-  legalNotice: 'Legal notice',
   staysUnlocked: 'Your unlock stays active on this device.',
   notices: {
     owned: { title: 'Purchase restored', message: 'Everything is ready to use.' },

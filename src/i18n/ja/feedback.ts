@@ -31,8 +31,8 @@ export const feedback: Japanese<typeof english> = {
     tooLong: '長すぎて送れません。{{maxCount}}文字までにしてください。',
   },
   attachments: {
-    card: '歌の番号とアプリのバージョンをそえます。\n学習のきろくは 送りません。',
-    general: 'アプリのバージョンをそえます。\n学習のきろくは 送りません。',
+    card: '歌の番号と アプリの バージョンを そえます。\n学習のきろくは 送りません。',
+    general: 'アプリの バージョンを そえます。\n学習のきろくは 送りません。',
   },
   hideKeyboard: 'キーボードをとじる',
   sendByMail: 'メールアプリで送る',
@@ -40,18 +40,19 @@ export const feedback: Japanese<typeof english> = {
   backToMessage: '文章にもどる',
   keepWriting: 'つづきを書く',
   discard: '消してとじる',
-  done: 'おわる',
+  done: '完了',
   steps: {
     confirmingDiscard: { title: '文章を消しますか？', message: 'とじると、書いた文章は消えます。' },
     opened: {
-      title: 'メールをつくりました',
-      message: 'メールアプリで送信すると、完了です。\nありがとうございます。',
+      title: 'メールを つくりました',
+      message: 'メールアプリで 送信すると、完了です。\nありがとうございます。',
     },
     copied: {
       title: 'コピーしました',
-      message: 'メールアプリを ひらけませんでした。\nこのアプリから、そのまま送れます。',
+      message:
+        'メールアプリを ひらけないため、文章を コピーしました。\n{{supportEmail}} あてに 送るか、このアプリから 送ってください。',
     },
-    copyFailed: { title: 'メールをひらけません', message: 'このアプリから、そのまま送れます。' },
+    copyFailed: { title: 'メールを ひらけません', message: 'このアプリから、そのまま送れます。' },
     unreachable: {
       title: '送れませんでした',
       message: '文章は のこっています。\n通信のようすを たしかめてください。',

@@ -2,7 +2,7 @@ import type { unlock as english } from '../en/unlock';
 import type { Japanese } from '../japanese';
 
 export const unlock: Japanese<typeof english> = {
-  offer: { title: '百首すべてを、この手に。', subtitle: 'いちどの購入で、ずっと使えます' },
+  offer: { title: '百首すべてを、この手に。', subtitle: 'いちどの購入で、ずっと つかえます' },
   owned: { title: '百首すべて ひらきました', subtitle: 'ご購入ありがとうございます' },
   benefits: {
     poems: { title: '21〜100番の学習とかるた', subtitle: 'のこり80首が ひらきます' },
@@ -10,16 +10,15 @@ export const unlock: Japanese<typeof english> = {
     master: { title: '歌の名人と対戦', subtitle: 'いちばん手ごわい相手です' },
     reciter: { title: '読み上げが 何回でも', subtitle: '1日1回の制限が なくなります' },
   },
-  terms: { oneTime: '買い切り', noSubscription: '月額なし', noAdvertising: '広告なし' },
+  terms: { oneTime: '買い切り', noSubscription: '月額料金なし', noAdvertising: '広告なし' },
   loadingPrice: '価格を確認中',
   buy: '{{price}} で購入する',
   restore: '購入を復元する',
   restoring: '購入を復元しています',
   continue: 'つづける',
-  legalNotice: '特定商取引法に基づく表記',
-  staysUnlocked: '購入ずみの内容は、そのまま使えます。',
+  staysUnlocked: '購入ずみの内容は、そのまま つかえます。',
   notices: {
-    owned: { title: '購入を復元しました', message: 'すべての内容を お使いいただけます。' },
+    owned: { title: '購入を復元しました', message: 'すべての内容を つかえます。' },
     pending: {
       title: '承認・お支払い待ちです',
       message: 'おわると、自動でひらきます。\nこの画面は とじてもかまいません。',

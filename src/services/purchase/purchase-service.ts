@@ -1,7 +1,8 @@
 import type { Ownership } from '../../domain/api-schemas';
 
 export type ProductResult =
-  | { status: 'available'; productId: string; displayPrice: string }
+  /** With `isPending`, an earlier purchase still awaits its approval or payment. */
+  | { status: 'available'; productId: string; displayPrice: string; isPending: boolean }
   /** The store or the backend failed, or gave no answer within 20 s. */
   | { status: 'unreachable' }
   /** The device forbids payments, or the store does not sell the product. */

@@ -59,7 +59,19 @@ test("the product has the store's price", async () => {
     status: 'available',
     productId: 'full_unlock',
     displayPrice: '¥600',
+    isPending: false,
   });
+});
+
+test('the product is pending while the store lists an unpaid purchase', async () => {
+  recordPurchase({ ...PURCHASE, purchaseState: 'pending' });
+  expect(await service.fetchProduct()).toMatchObject({ isPending: true });
+});
+
+test('the product is pending after a purchase that awaits approval', async () => {
+  expoIapMock.requestPurchase.mockRejectedValue({ code: 'deferred-payment' });
+  await service.purchase();
+  expect(await service.fetchProduct()).toMatchObject({ isPending: true });
 });
 
 test('a product that the store omits is unavailable', async () => {

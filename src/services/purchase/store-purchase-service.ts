@@ -42,6 +42,8 @@ export function createStorePurchaseService({
   let storage: OwnershipStorage | null = null;
   let paymentResolvers: PaymentResolvers | null = null;
   let activePurchase: Promise<PurchaseResult> | null = null;
+  // iOS does not list a purchase that awaits approval, so only the last attempt reveals it.
+  let isPaymentDeferred = false;
 
   /** Verifies, saves, then finishes. After a failure at any step, the store reports it again. */
   async function completePurchase(purchase: Purchase): Promise<PurchaseResult> {
@@ -103,6 +105,7 @@ export function createStorePurchaseService({
         store.openPaymentSheet().catch(reject);
       });
     } catch (error) {
+      isPaymentDeferred = hasErrorCode(error, 'deferred-payment');
       if (!hasErrorCode(error, 'already-owned')) return convertErrorToResult(error);
       return (await restoreExistingPurchase()) ?? { status: 'rejected' };
     } finally {
@@ -119,7 +122,9 @@ export function createStorePurchaseService({
     try {
       const displayPrice = await store.fetchDisplayPrice();
       if (!displayPrice) return { status: 'unavailable' };
-      return { status: 'available', productId, displayPrice };
+      const purchase = await store.findPurchase();
+      const isPending = isPaymentDeferred || purchase?.purchaseState === 'pending';
+      return { status: 'available', productId, displayPrice, isPending };
     } catch (error) {
       const { status } = convertErrorToResult(error);
       return { status: status === 'unavailable' ? status : 'unreachable' };
