@@ -74,13 +74,13 @@ test('the highest earned title is kept when levels have dropped', async () => {
     ],
   });
   expect(screen.getByText('Budding poet')).toBeOnTheScreen();
-  expect(screen.getByText('22 more poems to “Verse reader”')).toBeOnTheScreen();
+  expect(screen.getByText('22 more poems to “Verse maker”')).toBeOnTheScreen();
 });
 
 test('the list of titles says what each one needs', async () => {
   await renderApp({ url, scenarios: ['advancedLearner'] });
   await pressControl('Titles: 2 of 7 earned');
-  expect(screen.getByLabelText('Verse reader, Memorize 25 poems, Earned')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Verse maker, Memorize 25 poems, Earned')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('One-syllable master, Memorize all 7 one-syllable poems, 5 to go'),
   ).toBeOnTheScreen();
