@@ -24,6 +24,13 @@ testScreenStates([
       playCards(page, setup.start, [play.recalled, play.recalled]),
   },
   {
+    name: 'flashcards-last-answer',
+    path,
+    scenarios: ['unlocked', 'twoFlashcards'],
+    prepare: (page, { flashcards: { setup, play } }) =>
+      playCards(page, setup.start, [play.recalled, play.missed]),
+  },
+  {
     name: 'flashcards-pause',
     path,
     async prepare(page, { common, flashcards: { setup } }) {
@@ -45,13 +52,13 @@ testScreenStates([
     path,
     scenarios: ['unlocked', 'twoFlashcards'],
     prepare: (page, { flashcards: { setup, play } }) =>
-      playCards(page, setup.start, [play.recalled, play.recalled]),
+      playCards(page, setup.start, [play.recalled, play.recalled, play.finish]),
   },
   {
     name: 'flashcards-results-missed',
     path,
     scenarios: ['unlocked', 'twoFlashcards'],
     prepare: (page, { flashcards: { setup, play } }) =>
-      playCards(page, setup.start, [play.missed, play.recalled]),
+      playCards(page, setup.start, [play.missed, play.recalled, play.finish]),
   },
 ]);

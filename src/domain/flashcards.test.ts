@@ -4,6 +4,7 @@ import {
   buildFlashcardResult,
   createFlashcardRun,
   getSlowestAnswers,
+  toggleLastAnswer,
   type FlashcardRun,
 } from './flashcards';
 import { ALL_POEM_NUMBERS } from './poem';
@@ -35,6 +36,13 @@ test('the result has the total time and the missed cards', () => {
   expect(buildFlashcardResult(COMPLETE_RUN)).toMatchObject({
     totalTimeMs: 11_500,
     missedPoemNumbers: [3],
+  });
+});
+
+test('a correction changes only the latest answer, and not the time', () => {
+  expect(buildFlashcardResult(toggleLastAnswer(COMPLETE_RUN))).toMatchObject({
+    totalTimeMs: 11_500,
+    missedPoemNumbers: [3, 20],
   });
 });
 

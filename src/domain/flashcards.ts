@@ -62,6 +62,20 @@ export function addFlashcardAnswer(
   return { ...run, answers: [...run.answers, answer] };
 }
 
+/** Corrects the latest answer, once the user has seen the deciding syllables. */
+export function toggleLastAnswer(run: FlashcardRun): FlashcardRun {
+  const lastAnswer = run.answers.at(-1);
+  const answers = run.answers.map((answer) =>
+    answer === lastAnswer ? { ...answer, isRecalled: !answer.isRecalled } : answer,
+  );
+  return { ...run, answers };
+}
+
+/** The feedback form prints its poem, so it gets the last answered card, never the one in play. */
+export function getReportablePoemNumber(run: FlashcardRun): number | null {
+  return run.answers.at(-1)?.poemNumber ?? null;
+}
+
 export function getMissedAnswers(run: FlashcardRun): FlashcardAnswer[] {
   return run.answers.filter((answer) => !answer.isRecalled);
 }

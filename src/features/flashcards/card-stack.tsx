@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import type { CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { getPoem } from '../../content/poems';
 import { createRange } from '../../domain/arrays';
@@ -16,10 +16,10 @@ import { STACK_DEPTH, usePlayMetrics } from './use-play-metrics';
 const MAX_EDGE_COUNT = 3;
 const EDGE_HEIGHT = STACK_DEPTH / MAX_EDGE_COUNT;
 const SLIDE_OUT: CSSAnimationProperties = {
-  animationName: {
+  animationName: css.keyframes({
     from: { opacity: 1, transform: [{ translateX: 0 }, { rotate: '0deg' }] },
     to: { opacity: 0, transform: [{ translateX: -320 }, { rotate: '-12deg' }] },
-  },
+  }),
   animationDuration: durationsMs.take,
   animationTimingFunction: 'ease-out',
 };

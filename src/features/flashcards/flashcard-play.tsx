@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
+import { getReportablePoemNumber, isRunComplete, type FlashcardRun } from '../../domain/flashcards';
 import { TatamiEdge, TatamiFloor } from '../../ui/art/tatami';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
@@ -12,6 +12,7 @@ import { Text } from '../../ui/text/text';
 import { colors, spacing, textScaleLimits } from '../../ui/theme';
 import { AnswerButtons } from './answer-buttons';
 import { CardStack } from './card-stack';
+import { FinishButton } from './finish-button';
 import { PauseSheet } from './pause-sheet';
 import { PlayHeader } from './play-header';
 import { PreviousAnswer } from './previous-answer';
@@ -29,10 +30,9 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
   const { isSideBySide } = usePlayMetrics();
   const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
-  const { run, stopwatch, isPaused, setIsPaused, submitAnswer } = useFlashcardRun(
-    initialRun,
-    onComplete,
-  );
+  const { run, stopwatch, isPaused, setIsPaused, submitAnswer, correctAnswer } =
+    useFlashcardRun(initialRun);
+  const isComplete = isRunComplete(run);
   const pauseRun = () => setIsPaused(true);
   usePreventRemove(true, pauseRun);
 
@@ -42,11 +42,16 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
       align="center"
       maxScale={textScaleLimits.regular}
     >
-      {t('play.instruction')}
+      {t(isComplete ? 'play.lastInstruction' : 'play.instruction')}
     </Text>
   );
   const cardStack = <CardStack run={run} isFaceDown={isPaused} />;
-  const answerButtons = <AnswerButtons onAnswer={submitAnswer} />;
+  const previousAnswer = <PreviousAnswer run={run} onToggle={correctAnswer} />;
+  const buttons = isComplete ? (
+    <FinishButton onPress={() => onComplete(run)} />
+  ) : (
+    <AnswerButtons onAnswer={submitAnswer} />
+  );
 
   return (
     <Screen
@@ -54,7 +59,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
       contentWidth="full"
       coversBottomInset={isSideBySide}
       header={<PlayHeader run={run} stopwatch={stopwatch} onPause={pauseRun} />}
-      footer={!isSideBySide && answerButtons}
+      footer={!isSideBySide && buttons}
     >
       <TatamiFloor style={styles.mat}>
         {isSideBySide ? (
@@ -68,8 +73,8 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
             >
               <Panel style={[styles.controls, isShort && styles.shortControls]}>
                 {!isShort && instruction}
-                <PreviousAnswer run={run} />
-                {answerButtons}
+                {previousAnswer}
+                {buttons}
               </Panel>
             </ScrollView>
           </View>
@@ -81,14 +86,14 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
           >
             {instruction}
             {cardStack}
-            <PreviousAnswer run={run} />
+            {previousAnswer}
           </ScrollView>
         )}
       </TatamiFloor>
       {!isSideBySide && <TatamiEdge />}
       {isPaused && (
         <PauseSheet
-          poemNumber={getCurrentPoemNumber(run)}
+          poemNumber={getReportablePoemNumber(run)}
           onResume={() => setIsPaused(false)}
           onQuit={onQuit}
         />

@@ -18,9 +18,6 @@ import { BestTimeRow } from './best-time-row';
 import { ResultsActions } from './results-actions';
 import { ResultsSummary } from './results-summary';
 
-/** Covers one tap too many at the pace of a fast run. */
-const EXTRA_ANSWER_TIMEOUT_MS = 600;
-
 interface FlashcardResultsProps {
   run: FlashcardRun;
   isNewBest: boolean;
@@ -51,7 +48,6 @@ export function FlashcardResults({
   return (
     <ResultsLayout
       isCelebration={missedCount === 0}
-      guardTimeoutMs={EXTRA_ANSWER_TIMEOUT_MS}
       footer={
         <ResultsActions
           missedCount={missedCount}

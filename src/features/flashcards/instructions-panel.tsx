@@ -10,6 +10,7 @@ import { TakingCard } from '../../ui/cards/taking-card';
 import { Icon } from '../../ui/controls/icon';
 import { useLayout } from '../../ui/layout/use-layout';
 import { Panel, panelSurface } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { radii, spacing } from '../../ui/theme';
 import { PoemOpening } from './poem-opening';
@@ -44,9 +45,9 @@ export function InstructionsPanel() {
             <Text variant="heading" color="accentText">
               {index + 1}
             </Text>
-            <Text size={15} style={styles.stepText}>
+            <PhraseText size={15} style={styles.stepText}>
               {t(`setup.steps.${name}`)}
-            </Text>
+            </PhraseText>
           </View>
         ))}
       </View>

@@ -6,7 +6,7 @@ import { PauseMenu } from '../../ui/screen/pause-menu';
 import { Sheet } from '../../ui/screen/sheet';
 
 interface PauseSheetProps {
-  poemNumber: number;
+  poemNumber: number | null;
   onResume: () => void;
   onQuit: () => void;
 }
@@ -16,18 +16,19 @@ export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
   const [isConfirmingQuit, setIsConfirmingQuit] = useState(false);
 
   if (isConfirmingQuit) {
+    const cancelQuit = () => setIsConfirmingQuit(false);
     return (
       <Sheet
         pose="thinking"
         title={t('quit.title')}
         message={t('quit.message')}
-        onClose={() => setIsConfirmingQuit(false)}
+        onClose={cancelQuit}
       >
         <ConfirmationActions
           confirmLabel={t('quit.confirm')}
-          cancelLabel={t('pause.resume')}
+          cancelLabel={t('quit.cancel')}
           onConfirm={onQuit}
-          onCancel={onResume}
+          onCancel={cancelQuit}
         />
       </Sheet>
     );

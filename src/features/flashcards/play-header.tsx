@@ -2,7 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCardIndex, getCurrentPoemNumber, type FlashcardRun } from '../../domain/flashcards';
+import { getCardIndex, getReportablePoemNumber, type FlashcardRun } from '../../domain/flashcards';
 import type { Stopwatch } from '../../domain/stopwatch';
 import { useBestFlashcardTimeMs } from '../../hooks/use-best-flashcard-time-ms';
 import { TatamiEdge } from '../../ui/art/tatami';
@@ -65,7 +65,7 @@ export function PlayHeader({ run, stopwatch, onPause }: PlayHeaderProps) {
     <Header
       leading={<PauseButton onPress={onPause} />}
       center={<CardCounter cardNumber={getCardIndex(run) + 1} cardCount={cardCount} />}
-      trailing={<FeedbackHeaderButton poemNumber={getCurrentPoemNumber(run)} />}
+      trailing={<FeedbackHeaderButton poemNumber={getReportablePoemNumber(run)} />}
     >
       <ProgressBar fraction={run.answers.length / cardCount} />
       <TimerRow stopwatch={stopwatch} poemNumbers={run.poemNumbers} />

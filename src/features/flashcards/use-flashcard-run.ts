@@ -1,11 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { addFlashcardAnswer, isRunComplete, type FlashcardRun } from '../../domain/flashcards';
+import {
+  addFlashcardAnswer,
+  isRunComplete,
+  toggleLastAnswer,
+  type FlashcardRun,
+} from '../../domain/flashcards';
 import { createStopwatch } from '../../domain/stopwatch';
 import { useIsScreenActive } from '../../hooks/use-is-screen-active';
 import { useServices } from '../../services/services';
 
-export function useFlashcardRun(initialRun: FlashcardRun, onComplete: (run: FlashcardRun) => void) {
+export function useFlashcardRun(initialRun: FlashcardRun) {
   const { clock, haptics } = useServices();
   const isScreenActive = useIsScreenActive();
   const [stopwatch] = useState(() => createStopwatch(clock.getMonotonicMs));
@@ -20,13 +25,13 @@ export function useFlashcardRun(initialRun: FlashcardRun, onComplete: (run: Flas
     return stopwatch.stop;
   }, [isRunning, stopwatch]);
 
-  /** On a complete run whose save failed, it calls `onComplete` again with the same times. */
   function submitAnswer(isRecalled: boolean) {
     const nextRun = addFlashcardAnswer(run, isRecalled, stopwatch.getElapsedMs());
     if (nextRun !== run) haptics.playEffect('light');
     setRun(nextRun);
-    if (isRunComplete(nextRun)) onComplete(nextRun);
   }
 
-  return { run, stopwatch, isPaused, setIsPaused, submitAnswer };
+  const correctAnswer = () => setRun(toggleLastAnswer);
+
+  return { run, stopwatch, isPaused, setIsPaused, submitAnswer, correctAnswer };
 }

@@ -4,7 +4,7 @@ import type { Japanese } from '../japanese';
 export const flashcards: Japanese<typeof english> = {
   title: '札流し',
   bestTime: '自己ベスト',
-  noBestTime: 'まだなし',
+  noBestTime: 'きろくなし',
   bestTimeRule: 'すべて言えたとき',
   setup: {
     headline: '見て、すぐ言う',
@@ -12,18 +12,23 @@ export const flashcards: Japanese<typeof english> = {
     steps: {
       look: '取り札を見ます。',
       recall: '決まり字を 言います。',
-      check: 'めくって、こたえを たしかめます。',
+      check: 'めくって、こたえを たしかめます。\nちがったら、こたえを タップします。',
     },
     emptySet: '札がありません。\nほかのセットを えらんでください。',
-    lockedSet: 'このセットの札は、購入でひらきます。ほかの札をえらぶこともできます。',
-    lockedCards_other: 'のこりの{{count}}枚は、購入でひらきます。',
+    lockedSet: 'このセットの札は、購入すると あそべます。ほかの札も えらべます。',
+    lockedCards_other: 'のこりの{{count}}枚は、購入すると あそべます。',
     start: '札流しをはじめる',
   },
   play: {
     instruction: '決まり字を言って、めくります',
+    lastInstruction: 'さいごの こたえを たしかめます',
+    answer: 'こたえ',
     previousCard: 'まえの札',
     answerPlaceholder: 'ここに こたえが出ます',
     announcement: 'こたえは、{{answer}}。つぎの札、{{cardText}}',
+    lastAnnouncement: 'こたえは、{{answer}}。これで おわりです。',
+    markMissed: 'まちがえた',
+    finish: '結果を見る',
     missed: 'わからない',
     recalled: '言えた',
   },
@@ -33,9 +38,10 @@ export const flashcards: Japanese<typeof english> = {
     quit: '札流しをやめる',
   },
   quit: {
-    title: '札流しを やめますか',
+    title: '札流しを やめますか？',
     message: 'ここまでのタイムは のこりません。',
     confirm: 'きろくせずに やめる',
+    cancel: 'やめない',
   },
   results: {
     newBest: '自己ベスト更新',
