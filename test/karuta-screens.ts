@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { getDecidingTimeMs } from '../src/content/clip-timing';
 import { getPoem } from '../src/content/poems';
@@ -31,15 +31,17 @@ export function getCardText(card: ReturnType<typeof getFieldCard>): string {
     .replaceAll('\n', '');
 }
 
-/** Advances until a reading sounds, and returns its poem number. */
+/** Advances until a reading sounds, and returns its poem number. The screen renders only then. */
 export async function advanceToReading({ services: { audio } }: App): Promise<number> {
-  for (let waitedMs = 0; waitedMs < MAX_WAIT_MS; waitedMs += STEP_MS) {
-    const clip = audio.getStartedClips().at(-1);
-    const isPlaying = audio.getCurrentPlayback()?.getStatus() === 'playing';
-    if (isPlaying && clip && clip.kind !== 'silence') return clip.poemNumber;
-    await advanceTime(STEP_MS);
-  }
-  throw new Error(`No reading started within ${MAX_WAIT_MS} ms`);
+  return act(async () => {
+    for (let waitedMs = 0; waitedMs < MAX_WAIT_MS; waitedMs += STEP_MS) {
+      const clip = audio.getStartedClips().at(-1);
+      const isPlaying = audio.getCurrentPlayback()?.getStatus() === 'playing';
+      if (isPlaying && clip && clip.kind !== 'silence') return clip.poemNumber;
+      await jest.advanceTimersByTimeAsync(STEP_MS);
+    }
+    throw new Error(`No reading started within ${MAX_WAIT_MS} ms`);
+  });
 }
 
 /** Advances to `responseTimeMs` after the next deciding syllables, and returns the poem number. */

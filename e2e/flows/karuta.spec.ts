@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { emulateDevice } from '../support/devices';
-import { playGameToEnd, setGameTimerSpeed, touchReadCard } from '../support/karuta';
+import { findReadCard, playGameToEnd, setGameTimerSpeed } from '../support/karuta';
 import { expect, test } from '../support/test';
 
 /** Reads the layout without the transforms of the card animations. */
@@ -17,14 +17,21 @@ function measureField(page: Page) {
     }));
 }
 
-test('a whole solo game sets a best record, which the hub then shows', async ({ page }) => {
+test('a whole solo game sets a personal best, and leads to a drill of 8 cards', async ({
+  page,
+}) => {
   await openApp(page, { path: '/karuta' });
   await getButton(page, 'Solo Take, No record').click();
-  await getButton(page, 'Start Solo Take').click();
+  await getButton(page, 'Start solo take').click();
   await playGameToEnd(page);
-
-  await expect(getVisibleText(page, 'New best record')).toBeVisible();
+  await expect(getVisibleText(page, 'New personal best')).toBeVisible();
   await expect(getVisibleText(page, '25 of 25')).toBeVisible();
+
+  await getButton(page, 'Drill the 8 hardest cards').click();
+  await page.waitForURL(/mode=drill/);
+  await playGameToEnd(page);
+  await expect(getVisibleText(page, '8 of 8')).toBeVisible();
+
   await getButton(page, 'Back to Karuta').click();
   await expect(getButton(page, /^Solo Take, [\d,]+ pts$/)).toBeVisible();
 });
@@ -36,17 +43,7 @@ test('a whole match against the fawn counts as a win', async ({ page }) => {
   await playGameToEnd(page);
 
   await expect(getVisibleText(page, 'You won!')).toBeVisible();
-  await expect(getVisibleText(page, 'So far: Won 1, Lost 0')).toBeVisible();
-});
-
-test('a whole drill leads to a drill of its 8 hardest cards', async ({ page }) => {
-  await openApp(page, { path: '/karuta/setup?mode=drill' });
-  await getButton(page, 'Start drill').click();
-  await playGameToEnd(page);
-
-  await expect(getVisibleText(page, '20 of 20')).toBeVisible();
-  await getButton(page, 'Drill the 8 hardest cards').click();
-  await expect(getVisibleText(page, '/ 8')).toBeVisible();
+  await expect(getVisibleText(page, 'So far: Won 1, lost 0')).toBeVisible();
 });
 
 test('an unfolded phone has two rows of larger cards by default', async ({ page }) => {
@@ -60,7 +57,8 @@ test('an unfolded phone has two rows of larger cards by default', async ({ page 
 test('unfolding in mid-game turns one row into two and keeps the taken card', async ({ page }) => {
   await openApp(page, { path: '/karuta/play?mode=solo' });
   await setGameTimerSpeed(page, 'fast');
-  await touchReadCard(page);
+  const center = await findReadCard(page);
+  if (center) await page.touchscreen.tap(center.x, center.y);
   await expect.poll(() => measureField(page)).toEqual({ cardCount: 4, rowCount: 1, cardWidth: 89 });
 
   await emulateDevice(page, 'unfolded');

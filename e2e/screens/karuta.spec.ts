@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getVisibleText } from '../support/app';
-import { findReadCard, setGameTimerSpeed, touchReadCard } from '../support/karuta';
+import { findReadCard, pressReadCard, setGameTimerSpeed } from '../support/karuta';
 import { testScreenStates } from '../support/screen-states';
 
 const SOLO_PATH = '/karuta/play?mode=solo';
@@ -10,18 +10,20 @@ const DRILL_PATH = '/karuta/play?mode=drill';
 const SETUP_PATH = '/karuta/setup?mode=solo';
 /** With `similarPoemsCardSet`, this seed reads the dead card first. */
 const DEAD_CARD_SEED = 1;
+/** By this much text, the master's time has passed. */
+const LATE_TEXT_PATTERN = /(\S\s*){8}/;
 
 /** Takes `takeCount` cards, and freezes the game's timers in the next reading. */
 async function reachReading(page: Page, takeCount: number): Promise<void> {
   await setGameTimerSpeed(page, 'fast');
-  for (let index = 0; index < takeCount; index += 1) await touchReadCard(page);
+  for (let index = 0; index < takeCount; index += 1) await pressReadCard(page);
   await findReadCard(page);
   await setGameTimerSpeed(page, 'frozen');
 }
 
 async function reachOutcome(page: Page, takeCount: number, cardOffset = 0): Promise<void> {
   await reachReading(page, takeCount);
-  await touchReadCard(page, cardOffset);
+  await pressReadCard(page, cardOffset);
   await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
 }
 
@@ -68,6 +70,23 @@ testScreenStates([
     scenarios: ['eightCardField'],
     prepare: (page) => reachOutcome(page, 2, 1),
   },
+  {
+    name: 'match-opponent-take',
+    path: '/karuta/play?mode=match&opponent=master',
+    scenarios: ['unlocked'],
+    async prepare(page) {
+      await reachReading(page, 0);
+      // The opponent's timer is frozen too, but a touch after its time also gives it the card.
+      await page
+        .getByTestId('revealed-text')
+        .filter({ hasText: LATE_TEXT_PATTERN })
+        .or(page.getByTestId('marked-card'))
+        .first()
+        .waitFor();
+      await page.getByTestId('field-card').first().tap();
+      await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
+    },
+  },
   { name: 'drill', path: DRILL_PATH, prepare: (page) => reachOutcome(page, 3) },
   { name: 'dead-card-guide', path: SOLO_PATH, scenarios: ['competitionRules'] },
   {
@@ -97,7 +116,6 @@ testScreenStates([
     name: 'pause',
     path: MATCH_PATH,
     async prepare(page, { common }) {
-      await reachReading(page, 1);
       await getButton(page, common.pause).click();
     },
   },
@@ -115,8 +133,8 @@ testScreenStates([
     scenarios: ['failedWrite'],
     async prepare(page, { common }) {
       await setGameTimerSpeed(page, 'fast');
-      await touchReadCard(page);
-      await touchReadCard(page);
+      await pressReadCard(page);
+      await pressReadCard(page);
       await getButton(page, common.close).click();
     },
   },

@@ -1,14 +1,19 @@
 import type { Page } from '@playwright/test';
 
 import { POEMS } from '../../src/content/poems';
+import { splitMoras } from '../../src/domain/moras';
 import { getModernReading } from '../../src/domain/poem-text/phrases';
+import { revealPhrases } from '../../src/domain/poem-text/reading-text';
 
 const TIMEOUT_FACTORS = { fast: 0.1, normal: 1, frozen: 10_000 };
 /** Shorter timers belong to rendering and to the test tools. */
 const MIN_SCALED_TIMEOUT_MS = 200;
 
 const UPPER_VERSES_BY_CARD_LABEL = Object.fromEntries(
-  POEMS.map((poem) => [getModernReading(poem, 'lower'), getModernReading(poem, 'upper')]),
+  POEMS.map((poem) => {
+    const moraCount = splitMoras(getModernReading(poem, 'upper')).length;
+    return [getModernReading(poem, 'lower'), revealPhrases(poem, moraCount).join('')];
+  }),
 );
 
 /** Scales the countdown and the pauses between readings. The audio keeps its speed. */
@@ -34,13 +39,9 @@ export async function setGameTimerSpeed(
   );
 }
 
-/**
- * Waits until the revealed text fits one card of the field. Returns the center of the card that
- * lies `cardOffset` after it, or null once Results shows.
- */
-export async function findReadCard(page: Page, cardOffset = 0) {
+async function waitForReadCard(page: Page, options: { offset: number; shouldPress: boolean }) {
   const handle = await page.waitForFunction(
-    ({ upperVerses, offset }) => {
+    ({ upperVerses, offset, shouldPress }) => {
       if (location.pathname === '/karuta/results') return { center: null };
       const removeSpaces = (text = '') => text.replace(/\s/g, '');
       const revealedText = removeSpaces(
@@ -48,7 +49,9 @@ export async function findReadCard(page: Page, cardOffset = 0) {
       );
       if (revealedText === '' || document.querySelector('[data-testid=marked-card]')) return null;
 
-      const cards = [...document.querySelectorAll('[data-testid=field-card] > [role=button]')];
+      const cards = [
+        ...document.querySelectorAll<HTMLElement>('[data-testid=field-card] > [role=button]'),
+      ];
       const [readCard, ...otherCards] = cards.filter((card) => {
         const lowerVerse = String(card.ariaLabel);
         return [upperVerses[lowerVerse], lowerVerse].some((verse) =>
@@ -56,25 +59,36 @@ export async function findReadCard(page: Page, cardOffset = 0) {
         );
       });
       if (!readCard || otherCards.length > 0) return null;
-      const box = cards[(cards.indexOf(readCard) + offset) % cards.length]?.getBoundingClientRect();
+      const card = cards[(cards.indexOf(readCard) + offset) % cards.length];
+      const box = card?.getBoundingClientRect();
+      if (shouldPress) card?.click();
       return box && { center: { x: box.x + box.width / 2, y: box.y + box.height / 2 } };
     },
-    { upperVerses: UPPER_VERSES_BY_CARD_LABEL, offset: cardOffset },
+    { upperVerses: UPPER_VERSES_BY_CARD_LABEL, ...options },
   );
   return (await handle.jsonValue())?.center ?? null;
 }
 
-/** Returns false, without a touch, once the game is over. */
-export async function touchReadCard(page: Page, cardOffset = 0): Promise<boolean> {
-  const center = await findReadCard(page, cardOffset);
-  if (center) await page.touchscreen.tap(center.x, center.y);
-  return center !== null;
+/**
+ * Waits until the revealed text fits one card of the field. Returns the center of the card that
+ * lies `cardOffset` after it, or null once Results shows.
+ */
+export function findReadCard(page: Page, cardOffset = 0) {
+  return waitForReadCard(page, { offset: cardOffset, shouldPress: false });
+}
+
+/**
+ * Presses that card in the task that finds it, so that a slow test runner loses no card to the
+ * opponent. Returns false, without a press, once the game is over.
+ */
+export async function pressReadCard(page: Page, cardOffset = 0): Promise<boolean> {
+  return (await waitForReadCard(page, { offset: cardOffset, shouldPress: true })) !== null;
 }
 
 /** Plays the started match, solo game or drill, without competition rules, until Results shows. */
 export async function playGameToEnd(page: Page): Promise<void> {
   await setGameTimerSpeed(page, 'fast');
   let isPlaying = true;
-  while (isPlaying) isPlaying = await touchReadCard(page);
+  while (isPlaying) isPlaying = await pressReadCard(page);
   await setGameTimerSpeed(page, 'normal');
 }

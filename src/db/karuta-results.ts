@@ -1,20 +1,10 @@
 import { and, eq, lt, max, min, sql } from 'drizzle-orm';
 
 import { getItemAt } from '../domain/arrays';
-import type { OpponentId } from '../domain/karuta/opponent';
-import { isLowerScoreBetter, type KarutaResult } from '../domain/karuta/result';
-import type { GameRules } from '../domain/karuta/rules';
+import { RECORD_CATEGORY_KEYS, type CategoryRecord } from '../domain/karuta/records';
+import type { KarutaResult } from '../domain/karuta/result';
 import type { Database } from './database';
 import { karutaResultsTable as results } from './schema/karuta-results';
-
-/** Games are compared only with games that agree in all of these. */
-export type RecordCategory = Pick<GameRules, 'mode' | 'isCompetition' | 'fieldSize' | 'cardCount'>;
-
-interface MatchRecord {
-  winCount: number;
-  lossCount: number;
-  drawCount: number;
-}
 
 /** Returns the id of the stored result. */
 export function writeKarutaResult(database: Database, result: KarutaResult): number {
@@ -26,39 +16,28 @@ export function readKarutaResult(database: Database, resultId: number): KarutaRe
   return database.select().from(results).where(eq(results.id, resultId)).get() ?? null;
 }
 
-export function readBestScore(
-  database: Database,
-  category: RecordCategory,
-  beforeResultId?: number,
-): number | null {
-  const selectBest = isLowerScoreBetter(category.mode) ? min : max;
-  const rows = database
-    .select({ bestScore: selectBest(results.score) })
-    .from(results)
-    .where(
-      and(
-        eq(results.isRecordEligible, true),
-        eq(results.mode, category.mode),
-        eq(results.isCompetition, category.isCompetition),
-        eq(results.fieldSize, category.fieldSize),
-        eq(results.cardCount, category.cardCount),
-        beforeResultId === undefined ? undefined : lt(results.id, beforeResultId),
-      ),
-    )
-    .all();
-  return getItemAt(rows, 0).bestScore;
-}
-
-export function readMatchRecord(database: Database, opponent: OpponentId): MatchRecord {
-  const { score, opponentScore } = results;
-  const rows = database
+export function readKarutaRecords(database: Database, beforeResultId?: number): CategoryRecord[] {
+  const { mode, opponent, isCompetition, fieldSize, cardCount, score, opponentScore } = results;
+  return database
     .select({
+      mode,
+      opponent,
+      isCompetition,
+      fieldSize,
+      cardCount,
+      minScore: min(score),
+      maxScore: max(score),
       winCount: sql<number>`count(*) filter (where ${score} > ${opponentScore})`,
       lossCount: sql<number>`count(*) filter (where ${score} < ${opponentScore})`,
       drawCount: sql<number>`count(*) filter (where ${score} = ${opponentScore})`,
     })
     .from(results)
-    .where(eq(results.opponent, opponent))
+    .where(
+      and(
+        eq(results.isRecordEligible, true),
+        beforeResultId === undefined ? undefined : lt(results.id, beforeResultId),
+      ),
+    )
+    .groupBy(...RECORD_CATEGORY_KEYS.map((key) => results[key]))
     .all();
-  return getItemAt(rows, 0);
 }

@@ -7,7 +7,7 @@ test('acceptance check 9: a correct tap 2.4 s after the deciding syllables score
   const app = await renderApp();
   await pressControl(/^Karuta/);
   await pressControl(/^Solo Take/);
-  await pressControl('Start Solo Take');
+  await pressControl('Start solo take');
 
   await touchCard(await advanceToResponseTime(app, 2400));
 
@@ -19,7 +19,7 @@ test('acceptance check 12: with the toggle on, taking cards show no voicing mark
   await renderApp({ url: '/karuta/setup?mode=solo', scenarios: ['threePoemCardSet'] });
 
   await pressControl('No voicing marks on cards', 'switch');
-  await pressControl('Start Solo Take');
+  await pressControl('Start solo take');
 
   expect([1, 8, 17].map(getFieldCard).map(getCardText)).toEqual([
     'わかころもてはつゆにぬれつつ',

@@ -14,6 +14,7 @@ export const karutaResultsTable = sqliteTable('karuta_results', {
   hasHints: integer('has_hints', { mode: 'boolean' }).notNull(),
   fieldSize: integer('field_size').notNull(),
   cardCount: integer('card_count').notNull(),
+  poemCount: integer('poem_count').notNull(),
   startedAt: integer('started_at', { mode: 'timestamp_ms' }).notNull(),
   score: integer('score').notNull(),
   opponentScore: integer('opponent_score').notNull(),

@@ -90,8 +90,60 @@ describe('the response time', () => {
     machine.actor.send({ type: 'pause' });
     jest.advanceTimersByTime(30_000);
     machine.actor.send({ type: 'resume' });
+    jest.advanceTimersByTime(1000);
     machine.touchCard();
     expect(machine.getOutcome()).toMatchObject({ kind: 'take', responseTimeMs: 1000 });
+  });
+});
+
+describe('a resumed game', () => {
+  function resumeReading(): TestMachine {
+    const machine = startTestMachine();
+    machine.advanceReadingTo(1000);
+    machine.actor.send({ type: 'pause' });
+    machine.actor.send({ type: 'resume' });
+    return machine;
+  }
+
+  test.each([
+    [999, 'paused'],
+    [1000, 'playing'],
+  ])('after %i ms has audio that is %s', (delayMs, expectedStatus) => {
+    const { audio } = resumeReading();
+    jest.advanceTimersByTime(delayMs);
+    expect(audio.getCurrentPlayback()?.getStatus()).toBe(expectedStatus);
+  });
+
+  test('ignores the second tap of a double tap', () => {
+    const machine = resumeReading();
+    jest.advanceTimersByTime(300);
+    machine.touchCard(1);
+    expect(machine.getOutcome()).toBeNull();
+  });
+
+  test('can be paused again before the audio continues', () => {
+    const { actor } = resumeReading();
+    actor.send({ type: 'pause' });
+    jest.advanceTimersByTime(5000);
+    expect(actor.getSnapshot().value).toBe('paused');
+  });
+});
+
+describe('the feedback on a take under competition rules', () => {
+  test('is brief when the deciding syllables are unchanged', () => {
+    const machine = startTestMachine({ isCompetition: true, poemNumbers: [17, 18] });
+    jest.advanceTimersByTime(30_000);
+    machine.touchCard();
+    jest.advanceTimersByTime(750);
+    expect(machine.actor.getSnapshot().value).toEqual({ running: 'collecting' });
+  });
+
+  test('is longer when they have shortened', () => {
+    const machine = startTestMachine({ isCompetition: true, poemNumbers: [65, 74] });
+    jest.advanceTimersByTime(30_000);
+    machine.touchCard();
+    jest.advanceTimersByTime(1700);
+    expect(machine.actor.getSnapshot().value).toEqual({ running: 'feedback' });
   });
 });
 
@@ -114,7 +166,7 @@ describe('the opponent', () => {
   test('waits for a clip that loads late', () => {
     const machine = startTestMachine({ opponent: 'master' });
     machine.audio.setLoadDelayMs(3000);
-    machine.advanceReadingTo(getDeadlineMs(machine) - 1);
+    machine.advanceReadingTo(getDeadlineMs(machine) + 49);
     expect(machine.getOutcome()).toBeNull();
     jest.advanceTimersByTime(1);
     expect(machine.getOutcome()?.kind).toBe('opponentTake');
@@ -123,7 +175,7 @@ describe('the opponent', () => {
   test('still takes when the audio fails', () => {
     const machine = startTestMachine({ opponent: 'cat' });
     machine.audio.setLoadFailure(true);
-    machine.advanceReadingTo(getDeadlineMs(machine));
+    machine.advanceReadingTo(getDeadlineMs(machine) + 50);
     expect(machine.getOutcome()?.kind).toBe('opponentTake');
   });
 
@@ -140,6 +192,13 @@ describe('the opponent', () => {
       expect(machine.getGame().takes).toMatchObject([{ byOpponent, fault: false }]);
     },
   );
+
+  test('loses to an earlier touch that arrives after its time', () => {
+    const machine = startTestMachine({ opponent: 'cat' });
+    machine.advanceReadingTo(getDeadlineMs(machine) + 30);
+    machine.touchCard(0, 40);
+    expect(machine.getOutcome()?.kind).toBe('take');
+  });
 
   test('beats a later touch although its timer has not fired', () => {
     const machine = startTestMachine({ opponent: 'cat' });

@@ -1,13 +1,23 @@
 import { assign, enqueueActions, fromCallback, setup, type EventObject } from 'xstate';
 
+import { getItemAt } from '../arrays';
 import { advanceGame, isGameOver, recordOutcome, type Game } from './game';
 import { resolveOutcome, type GameEnvironment, type Outcome } from './reading';
 import type { ReadingPlayer } from './reading-player';
 
 const COUNTDOWN_SECONDS = 3;
+const COUNTDOWN_STEP_MS = 1000;
+const MARKING_MS = 50;
 const BRIEF_FEEDBACK_MS = 700;
 /** Long enough to read which card was right, or that the deciding syllables have shortened. */
 const DETAILED_FEEDBACK_MS = 1700;
+/** Must be at least `durationsMs.take` of the theme, or the card's slide is cut short. */
+const COLLECTING_MS = 250;
+const DEALING_MS = 900;
+/** Outlasts a double tap on the resume button, and shows the field before the audio continues. */
+export const RESUMING_MS = 1000;
+/** A touch made before a deadline can reach JavaScript this long after it. */
+const TOUCH_DELIVERY_ALLOWANCE_MS = 50;
 
 export interface GameInput {
   game: Game;
@@ -40,7 +50,7 @@ const readingMonitor = fromCallback<EventObject, GameInput>(({ input, sendBack }
     clearTimeout(deadlineTimer);
     if (player.isAudioPaused()) return sendBack({ type: 'pause' });
     if (reading.deadlineMs === null) return;
-    const elapsedMs = player.getElapsedMs();
+    const elapsedMs = player.getElapsedMs() - TOUCH_DELIVERY_ALLOWANCE_MS;
     const outcome = resolveOutcome(reading, elapsedMs, null);
     if (outcome) return sendBack({ type: 'endReading', outcome });
     deadlineTimer = setTimeout(checkReading, Math.ceil(reading.deadlineMs - elapsedMs));
@@ -57,19 +67,23 @@ const readingMonitor = fromCallback<EventObject, GameInput>(({ input, sendBack }
 /** Stopping a machine runs no exit action, but it does dispose of invoked actors. */
 const audioDisposer = fromCallback<EventObject, ReadingPlayer>(({ input: player }) => player.stop);
 
+function getFeedbackDelayMs({ outcome, game: { reading }, environment }: GameContext): number {
+  const poem = getItemAt(environment.poems, reading.poemNumber - 1);
+  const isShortened = reading.decidingLength < poem.decidingLength;
+  return outcome?.kind === 'take' && !isShortened ? BRIEF_FEEDBACK_MS : DETAILED_FEEDBACK_MS;
+}
+
 /** The reading flow of every mode. */
 export const gameMachine = setup({
   types: { input: {} as GameInput, context: {} as GameContext, events: {} as GameEvent },
   actors: { readingMonitor, audioDisposer },
   delays: {
-    countdownStep: 1000,
-    marking: 50,
-    feedback: ({ context: { outcome, game } }) =>
-      outcome?.kind === 'take' && !game.rules.isCompetition
-        ? BRIEF_FEEDBACK_MS
-        : DETAILED_FEEDBACK_MS,
-    collecting: 250,
-    dealing: 900,
+    countdownStep: COUNTDOWN_STEP_MS,
+    marking: MARKING_MS,
+    feedback: ({ context }) => getFeedbackDelayMs(context),
+    collecting: COLLECTING_MS,
+    dealing: DEALING_MS,
+    resuming: RESUMING_MS,
   },
   actions: {
     preloadReading: ({ context }) => context.player.preload(context.game.reading.clips),
@@ -98,6 +112,7 @@ export const gameMachine = setup({
   initial: 'running',
   states: {
     running: {
+      tags: 'active',
       initial: 'countdown',
       on: { pause: 'paused' },
       states: {
@@ -157,7 +172,8 @@ export const gameMachine = setup({
         history: { type: 'history' },
       },
     },
-    paused: { entry: 'pauseReading', on: { resume: 'running.history' } },
+    paused: { entry: 'pauseReading', on: { resume: 'resuming' } },
+    resuming: { tags: 'active', on: { pause: 'paused' }, after: { resuming: 'running.history' } },
     finished: { type: 'final' },
   },
 });

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { OpponentId } from './opponent';
 
 export const FIELD_SIZES = [4, 8] as const;
+export const DEFAULT_FIELD_SIZES = { compact: 4, wide: 8 } as const;
 export const MIN_POEM_COUNT = 2;
 const SOLO_CARD_COUNT = 25;
 const MAX_DEALT_CARD_COUNT = 20;
@@ -36,6 +37,8 @@ export interface GameOptions extends GameType {
 export interface GameRules extends GameOptions {
   /** The number of readings in the game, without those of dead cards. */
   cardCount: number;
+  /** The size of the card set. */
+  poemCount: number;
 }
 
 function countCards(mode: GameMode, isCompetition: boolean, poemCount: number): number {
@@ -49,5 +52,5 @@ export function resolveRules(options: GameOptions, poemCount: number): GameRules
   const isCompetition = options.isCompetition && mode !== 'drill';
   const cardCount = countCards(mode, isCompetition, poemCount);
   const fieldSize = Math.min(options.fieldSize, cardCount, poemCount);
-  return { mode, opponent, hasHints, isCompetition, cardCount, fieldSize };
+  return { mode, opponent, hasHints, isCompetition, cardCount, poemCount, fieldSize };
 }

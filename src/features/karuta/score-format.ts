@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { MIN_RECORD_POEM_COUNTS } from '../../domain/karuta/result';
 import type { GameMode } from '../../domain/karuta/rules';
 import { isPlayerTake, type Take } from '../../domain/karuta/takes';
 import { formatSeconds } from '../../i18n/format-seconds';
@@ -32,4 +33,9 @@ export function formatScoreWithUnit(
 export function describeTake(take: Take, t: TFunction<'karuta'>): string {
   if (isPlayerTake(take)) return formatScoreWithUnit(take.responseTimeMs, 'seconds', t);
   return t(take.fault ? 'fault' : 'results.legend.opponent');
+}
+
+export function describeSmallSetRule(mode: GameMode, t: TFunction<'karuta'>): string {
+  const poemCount = MIN_RECORD_POEM_COUNTS[mode];
+  return t(mode === 'match' ? 'smallSet.match' : 'smallSet.practice', { poemCount });
 }

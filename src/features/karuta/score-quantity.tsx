@@ -8,6 +8,7 @@ interface ScoreQuantityProps {
   value: number | null;
   unit: ScoreUnit;
   size: number;
+  maxScale?: number;
   color?: ColorName;
   accessible?: boolean;
 }

@@ -28,13 +28,13 @@ export const karuta: Japanese<typeof english> = {
       shortName: '白ねこ姫',
       level: 'ふつう',
       neutral: '負けませんわ',
-      happy: 'いただきます',
+      happy: 'いただきですわ',
       surprised: 'あらまあ',
     },
     master: {
       name: '歌の名人',
       shortName: '歌の名人',
-      level: 'つよい',
+      level: 'むずかしい',
       neutral: 'いざ勝負',
       happy: 'まだまだ',
       surprised: 'おみごと',
@@ -45,7 +45,7 @@ export const karuta: Japanese<typeof english> = {
     practice: 'ひとりで練習',
     cards: '札をえらぶ',
     noRecord: 'きろくなし',
-    lockedPoems: 'いまは 1〜20番の札であそべます。\n21番からは、購入でひらきます。',
+    lockedPoems: 'いまは 1〜20番の札であそべます。\n購入すると 100番まで あそべます。',
   },
   help: {
     title: 'あそびかた',
@@ -63,6 +63,10 @@ export const karuta: Japanese<typeof english> = {
     empty: 'このセットには 歌がありません。ほかの札を えらんでください。',
     locked: 'このセットの歌は、まだ つかえません。ほかの札を えらんでください。',
     single: 'かるたには 2首以上が必要です。ほかの札を えらんでください。',
+  },
+  smallSet: {
+    practice: '{{poemCount}}首以上で、自己ベストをねらえます。',
+    match: '{{poemCount}}首以上の対戦を、勝ち負けに 数えます。',
   },
   setup: {
     title: 'かるたの準備',
@@ -82,13 +86,15 @@ export const karuta: Japanese<typeof english> = {
     competition: '競技ルール',
   },
   competition: {
-    deadCards: '空札(からふだ)',
+    deadCards: '空札（からふだ）',
     deadCardsNote: '場にない歌も 読まれます',
     shortening: '決まり字変化',
     shorteningNote: '進むほど 決まり字が短くなります',
     guideTitle: '場にない歌も 読まれます',
     guideMessage:
-      'およそ半分は、空札(からふだ)です。\n札にさわると お手つきになります。\nそのまま、つぎの歌を待ちましょう。',
+      'およそ半分は、空札（からふだ）です。\n空札のときに 札にさわると、お手つきで {{penalty}}へります。\nさわらずに、つぎの歌を 待ちましょう。',
+    pointPenalty: '{{points}}点',
+    cardPenalty: '1枚',
     guideAction: 'わかりました',
   },
   play: {
@@ -113,7 +119,7 @@ export const karuta: Japanese<typeof english> = {
     take: '取った',
     pointPenalty: 'お手つき −{{points}}点',
     answer: '正解',
-    opponentTake: '相手の札',
+    opponentTake: '相手が取った',
   },
   pause: { resume: 'かるたをつづける', quit: 'かるたをやめる' },
   quit: {
@@ -125,7 +131,7 @@ export const karuta: Japanese<typeof english> = {
   unsaved: { title: '結果を まだ保存していません', save: '保存して 結果を見る' },
   results: {
     win: 'あなたの勝ちです',
-    loss: 'つぎは 勝ちましょう',
+    loss: '{{name}}の勝ちです',
     draw: '引き分けです',
     newBest: '自己ベスト更新',
     finished: 'おつかれさまでした',
@@ -136,7 +142,7 @@ export const karuta: Japanese<typeof english> = {
       drillFault: 'お手つきなしで、自己ベストをねらえます。',
       soloFaults: 'お手つきをへらすと、自己ベストをねらえます。',
     },
-    averageUnit: '秒 (平均)',
+    averageUnit: '秒（平均）',
     totalRecord: '通算 {{record}}',
     chart: '1枚ごとのタイム',
     legend: { take: '取った札', slow: 'おそかった札', fault: 'お手つき', opponent: '相手の札' },

@@ -1,14 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { createRange } from '../../../domain/arrays';
-import { useLanguage } from '../../../i18n/use-language';
 import { CardBack } from '../../../ui/cards/card-back';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
-import { Quantity } from '../../../ui/text/quantity';
-import { Text } from '../../../ui/text/text';
-import { useTextScale } from '../../../ui/text/text-scale';
-import { colors, textScaleLimits, type ColorName } from '../../../ui/theme';
+import { colors } from '../../../ui/theme';
 
 const MIN_CARD_OFFSET = 5;
 const MAX_CARD_OFFSET = 17;
@@ -45,32 +40,6 @@ export function CardPile({ cardCount, cardWidth, width }: CardPileProps) {
   );
 }
 
-interface CardCountProps {
-  label: string;
-  cardCount: number;
-  size: number;
-  color?: ColorName;
-}
-
-export function CardCount({ label, cardCount, size, color }: CardCountProps) {
-  const { t } = useTranslation('karuta');
-  const counterWord = useLanguage() === 'ja' ? t('units.cards') : undefined;
-  return (
-    <View accessible aria-label={`${label}: ${cardCount}`} role="group" style={styles.count}>
-      <Text variant="label" maxScale={textScaleLimits.tight}>
-        {label}
-      </Text>
-      <Quantity
-        value={cardCount}
-        unit={counterWord}
-        size={size / useTextScale()}
-        color={color}
-        accessible={false}
-      />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { position: 'absolute' },
   outline: {
@@ -80,5 +49,4 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: `${colors.cardBorder}55`,
   },
-  count: { alignItems: 'center' },
 });

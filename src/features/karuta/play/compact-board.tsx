@@ -9,12 +9,9 @@ import { Header } from '../../../ui/screen/header';
 import { colors, spacing } from '../../../ui/theme';
 import { PANEL_GAP, type FieldLayout } from './board-layout';
 import { Field } from './field';
-import {
-  GameCardCounter,
-  GameFeedbackButton,
-  GameProgressBar,
-  GamePauseButton,
-} from './header-parts';
+import { GameCardCounter, GameProgressBar } from './game-progress';
+import { GameFeedbackButton, GamePauseButton } from './header-buttons';
+import { SkyOrnaments } from './sky-ornaments';
 
 interface CompactBoardProps {
   /** Replaces the card counter and the progress bar. */
@@ -51,8 +48,10 @@ export function CompactBoard({
       <View style={styles.scene}>
         <View style={[styles.sky, { height: skyHeight }]}>
           <Waves />
-          <Decoration name="gold-flecks" width={180} style={styles.leftFlecks} />
-          <Decoration name="gold-flecks" width={200} style={styles.rightFlecks} />
+          <SkyOrnaments>
+            <Decoration name="gold-flecks" width={180} style={styles.leftFlecks} />
+            <Decoration name="gold-flecks" width={200} style={styles.rightFlecks} />
+          </SkyOrnaments>
           {showsProgress && <GameProgressBar />}
           {sky}
         </View>

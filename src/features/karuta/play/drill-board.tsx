@@ -10,6 +10,8 @@ import { useTakes } from './game-actor';
 import { SkyScores } from './sky-scores';
 
 const SKY_HEIGHT_RATIO = 0.48;
+/** A fraction of the board's width. */
+const MAX_MOON_SIZE_RATIO = 0.52;
 
 function DrillScores(props: { boardWidth: number; skyHeight: number }) {
   const { t } = useTranslation('karuta');
@@ -35,7 +37,7 @@ export function DrillBoard({ layout }: { layout: CompactLayout }) {
       skyHeight={skyHeight}
       sky={
         <>
-          <DrillMoon size={Math.min(width * 0.52, skyHeight - spacing.sm)} />
+          <DrillMoon size={Math.min(width * MAX_MOON_SIZE_RATIO, skyHeight - spacing.sm)} />
           <DrillScores boardWidth={width} skyHeight={skyHeight} />
         </>
       }

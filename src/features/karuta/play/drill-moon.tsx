@@ -11,6 +11,9 @@ import { useGameSelector, useScoredOutcome } from './game-actor';
 import { useRevealedMoraCount } from './use-revealed-mora-count';
 
 const COLUMN_PATTERN = /.{1,3}/g;
+const LINE_HEIGHT_RATIO = 1.12;
+/** Fractions of the moon's diameter. */
+const FONT_RATIOS = { syllables: 0.22, countdown: 0.4 };
 
 function DecidingColumns({ fontSize }: { fontSize: number }) {
   const { t } = useTranslation('karuta');
@@ -40,7 +43,7 @@ function DecidingColumns({ fontSize }: { fontSize: number }) {
           size={fontSize}
           maxScale={1}
           color={hasEnded ? 'cardAuthor' : 'cardText'}
-          style={{ lineHeight: fontSize * 1.12 }}
+          style={{ lineHeight: fontSize * LINE_HEIGHT_RATIO }}
         >
           {[...column].join('\n')}
         </Text>
@@ -58,9 +61,9 @@ export function DrillMoon({ size }: { size: number }) {
       <Mist isNight style={styles.mist} />
       <View style={styles.face}>
         {countdownSeconds === null ? (
-          <DecidingColumns fontSize={size * 0.22} />
+          <DecidingColumns fontSize={size * FONT_RATIOS.syllables} />
         ) : (
-          <CountdownNumeral seconds={countdownSeconds} size={size * 0.4} />
+          <CountdownNumeral seconds={countdownSeconds} size={size * FONT_RATIOS.countdown} />
         )}
       </View>
     </View>

@@ -1,9 +1,11 @@
+import { shallowEqual } from '@xstate/react';
 import { memo, useRef, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
 import type { Outcome } from '../../../domain/karuta/reading';
+import type { GameRules } from '../../../domain/karuta/rules';
 import { getModernReading } from '../../../domain/poem-text/phrases';
 import { useServices } from '../../../services/services';
 import { CardBack } from '../../../ui/cards/card-back';
@@ -14,11 +16,12 @@ import { AnswerMark } from '../../../ui/indicators/answer-mark';
 import { AnimatedView } from '../../../ui/motion/animated-view';
 import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { CARD_MOTIONS, type CardMotion } from './animations';
-import { useGameActor, useGameRules, useGameSelector, type GameSnapshot } from './game-actor';
+import { useGameActor, useGameSelector, type GameSnapshot } from './game-actor';
 import { getOutcomeLabel } from './outcome-text';
 
 interface SlotProps {
   slotIndex: number;
+  rules: GameRules;
   width: number;
   noVoicingMarks: boolean;
 }
@@ -46,6 +49,15 @@ function selectCardMotion(snapshot: GameSnapshot, slotIndex: number): CardMotion
   return game.rules.opponent ? 'slideToOpponent' : 'discard';
 }
 
+function selectSlot(snapshot: GameSnapshot, slotIndex: number) {
+  return {
+    poemNumber: snapshot.matches('finished') ? null : snapshot.context.game.deal.field[slotIndex],
+    isCovered: snapshot.matches('paused'),
+    outcome: selectSlotOutcome(snapshot, slotIndex),
+    motion: selectCardMotion(snapshot, slotIndex),
+  };
+}
+
 /**
  * A finger takes on touch-down. A screen reader or a keyboard sends only a press, which takes
  * too; the press that ends a touch must not, or a resting finger would answer the next reading.
@@ -53,12 +65,12 @@ function selectCardMotion(snapshot: GameSnapshot, slotIndex: number): CardMotion
 const TouchableCard = memo(function TouchableCard({
   poemNumber,
   slotIndex,
+  rules: { hasHints },
   width,
   noVoicingMarks,
 }: SlotProps & { poemNumber: number }) {
   const actor = useGameActor();
   const { clock } = useServices();
-  const { hasHints } = useGameRules();
   const isTouchPress = useRef(false);
   const poem = getPoem(poemNumber);
 
@@ -94,16 +106,13 @@ interface FieldSlotProps extends SlotProps {
 }
 
 export const FieldSlot = memo(function FieldSlot({ labelAlignment, ...slotProps }: FieldSlotProps) {
-  const { slotIndex, width } = slotProps;
+  const { slotIndex, rules, width } = slotProps;
   const { t } = useTranslation('karuta');
-  const { mode } = useGameRules();
   const motionVariant = useIsMotionReduced() ? 'fade' : 'animation';
-  const poemNumber = useGameSelector((snapshot) =>
-    snapshot.matches('finished') ? null : snapshot.context.game.deal.field[slotIndex],
+  const { poemNumber, isCovered, outcome, motion } = useGameSelector(
+    (snapshot) => selectSlot(snapshot, slotIndex),
+    shallowEqual,
   );
-  const isCovered = useGameSelector((snapshot) => snapshot.matches('paused'));
-  const outcome = useGameSelector((snapshot) => selectSlotOutcome(snapshot, slotIndex));
-  const motion = useGameSelector((snapshot) => selectCardMotion(snapshot, slotIndex));
 
   if (!poemNumber) return <View style={{ width, height: getCardHeight(width) }} />;
   if (isCovered) return <CardBack width={width} />;
@@ -118,8 +127,10 @@ export const FieldSlot = memo(function FieldSlot({ labelAlignment, ...slotProps 
       <TouchableCard poemNumber={poemNumber} {...slotProps} />
       {outcome && (
         <AnswerMark
-          isCorrect={outcome.kind === 'take' || isMissedAnswer}
-          label={isMissedAnswer ? t('marks.answer') : getOutcomeLabel(outcome, mode, t)}
+          isCorrect={
+            outcome.kind === 'opponentTake' ? null : outcome.reading.slotIndex === slotIndex
+          }
+          label={isMissedAnswer ? t('marks.answer') : getOutcomeLabel(outcome, rules.mode, t)}
           align={labelAlignment}
         />
       )}

@@ -40,7 +40,7 @@ function getLabelAlignment(columnIndex: number, { columnCount, cardWidth }: Fiel
 
 export function Field({ layout }: { layout: FieldLayout }) {
   const { t } = useTranslation('karuta');
-  const { fieldSize } = useGameRules();
+  const rules = useGameRules();
   const [{ noVoicingMarks }] = useSettings();
   const { width, columnGap, rowGap, columnCount, cardWidth } = layout;
 
@@ -52,10 +52,11 @@ export function Field({ layout }: { layout: FieldLayout }) {
         aria-label={t('play.field')}
         style={[styles.slots, { width, columnGap, rowGap }]}
       >
-        {createRange(fieldSize).map((slotIndex) => (
+        {createRange(rules.fieldSize).map((slotIndex) => (
           <FieldSlot
             key={slotIndex}
             slotIndex={slotIndex}
+            rules={rules}
             width={cardWidth}
             noVoicingMarks={noVoicingMarks}
             labelAlignment={getLabelAlignment(slotIndex % columnCount, layout)}

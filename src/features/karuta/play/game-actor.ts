@@ -16,6 +16,11 @@ export function useGameRules() {
   return useGameSelector(({ context }) => context.game.rules);
 }
 
+/** False while the game is paused, and once it is over. */
+export function useIsGameActive(): boolean {
+  return useGameSelector((snapshot) => snapshot.hasTag('active'));
+}
+
 export function useTakes() {
   return useGameSelector(({ context }) => context.game.takes);
 }

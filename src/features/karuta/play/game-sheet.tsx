@@ -2,6 +2,7 @@ import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { SubtitlesIcon } from 'phosphor-react-native/src/icons/Subtitles';
 import { useTranslation } from 'react-i18next';
 
+import { DEAD_CARD_PENALTY } from '../../../domain/karuta/score';
 import { Button } from '../../../ui/controls/button';
 import { Icon } from '../../../ui/controls/icon';
 import { ConfirmationActions } from '../../../ui/screen/confirmation-sheet';
@@ -30,15 +31,19 @@ function GamePauseMenu(props: { onResume: () => void; onQuit: () => void }) {
 /** Every branch returns a `Sheet` at its root, so that one modal stays mounted between steps. */
 export function GameSheet({ request }: { request: GameRequest }) {
   const { t } = useTranslation(['karuta', 'common']);
-  const { step, resumeGame, closeGuide, saveResult, requestQuit, quitGame } = useGameFlow(request);
+  const { step, resumeGame, closeGuide, saveResult, requestQuit, cancelQuit, quitGame } =
+    useGameFlow(request);
   const isPaused = useGameSelector((snapshot) => snapshot.matches('paused'));
 
   if (step === 'deadCardGuide') {
+    const penalty = request.opponent
+      ? t('competition.cardPenalty')
+      : t('competition.pointPenalty', { points: DEAD_CARD_PENALTY });
     return (
       <Sheet
         pose="reading"
         title={t('competition.guideTitle')}
-        message={t('competition.guideMessage')}
+        message={t('competition.guideMessage', { penalty })}
         onClose={closeGuide}
       >
         <Button label={t('competition.guideAction')} onPress={closeGuide} />
@@ -51,13 +56,13 @@ export function GameSheet({ request }: { request: GameRequest }) {
         pose="thinking"
         title={t('quit.title')}
         message={t('quit.message')}
-        onClose={resumeGame}
+        onClose={cancelQuit}
       >
         <ConfirmationActions
           confirmLabel={t('quit.confirm')}
           cancelLabel={t('quit.cancel')}
           onConfirm={quitGame}
-          onCancel={resumeGame}
+          onCancel={cancelQuit}
         />
       </Sheet>
     );

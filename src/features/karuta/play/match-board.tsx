@@ -10,6 +10,10 @@ import { MatchTally } from './match-tally';
 import { OpponentSpeech } from './opponent-speech';
 import { ReadingStrip } from './reading-strip';
 import { layOutScene, SceneCharacter, SceneMoon } from './scene';
+import { SkyOrnaments } from './sky-ornaments';
+
+/** A fraction of the board's width. */
+const MAX_CHARACTER_HEIGHT_RATIO = 0.8;
 
 export function MatchBoard({ layout, opponent }: { layout: CompactLayout; opponent: OpponentId }) {
   const { t } = useTranslation('karuta');
@@ -17,7 +21,7 @@ export function MatchBoard({ layout, opponent }: { layout: CompactLayout; oppone
   const scene = layOutScene({
     height: upperHeight - stripHeight - PANEL_GAP - tallyHeight,
     centerX: width / 2,
-    maxCharacterHeight: width * 0.8,
+    maxCharacterHeight: width * MAX_CHARACTER_HEIGHT_RATIO,
   });
 
   return (
@@ -28,10 +32,12 @@ export function MatchBoard({ layout, opponent }: { layout: CompactLayout; oppone
       sky={
         <>
           <SceneMoon scene={scene} />
-          <Mist isNight style={styles.rightMist} />
-          <Mist isNight style={styles.leftMist} />
-          <Decoration name="blossom" width={19} style={styles.upperBlossom} />
-          <Decoration name="blossom" width={14} style={styles.lowerBlossom} />
+          <SkyOrnaments>
+            <Mist isNight style={styles.rightMist} />
+            <Mist isNight style={styles.leftMist} />
+            <Decoration name="blossom" width={19} style={styles.upperBlossom} />
+            <Decoration name="blossom" width={14} style={styles.lowerBlossom} />
+          </SkyOrnaments>
           <OpponentSpeech opponent={opponent} skyHeight={scene.skyHeight} />
         </>
       }

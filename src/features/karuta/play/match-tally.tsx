@@ -8,9 +8,17 @@ import { ProgressRing } from '../../../ui/indicators/progress-ring';
 import { Text } from '../../../ui/text/text';
 import { colors, radii } from '../../../ui/theme';
 import type { CompactLayout } from './board-layout';
-import { CardCount, CardPile } from './card-pile';
+import { CardPile } from './card-pile';
 import { useGameRules, useTakes } from './game-actor';
+import { PileTotal } from './pile-total';
 import { TallyBadge } from './tally-badge';
+
+/** The size of the numerals and of the pile cards is at most these fractions of the tally. */
+const MAX_SIZE_RATIOS = { height: 0.54, width: 0.105 };
+/** Multiples of that size. */
+const WIDTH_RATIOS = { pile: 1.5, ring: 1.55 };
+/** Fractions of the ring's diameter. */
+const RING_FONT_RATIOS = { label: 0.2, count: 0.38 };
 
 function RemainingRing({ size }: { size: number }) {
   const { t } = useTranslation('karuta');
@@ -27,14 +35,14 @@ function RemainingRing({ size }: { size: number }) {
       >
         <Text
           variant="micro"
-          size={size * 0.2}
+          size={size * RING_FONT_RATIOS.label}
           maxScale={1}
           color="onInverseMuted"
           style={styles.ringLabel}
         >
           {t('play.remaining')}
         </Text>
-        <Text variant="score" size={size * 0.38} maxScale={1} color="onInverse">
+        <Text variant="score" size={size * RING_FONT_RATIOS.count} maxScale={1} color="onInverse">
           {remainingCount}
         </Text>
       </ProgressRing>
@@ -47,23 +55,26 @@ export function MatchTally({ layout, opponent }: { layout: CompactLayout; oppone
   const takes = useTakes();
   const playerCount = calculateScore('match', takes);
   const opponentCount = countOpponentCards(takes);
-  const size = Math.min(layout.tallyHeight * 0.54, layout.width * 0.105);
+  const size = Math.min(
+    layout.tallyHeight * MAX_SIZE_RATIOS.height,
+    layout.width * MAX_SIZE_RATIOS.width,
+  );
 
   return (
     <View style={[styles.tally, { height: layout.tallyHeight }]}>
-      <CardPile cardCount={playerCount} cardWidth={size} width={size * 1.5} />
+      <CardPile cardCount={playerCount} cardWidth={size} width={size * WIDTH_RATIOS.pile} />
       <View style={styles.side}>
-        <CardCount label={t('you')} cardCount={playerCount} size={size} color="cardAuthor" />
+        <PileTotal label={t('you')} cardCount={playerCount} size={size} color="cardAuthor" />
       </View>
-      <RemainingRing size={size * 1.55} />
+      <RemainingRing size={size * WIDTH_RATIOS.ring} />
       <View style={styles.side}>
-        <CardCount
+        <PileTotal
           label={t(`opponents.${opponent}.shortName`)}
           cardCount={opponentCount}
           size={size}
         />
       </View>
-      <CardPile cardCount={opponentCount} cardWidth={size} width={size * 1.5} />
+      <CardPile cardCount={opponentCount} cardWidth={size} width={size * WIDTH_RATIOS.pile} />
       <TallyBadge />
     </View>
   );

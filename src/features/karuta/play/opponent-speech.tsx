@@ -5,8 +5,8 @@ import type { OpponentId } from '../../../domain/karuta/opponent';
 import { useLanguage } from '../../../i18n/use-language';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
+import { getOpponentExpression } from './character-reactions';
 import { useScoredOutcome } from './game-actor';
-import { getOpponentExpression } from './game-character';
 
 const MIN_HEIGHT_FOR_VERTICAL_TEXT = 150;
 

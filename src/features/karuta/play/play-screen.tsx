@@ -7,19 +7,21 @@ import { createGame } from '../../../domain/karuta/game';
 import type { GameInput } from '../../../domain/karuta/game-machine';
 import { createReadingPlayer } from '../../../domain/karuta/reading-player';
 import { MIN_POEM_COUNT, resolveRules } from '../../../domain/karuta/rules';
-import { isOpponentLocked, removeLockedPoems } from '../../../domain/locks';
+import { removeLockedPoems } from '../../../domain/locks';
 import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { useEntitlement } from '../../../hooks/use-entitlement';
-import { useScreenAwake } from '../../../hooks/use-screen-awake';
 import { useSettings } from '../../../hooks/use-settings';
 import { useServices } from '../../../services/services';
 import { NotFoundScreen } from '../../../ui/screen/not-found-screen';
-import { getGamePath, useGameRequest, type GameRequest } from '../routes';
+import { GameRequestGuard } from '../game-request-guard';
+import { getGamePath, type GameRequest } from '../routes';
 import { useGameOptions } from '../use-game-options';
 import { Board } from './board';
 import { GameProvider } from './game-actor';
 import { GameAnnouncer } from './game-announcer';
+import { GameHaptics } from './game-haptics';
 import { GameSheet } from './game-sheet';
+import { GameWakeLock } from './game-wake-lock';
 
 /** A sweep across the cards would otherwise start the back gesture of iOS. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
@@ -34,7 +36,6 @@ function GameSession({ request, poemNumbers }: GameSessionProps) {
   const { audio, clock, random } = useServices();
   const [{ isVoiceEnabled }] = useSettings();
   const options = useGameOptions();
-  useScreenAwake();
 
   const [input] = useState((): GameInput => {
     const environment = { poems: POEMS, random, getDecidingTimeMs, getClipDurationMs };
@@ -52,21 +53,22 @@ function GameSession({ request, poemNumbers }: GameSessionProps) {
       <Stack.Screen options={SCREEN_OPTIONS} />
       <Board />
       <GameAnnouncer />
+      <GameHaptics />
+      <GameWakeLock />
       <GameSheet request={request} />
     </GameProvider>
   );
 }
 
-export function KarutaPlayScreen() {
-  const request = useGameRequest();
+function RequestedGame({ request }: { request: GameRequest }) {
   const { isUnlocked } = useEntitlement();
   const { cardSet } = useSelectedCardSet('karuta');
 
-  if (!request) return <NotFoundScreen />;
-  if (request.opponent && isOpponentLocked(request.opponent, isUnlocked)) {
-    return <Redirect href="/unlock" />;
-  }
   const poemNumbers = removeLockedPoems(request.poemNumbers ?? cardSet.poemNumbers, isUnlocked);
   if (poemNumbers.length < MIN_POEM_COUNT) return <Redirect href={getGamePath('setup', request)} />;
   return <GameSession request={request} poemNumbers={poemNumbers} />;
+}
+
+export function KarutaPlayScreen() {
+  return <GameRequestGuard>{(request) => <RequestedGame request={request} />}</GameRequestGuard>;
 }

@@ -8,7 +8,6 @@ import { useLanguage } from '../../../i18n/use-language';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { Text } from '../../../ui/text/text';
-import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 import { CountdownNumeral, useCountdownSeconds } from './countdown';
 import { useGameSelector, useScoredOutcome } from './game-actor';
@@ -40,7 +39,6 @@ function AnswerText({ reading, lineCount, fontSize, pairFontSize }: ReadingTextP
     reading.decidingLength,
     lineCount - 1,
   );
-  const unscaledSize = (phraseCount < lineCount ? fontSize : pairFontSize) / useTextScale();
   const note = getCompetitionNote(reading, t);
   return (
     <>
@@ -48,7 +46,8 @@ function AnswerText({ reading, lineCount, fontSize, pairFontSize }: ReadingTextP
         deciding={deciding}
         rest={rest}
         reading={deciding + rest}
-        fontSize={unscaledSize}
+        fontSize={phraseCount < lineCount ? fontSize : pairFontSize}
+        maxScale={1}
       />
       {note !== null && (
         <Text variant="label" size={13} maxScale={1} color="secondary">
@@ -100,6 +99,7 @@ function ReadingIndicator() {
 export function ReadingDisplay({ width, height }: { width: number; height: number }) {
   const { t } = useTranslation('karuta');
   const countdownSeconds = useCountdownSeconds();
+  const isResuming = useGameSelector((snapshot) => snapshot.matches('resuming'));
   const reading = useGameSelector(({ context }) => context.game.reading);
   const ReadingText = useScoredOutcome() ? AnswerText : RevealedText;
   const textWidth = width - INDICATOR_WIDTH - spacing.xs;
@@ -110,10 +110,12 @@ export function ReadingDisplay({ width, height }: { width: number; height: numbe
   );
   const pairFontSize = Math.min(fontSize, textWidth / MAX_PHRASE_PAIR_LENGTH_EM);
 
-  if (countdownSeconds !== null) {
+  if (countdownSeconds !== null || isResuming) {
     return (
       <View style={[styles.row, styles.countdown]}>
-        <CountdownNumeral seconds={countdownSeconds} size={2 * fontSize} />
+        {countdownSeconds !== null && (
+          <CountdownNumeral seconds={countdownSeconds} size={2 * fontSize} />
+        )}
         <Text variant="bodyBold">{t('play.countdown')}</Text>
       </View>
     );

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/text/text';
-import { useTextScale } from '../../../ui/text/text-scale';
 import { colors, spacing } from '../../../ui/theme';
 import type { ScoreUnit } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 
 const MIN_HEIGHT_FOR_TWO_SCORES = 150;
+/** Fractions of the board's width. */
+const SIZE_RATIOS = { column: 0.37, primaryFont: 0.111, secondaryFont: 0.069 };
 
 interface LabeledScore {
   label: string;
@@ -23,8 +24,7 @@ interface SkyScoresProps {
 
 /** The figures on the right of the sky. A low sky has room for the primary one only. */
 export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: SkyScoresProps) {
-  const width = boardWidth * 0.37;
-  const primarySize = (width * 0.3) / useTextScale();
+  const width = boardWidth * SIZE_RATIOS.column;
   return (
     <View style={[styles.column, { width }]}>
       <View accessible>
@@ -34,7 +34,8 @@ export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: S
         <ScoreQuantity
           value={primary.value}
           unit={unit}
-          size={primarySize}
+          size={boardWidth * SIZE_RATIOS.primaryFont}
+          maxScale={1}
           color="onInverseAccent"
           accessible={false}
         />
@@ -47,7 +48,8 @@ export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: S
           <ScoreQuantity
             value={secondary.value}
             unit={unit}
-            size={primarySize * 0.62}
+            size={boardWidth * SIZE_RATIOS.secondaryFont}
+            maxScale={1}
             color="onInverse"
             accessible={false}
           />

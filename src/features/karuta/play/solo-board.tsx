@@ -5,13 +5,17 @@ import { calculateScore } from '../../../domain/karuta/score';
 import { countPlayerTakes } from '../../../domain/karuta/takes';
 import { useBestScore } from '../use-records';
 import { PANEL_GAP, type CompactLayout } from './board-layout';
-import { CardCount, CardPile } from './card-pile';
+import { CardPile } from './card-pile';
 import { CompactBoard } from './compact-board';
 import { useGameRules, useTakes } from './game-actor';
+import { PileTotal } from './pile-total';
 import { ReadingStrip } from './reading-strip';
 import { layOutScene, SceneCharacter, SceneMoon } from './scene';
 import { SkyScores } from './sky-scores';
 import { TallyBadge } from './tally-badge';
+
+/** Fractions of the board's width. */
+const LAYOUT_RATIOS = { pileWidth: 0.6, maxCharacterHeight: 0.62, characterCenterX: 0.29 };
 
 function SoloScores(props: { boardWidth: number; skyHeight: number }) {
   const { t } = useTranslation('karuta');
@@ -32,8 +36,12 @@ function SoloTally({ layout: { width, tallyHeight } }: { layout: CompactLayout }
   const cardCount = countPlayerTakes(useTakes());
   return (
     <View style={[styles.tally, { height: tallyHeight }]}>
-      <CardPile cardCount={cardCount} cardWidth={tallyHeight / 2} width={width * 0.6} />
-      <CardCount
+      <CardPile
+        cardCount={cardCount}
+        cardWidth={tallyHeight / 2}
+        width={width * LAYOUT_RATIOS.pileWidth}
+      />
+      <PileTotal
         label={t('play.taken')}
         cardCount={cardCount}
         size={tallyHeight / 2}
@@ -47,8 +55,12 @@ function SoloTally({ layout: { width, tallyHeight } }: { layout: CompactLayout }
 export function SoloBoard({ layout }: { layout: CompactLayout }) {
   const { width, upperHeight, stripHeight, tallyHeight, isSmallest } = layout;
   const height = upperHeight - stripHeight - PANEL_GAP - (isSmallest ? 0 : tallyHeight);
-  const maxCharacterHeight = Math.min(height, width * 0.62);
-  const scene = layOutScene({ height, centerX: width * 0.29, maxCharacterHeight });
+  const maxCharacterHeight = Math.min(height, width * LAYOUT_RATIOS.maxCharacterHeight);
+  const scene = layOutScene({
+    height,
+    centerX: width * LAYOUT_RATIOS.characterCenterX,
+    maxCharacterHeight,
+  });
 
   return (
     <CompactBoard

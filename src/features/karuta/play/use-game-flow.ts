@@ -9,7 +9,7 @@ import { useIsScreenActive } from '../../../hooks/use-is-screen-active';
 import { useSettingsSection } from '../../../hooks/use-settings';
 import { useTransaction } from '../../../hooks/use-transaction';
 import { getResultsPath, type GameRequest } from '../routes';
-import { useGameActor, useGameRules, useGameSelector } from './game-actor';
+import { useGameActor, useGameRules, useIsGameActive } from './game-actor';
 
 /** Every step but `playing` holds the game paused. */
 type FlowStep = 'deadCardGuide' | 'playing' | 'confirmingQuit' | 'unsaved' | 'leaving';
@@ -23,11 +23,11 @@ export function useGameFlow(request: GameRequest) {
   const [step, setStep] = useState<FlowStep>(
     isCompetition && !hasSeenDeadCardGuide ? 'deadCardGuide' : 'playing',
   );
-  const isRunning = useGameSelector((snapshot) => snapshot.matches('running'));
+  const isActive = useIsGameActive();
   const mustPause = !useIsScreenActive() || step !== 'playing';
   const allowRemoval = usePreventRemove(step !== 'leaving', () => setStep('confirmingQuit'));
 
-  function prepareToLeave(): void {
+  function disableRemovalGuard(): void {
     setStep('leaving');
     allowRemoval();
   }
@@ -38,16 +38,18 @@ export function useGameFlow(request: GameRequest) {
     runTransaction(
       (database) => writeKarutaResult(database, createResult(game.rules, game.takes, startedAt)),
       (resultId) => {
-        prepareToLeave();
+        disableRemovalGuard();
         router.replace(getResultsPath(resultId, request.poemNumbers));
       },
     );
   }
 
   function resumeGame(): void {
-    if (actor.getSnapshot().matches('finished')) return setStep('unsaved');
-    setStep('playing');
     actor.send({ type: 'resume' });
+  }
+
+  function cancelQuit(): void {
+    setStep(actor.getSnapshot().matches('finished') ? 'unsaved' : 'playing');
   }
 
   function closeGuide(): void {
@@ -59,13 +61,13 @@ export function useGameFlow(request: GameRequest) {
   }
 
   function quitGame(): void {
-    prepareToLeave();
+    disableRemovalGuard();
     router.dismissTo('/karuta');
   }
 
   useEffect(() => {
-    if (isRunning && mustPause) actor.send({ type: 'pause' });
-  }, [actor, isRunning, mustPause]);
+    if (isActive && mustPause) actor.send({ type: 'pause' });
+  }, [actor, isActive, mustPause]);
 
   const handleFinish = useEffectEvent(saveResult);
   useEffect(() => {
@@ -81,6 +83,7 @@ export function useGameFlow(request: GameRequest) {
     closeGuide,
     saveResult,
     quitGame,
+    cancelQuit,
     requestQuit: () => setStep('confirmingQuit'),
   };
 }

@@ -18,11 +18,13 @@ import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { SCORE_UNITS } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 import { WIDE_BAR_HEIGHT, type FieldLayout } from './board-layout';
-import { CardCount, CardPile } from './card-pile';
+import { CardPile } from './card-pile';
 import { Field } from './field';
 import { useGameRules, useTakes } from './game-actor';
 import { GameCharacter } from './game-character';
-import { GameCardCounter, GameFeedbackButton, GamePauseButton } from './header-parts';
+import { GameCardCounter } from './game-progress';
+import { GameFeedbackButton, GamePauseButton } from './header-buttons';
+import { PileTotal } from './pile-total';
 import { ReadingDisplay } from './reading-display';
 import { TallyBadge } from './tally-badge';
 
@@ -33,6 +35,8 @@ const MIN_BAR_SIDES_WIDTH = 340;
 const DISPLAY_WIDTH_RATIO = 0.44;
 const MIN_SIDE_ART_WIDTH = 120;
 const MAX_SIDE_ART_WIDTH = 260;
+/** Fractions of the width beside the field. */
+const PILE_RATIOS = { cardWidth: 0.36, width: 0.66 };
 
 function MatchScore({ opponent }: { opponent: OpponentId }) {
   const { t } = useTranslation('karuta');
@@ -83,8 +87,12 @@ function PlayerPile({ width }: { width: number }) {
   const cardCount = mode === 'match' ? calculateScore(mode, takes) : countPlayerTakes(takes);
   return (
     <View style={styles.pile}>
-      <CardPile cardCount={cardCount} cardWidth={width * 0.36} width={width * 0.66} />
-      <CardCount label={t('play.taken')} cardCount={cardCount} size={40} color="cardAuthor" />
+      <CardPile
+        cardCount={cardCount}
+        cardWidth={width * PILE_RATIOS.cardWidth}
+        width={width * PILE_RATIOS.width}
+      />
+      <PileTotal label={t('play.taken')} cardCount={cardCount} size={40} color="cardAuthor" />
       <TallyBadge />
     </View>
   );

@@ -9,6 +9,8 @@ import { colors, radii, spacing, type ColorName } from '../../../ui/theme';
 import { useMatchRecordText } from '../use-records';
 import { useSummaryWidth } from './use-summary-width';
 
+/** Fractions of the summary's width. */
+const SIZE_RATIOS = { scoreFont: 0.12, characterHeight: 0.35 };
 const APPEARANCES = {
   win: { pose: 'cheering', expression: 'surprised', playerColor: 'primary', opponentColor: 'text' },
   draw: { pose: 'greeting', expression: 'neutral', playerColor: 'text', opponentColor: 'text' },
@@ -21,7 +23,12 @@ function SideScore({ name, score, color }: { name: string; score: number; color:
       <Text variant="label" size={13} maxScale={1} color="textSecondary">
         {name}
       </Text>
-      <Text variant="score" size={useSummaryWidth() * 0.12} maxScale={1} color={color}>
+      <Text
+        variant="score"
+        size={useSummaryWidth() * SIZE_RATIOS.scoreFont}
+        maxScale={1}
+        color={color}
+      >
         {score}
       </Text>
     </View>
@@ -30,7 +37,7 @@ function SideScore({ name, score, color }: { name: string; score: number; color:
 
 export function MatchSummary({ result, opponent }: { result: KarutaResult; opponent: OpponentId }) {
   const { t } = useTranslation('karuta');
-  const characterHeight = useSummaryWidth() * 0.35;
+  const characterHeight = useSummaryWidth() * SIZE_RATIOS.characterHeight;
   const recordText = useMatchRecordText(opponent);
   const { pose, expression, playerColor, opponentColor } = APPEARANCES[getMatchOutcome(result)];
 

@@ -2,13 +2,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Database } from '../../../db/database';
-import { readKarutaResult } from '../../../db/karuta-results';
-import {
-  findRecordExclusion,
-  getMatchOutcome,
-  isNewBest,
-  type KarutaResult,
-} from '../../../domain/karuta/result';
+import { readKarutaRecords, readKarutaResult } from '../../../db/karuta-results';
+import { findBestScore } from '../../../domain/karuta/records';
+import { getMatchOutcome, isNewBest, type KarutaResult } from '../../../domain/karuta/result';
 import { rankWorstTakes, selectFollowUpTakes } from '../../../domain/karuta/takes';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { Columns } from '../../../ui/layout/columns';
@@ -19,51 +15,39 @@ import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { textScaleLimits } from '../../../ui/theme';
 import { useResultsParams } from '../routes';
-import { formatScoreWithUnit, SCORE_UNITS } from '../score-format';
-import { useBestScore } from '../use-records';
 import { MatchSummary } from './match-summary';
 import { PracticeSummary } from './practice-summary';
+import { RecordNote } from './record-note';
 import { FollowUpButton, NavigationButtons } from './results-buttons';
 import { TakeChart } from './take-chart';
 import { TakeList } from './take-list';
 
-/** Says why a solo game or a drill is not the best record. */
-function RecordNote({ result, bestScore }: { result: KarutaResult; bestScore: number | null }) {
-  const { t } = useTranslation('karuta');
-  const exclusion = findRecordExclusion(result, result.takes);
-  const score = formatScoreWithUnit(bestScore ?? result.score, SCORE_UNITS[result.mode], t);
-  return (
-    <Text variant="caption" size={14} color="textSecondary" align="center">
-      {exclusion ? t(`results.exclusions.${exclusion}`) : t('results.previousBest', { score })}
-    </Text>
-  );
-}
-
 interface ResultsProps {
-  resultId: number;
   result: KarutaResult;
+  previousBestScore: number | null;
   poemNumbers?: number[];
 }
 
-function Results({ resultId, result, poemNumbers }: ResultsProps) {
+function Results({ result, previousBestScore, poemNumbers }: ResultsProps) {
   const { t } = useTranslation('karuta');
   const { isShort, isNarrowForText } = useLayout();
   const { mode, opponent, takes } = result;
-  const previousBestScore = useBestScore(result, resultId);
   const practiceOutcome = isNewBest(result, previousBestScore) ? 'newBest' : 'finished';
   const outcome = opponent ? getMatchOutcome(result) : practiceOutcome;
-  const title = t(`results.${outcome}`);
+  const title = opponent
+    ? t(`results.${getMatchOutcome(result)}`, { name: t(`opponents.${opponent}.shortName`) })
+    : t(`results.${practiceOutcome}`);
   useAnnouncement(title);
 
   const navigationButtons = <NavigationButtons request={{ mode, opponent, poemNumbers }} />;
-  const hasTallFooter = !isShort && !isNarrowForText;
+  const hasButtonsInFooter = !isShort && !isNarrowForText;
   return (
     <ResultsLayout
       isCelebration={outcome === 'win' || outcome === 'newBest'}
       footer={
         <>
           <FollowUpButton takes={takes} />
-          {hasTallFooter && navigationButtons}
+          {hasButtonsInFooter && navigationButtons}
         </>
       }
     >
@@ -84,8 +68,10 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
             ) : (
               <PracticeSummary result={result} />
             )}
-            {outcome === 'finished' && <RecordNote result={result} bestScore={previousBestScore} />}
-            {!hasTallFooter && navigationButtons}
+            {(outcome === 'finished' || !result.isRecordEligible) && (
+              <RecordNote result={result} bestScore={previousBestScore} />
+            )}
+            {!hasButtonsInFooter && navigationButtons}
             <TakeChart takes={takes} />
           </>
         }
@@ -97,15 +83,24 @@ function Results({ resultId, result, poemNumbers }: ResultsProps) {
   );
 }
 
+function readResultWithPreviousBest(database: Database, resultId: number) {
+  const result = readKarutaResult(database, resultId);
+  if (!result) return null;
+  return {
+    result,
+    previousBestScore: findBestScore(readKarutaRecords(database, resultId), result),
+  };
+}
+
 export function KarutaResultsScreen() {
   const { resultId, poemNumbers } = useResultsParams();
-  const result = useDatabaseQuery(
+  const storedGame = useDatabaseQuery(
     useCallback(
       (database: Database) =>
-        resultId === undefined ? null : readKarutaResult(database, resultId),
+        resultId === undefined ? null : readResultWithPreviousBest(database, resultId),
       [resultId],
     ),
   );
-  if (resultId === undefined || !result) return <NotFoundScreen />;
-  return <Results resultId={resultId} result={result} poemNumbers={poemNumbers} />;
+  if (!storedGame) return <NotFoundScreen />;
+  return <Results {...storedGame} poemNumbers={poemNumbers} />;
 }

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPoem } from '../../../content/poems';
@@ -9,7 +10,16 @@ import { ListPanel } from '../../../ui/surfaces/panel';
 import { Duration } from '../../../ui/text/duration';
 import { describeTake } from '../score-format';
 
-function TakeRow({ take, noVoicingMarks }: { take: Take; noVoicingMarks: boolean }) {
+/** On a phone, the other rows lie below the first viewport. */
+const FIRST_FRAME_ROW_COUNT = 4;
+
+const TakeRow = memo(function TakeRow({
+  take,
+  noVoicingMarks,
+}: {
+  take: Take;
+  noVoicingMarks: boolean;
+}) {
   const { t } = useTranslation('karuta');
   const outcome = isPlayerTake(take) ? (
     <Duration durationMs={take.responseTimeMs} size={22} color="accentText" accessible={false} />
@@ -25,14 +35,15 @@ function TakeRow({ take, noVoicingMarks }: { take: Take; noVoicingMarks: boolean
       trailing={outcome}
     />
   );
-}
+});
 
 /** Each row opens its poem. */
 export function TakeList({ takes }: { takes: readonly Take[] }) {
   const [{ noVoicingMarks }] = useSettings();
+  const rowCount = useDeferredValue(takes.length, FIRST_FRAME_ROW_COUNT);
   return (
     <ListPanel>
-      {takes.map((take) => (
+      {takes.slice(0, rowCount).map((take) => (
         <TakeRow key={take.poemNumber} take={take} noVoicingMarks={noVoicingMarks} />
       ))}
     </ListPanel>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { useSettingsSection } from '../../../hooks/use-settings';
 import { Touchable } from '../../../ui/controls/touchable';
 import { SelectionMark } from '../../../ui/indicators/selection-mark';
 import { useLayout } from '../../../ui/layout/use-layout';
-import { Notice } from '../../../ui/surfaces/notice';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { countFieldColumns } from '../play/board-layout';
@@ -32,11 +32,11 @@ function FieldDiagram({ fieldSize }: { fieldSize: number }) {
 
 interface FieldSizePickerProps {
   selectedSize: number;
-  /** The size that a small card set reduces the field to, or null. */
-  shrunkSize: number | null;
+  /** A note below the choices. */
+  children: ReactNode;
 }
 
-export function FieldSizePicker({ selectedSize, shrunkSize }: FieldSizePickerProps) {
+export function FieldSizePicker({ selectedSize, children }: FieldSizePickerProps) {
   const { t } = useTranslation(['karuta', 'poem']);
   const [, updateSettings] = useSettingsSection(KARUTA_SETTINGS);
 
@@ -65,7 +65,7 @@ export function FieldSizePicker({ selectedSize, shrunkSize }: FieldSizePickerPro
           );
         })}
       </View>
-      {shrunkSize !== null && <Notice message={t('setup.shrunkField', { count: shrunkSize })} />}
+      {children}
     </View>
   );
 }

@@ -2,24 +2,7 @@ import { isDeadReading } from '../../../domain/karuta/reading';
 import { countPlayedCards } from '../../../domain/karuta/takes';
 import { ProgressBar } from '../../../ui/indicators/progress-bar';
 import { CardCounter } from '../../../ui/screen/card-counter';
-import { FeedbackHeaderButton } from '../../../ui/screen/feedback-links';
-import { PauseButton } from '../../../ui/screen/pause-menu';
-import {
-  useGameActor,
-  useGameRules,
-  useReportablePoemNumber,
-  useScoredOutcome,
-  useTakes,
-} from './game-actor';
-
-export function GamePauseButton() {
-  const actor = useGameActor();
-  return <PauseButton onPress={() => actor.send({ type: 'pause' })} />;
-}
-
-export function GameFeedbackButton() {
-  return <FeedbackHeaderButton poemNumber={useReportablePoemNumber()} />;
-}
+import { useGameRules, useScoredOutcome, useTakes } from './game-actor';
 
 /** The number advances with the next reading, whether or not that one is dead. */
 export function GameCardCounter() {
