@@ -28,6 +28,7 @@ CREATE TABLE `karuta_results` (
 	`has_hints` integer NOT NULL,
 	`field_size` integer NOT NULL,
 	`card_count` integer NOT NULL,
+	`poem_count` integer NOT NULL,
 	`started_at` integer NOT NULL,
 	`score` integer NOT NULL,
 	`opponent_score` integer NOT NULL,
