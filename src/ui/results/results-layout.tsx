@@ -11,27 +11,17 @@ interface ResultsLayoutProps {
   isCelebration: boolean;
   footer: ReactNode;
   /** How long `footer` ignores touches, when that is longer than a double tap. */
-  guardTimeoutMs?: number;
   children: ReactNode;
 }
 
 /** A results screen, which the last tap of the activity cannot dismiss. */
-export function ResultsLayout({
-  isCelebration,
-  footer,
-  guardTimeoutMs,
-  children,
-}: ResultsLayoutProps) {
+export function ResultsLayout({ isCelebration, footer, children }: ResultsLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
     <Screen
       header={<View style={{ height: insets.top }} />}
       backdrop={<ResultsBackdrop isCelebration={isCelebration} />}
-      footer={
-        <DoubleTapGuard timeoutMs={guardTimeoutMs} style={styles.footer}>
-          {footer}
-        </DoubleTapGuard>
-      }
+      footer={<DoubleTapGuard style={styles.footer}>{footer}</DoubleTapGuard>}
     >
       {children}
     </Screen>
