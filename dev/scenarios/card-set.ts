@@ -1,7 +1,6 @@
 import { deleteCustomCardSet, writeCustomCardSet } from '../../src/db/card-sets';
-import type { Database } from '../../src/db/database';
 import { writeSettings } from '../../src/db/settings';
-import { CARD_SET_SELECTION } from '../../src/domain/card-sets';
+import { buildCustomCardSet, CARD_SET_SELECTION } from '../../src/domain/card-sets';
 import { createPoemRange } from '../../src/domain/poem-ranges';
 import type { Scenario } from './scenario';
 
@@ -11,13 +10,12 @@ export function createCardSetSelectionScenario(cardSetId: string): Scenario {
     writeSettings(database, CARD_SET_SELECTION, { karuta: cardSetId, reciter: cardSetId });
 }
 
-function writeSelectedCardSet(database: Database, poemNumbers: number[], name = 'Test range') {
-  return writeCustomCardSet(database, { name, poemNumbers }, ['karuta', 'reciter']);
-}
-
 /** Stores a custom set and selects it for every activity. The first one has the id `custom-1`. */
-export function createCustomCardSetScenario(poemNumbers: number[], name?: string): Scenario {
-  return ({ database }) => writeSelectedCardSet(database, poemNumbers, name);
+export function createCustomCardSetScenario(poemNumbers: number[], name = 'Test range'): Scenario {
+  return (context) => {
+    const { id } = buildCustomCardSet(writeCustomCardSet(context.database, { name, poemNumbers }));
+    createCardSetSelectionScenario(id)(context);
+  };
 }
 
 export const cardSetScenarios = {
@@ -27,6 +25,8 @@ export const cardSetScenarios = {
   emptyCardSet: createCustomCardSetScenario([]),
   /** The missed poems, of which a new user has none. */
   missedCardSet: createCardSetSelectionScenario('missed'),
-  deletedCardSet: ({ database }) =>
-    deleteCustomCardSet(database, writeSelectedCardSet(database, [1, 2, 3]).id),
+  deletedCardSet(context) {
+    createCustomCardSetScenario([1, 2, 3])(context);
+    deleteCustomCardSet(context.database, 1);
+  },
 } satisfies Record<string, Scenario>;

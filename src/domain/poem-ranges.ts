@@ -1,7 +1,7 @@
 import { ALL_POEM_NUMBERS, poemNumberSchema } from './poem';
 import { parseNumeral } from './poem-text/kanji-numerals';
 
-const NUMBER_AFFIXES = /\bnos?\.?(?= ?\d)|#|第|番目?|まで/g;
+const NUMBER_AFFIXES = /\bnos?\.?(?= ?\d)|#|第|番目?|ばん(?:め|目)?|まで/g;
 const RANGE_SIGN = / ?(?:[-\u2010-\u2015\u2212\u30FC\u301C~]|から|\bto\b) ?/g;
 const SEPARATOR = /[ ,、。・;/&と]|\band\b|\.(?!\d)/;
 
@@ -61,13 +61,16 @@ export function formatPoemRanges(poemNumbers: readonly number[]): string[] {
 }
 
 /**
- * Gives the poems from `anchor` to `target` the opposite of `anchor`'s membership in `text`.
- * Invalid parts stay in the returned text, so that the user can still correct them.
+ * Gives the poems from `anchorNumber` to `targetNumber` the opposite of the former's membership
+ * in `text`. Invalid parts stay in the returned text, so that the user can still correct them.
  */
-export function togglePoemRange(text: string, anchor: number, target: number): string {
+export function togglePoemRange(text: string, anchorNumber: number, targetNumber: number): string {
   const { poemNumbers, invalidParts } = parsePoemRanges(text);
-  const range = createPoemRange(Math.min(anchor, target), Math.max(anchor, target));
-  const toggledNumbers = poemNumbers.includes(anchor)
+  const range = createPoemRange(
+    Math.min(anchorNumber, targetNumber),
+    Math.max(anchorNumber, targetNumber),
+  );
+  const toggledNumbers = poemNumbers.includes(anchorNumber)
     ? poemNumbers.filter((poemNumber) => !range.includes(poemNumber))
     : [...poemNumbers, ...range];
   return [...formatPoemRanges(toggledNumbers), ...invalidParts.map((part) => part.text)].join(', ');

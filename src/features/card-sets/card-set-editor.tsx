@@ -5,17 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { deleteCustomCardSet, writeCustomCardSet } from '../../db/card-sets';
+import { writeSettings } from '../../db/settings';
 import { createCardSetDraft, parseCardSetDraft } from '../../domain/card-set-draft';
+import { buildCustomCardSet, CARD_SET_SELECTION } from '../../domain/card-sets';
 import type { CardSetActivity, StoredCardSet } from '../../domain/card-sets';
 import { FREE_POEM_COUNT, isPoemLocked } from '../../domain/locks';
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { useTransaction } from '../../hooks/use-transaction';
 import { Button } from '../../ui/controls/button';
 import { useLayout } from '../../ui/layout/use-layout';
+import { useIsMotionReduced } from '../../ui/motion/reduced-motion';
 import { ConfirmationSheet } from '../../ui/screen/confirmation-sheet';
 import { Header, HeaderButton } from '../../ui/screen/header';
 import { LockNotice } from '../../ui/surfaces/notice';
 import { CardSetScreenLayout } from './card-set-screen-layout';
+import { isCardSetUsable } from './card-set-usability';
 import { DraftFields } from './draft-fields';
 import { PoemSelector } from './poem-selector';
 import { useCloseScreen } from './use-close-screen';
@@ -26,7 +30,7 @@ interface CardSetEditorProps {
   /** Undefined for a new set. */
   cardSet: StoredCardSet | undefined;
   defaultName: string;
-  /** The activity for which saving also selects the set. */
+  /** The activity for which saving also selects the set, if it has enough poems. */
   activity: CardSetActivity | undefined;
 }
 
@@ -35,6 +39,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
   const runTransaction = useTransaction();
   const { isUnlocked } = useEntitlement();
   const { isWide, isShort, isNarrowForText } = useLayout();
+  const isMotionReduced = useIsMotionReduced();
   const { isClosing, closeScreen } = useCloseScreen();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
@@ -59,14 +64,16 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
     if (isClosing) return;
     if (!parsedDraft.isValid) {
       setShowsRangesError(true);
-      scrollViewRef.current?.scrollTo({ y: 0 });
+      scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
       return;
     }
     const values = { id: cardSet?.id, name: parsedDraft.name, poemNumbers };
-    runTransaction(
-      (database) => writeCustomCardSet(database, values, activity ? [activity] : []),
-      closeScreen,
-    );
+    runTransaction((database) => {
+      const savedCardSet = buildCustomCardSet(writeCustomCardSet(database, values));
+      if (activity && isCardSetUsable(savedCardSet, activity, isUnlocked)) {
+        writeSettings(database, CARD_SET_SELECTION, { [activity]: savedCardSet.id });
+      }
+    }, closeScreen);
   }
 
   function confirmPendingAction() {
@@ -86,7 +93,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
     />
   );
   // Above the keyboard of a small screen, a notice in the bar would cover the fields.
-  const hasRoomInBar = isWide || !(isShort || isNarrowForText);
+  const showsNoticeInBar = isWide || !(isShort || isNarrowForText);
   const lockNotice = poemNumbers.some((poemNumber) => isPoemLocked(poemNumber, isUnlocked)) && (
     <LockNotice message={t('editor.partlyLocked', { freeCount: FREE_POEM_COUNT })} />
   );
@@ -102,7 +109,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
       scrollViewRef={scrollViewRef}
       countLabel={t('editor.selected')}
       poemCount={poemNumbers.length}
-      notice={hasRoomInBar && lockNotice}
+      notice={showsNoticeInBar && lockNotice}
       button={<Button label={t('editor.save')} onPress={saveCardSet} />}
     >
       <PoemSelector
@@ -125,7 +132,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
         isUnlocked={isUnlocked}
         onChangeRanges={setRangesText}
       />
-      {!hasRoomInBar && lockNotice}
+      {!showsNoticeInBar && lockNotice}
       {pendingAction && (
         <ConfirmationSheet
           title={t(`${pendingAction}.title`)}

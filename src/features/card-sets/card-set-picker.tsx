@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { writeSettings } from '../../db/settings';
 import { CARD_SET_SELECTION, type CardSet, type CardSetActivity } from '../../domain/card-sets';
-import { MIN_POEM_COUNT } from '../../domain/karuta/rules';
 import { getActivityPoemNumbers } from '../../domain/locks';
 import { useCardSets } from '../../hooks/use-card-sets';
 import { useEntitlement } from '../../hooks/use-entitlement';
@@ -16,12 +15,11 @@ import { CloseButton, Header } from '../../ui/screen/header';
 import { Notice } from '../../ui/surfaces/notice';
 import { TextSpan } from '../../ui/text/text';
 import { CardSetScreenLayout } from './card-set-screen-layout';
+import { isCardSetUsable } from './card-set-usability';
 import { CustomOptions } from './custom-options';
 import type { PickerOption } from './picker-option';
 import { PresetOptions } from './preset-options';
 import { SelectionNotice } from './selection-notice';
-
-const MIN_POEM_COUNTS = { karuta: MIN_POEM_COUNT, reciter: 1 };
 
 interface CardSetPickerProps {
   activity: CardSetActivity;
@@ -48,7 +46,7 @@ export function CardSetPicker({
     getActivityPoemNumbers(cardSet, activity, isUnlocked).length;
   const selectedCardSet = cardSets.find(({ id }) => id === selectedId) ?? storedCardSet;
   const selectedCount = countAvailablePoems(selectedCardSet);
-  const isUsable = selectedCount >= MIN_POEM_COUNTS[activity];
+  const isUsable = isCardSetUsable(selectedCardSet, activity, isUnlocked);
 
   function getOption(cardSet: CardSet): PickerOption {
     const count = cardSet.poemNumbers.length;

@@ -37,7 +37,7 @@ describe('picker', () => {
   test('a partly locked set has a notice that opens Unlock', async () => {
     await renderApp({ url, scenarios: ['partlyLockedCardSet'] });
     expect(screen.getByRole('radio', { name: 'Test range, 5 of 15' })).toBeChecked();
-    await pressControl('Free play uses only poems 1–20.');
+    await pressControl('The free version uses poems 1–20.');
     expect(await screen.findByText('Unlock all 100 poems')).toBeOnTheScreen();
   });
 
@@ -58,6 +58,13 @@ describe('picker', () => {
     await fireEvent.changeText(screen.getByLabelText('Numbers'), '１〜１５、20番');
     await pressControl('Save');
     expect(screen.getByRole('radio', { name: 'My set 1, 16 poems' })).toBeChecked();
+  });
+
+  test.each(['7', '21-30'])('a new set of %s is not selected for karuta', async (rangesText) => {
+    const { database } = await renderApp({ url: '/card-sets/edit?activity=karuta' });
+    await fireEvent.changeText(screen.getByLabelText('Numbers'), rangesText);
+    await pressControl('Save');
+    expect(readSettings(database, CARD_SET_SELECTION).karuta).toBe('all');
   });
 
   test('deleting the selected set selects all poems, with a notice', async () => {
@@ -127,6 +134,14 @@ describe('editor', () => {
     await pressControl('Back');
     await pressControl('Discard');
     expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
+    expect(readCustomCardSets(database)).toEqual([]);
+  });
+
+  test('a set whose selection fails to save is not stored', async () => {
+    const { database, services } = await renderApp({ url: '/card-sets/edit?activity=karuta' });
+    await fireEvent.changeText(screen.getByLabelText('Numbers'), '1-2');
+    services.databaseFile.failWrite(1);
+    await pressControl('Save');
     expect(readCustomCardSets(database)).toEqual([]);
   });
 

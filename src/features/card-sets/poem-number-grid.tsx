@@ -76,8 +76,8 @@ interface PoemNumberGridProps {
   isUnlocked: boolean;
   onToggle: (poemNumber: number) => void;
   onDragStart: () => void;
-  /** Runs each time the drag that started on `anchor` enters another cell. */
-  onDrag: (anchor: number, target: number) => void;
+  /** Runs each time the drag that started on `anchorNumber` enters another cell. */
+  onDrag: (anchorNumber: number, targetNumber: number) => void;
 }
 
 export function PoemNumberGrid({
@@ -92,7 +92,7 @@ export function PoemNumberGrid({
   const availableHeight = height - (isWide ? WIDE_RESERVED_HEIGHT : RESERVED_HEIGHT);
   const rowHeight = clamp(Math.floor(availableHeight / ROW_COUNT), MIN_ROW_HEIGHT, MAX_ROW_HEIGHT);
   const gridWidth = useRef(0);
-  const drag = useRef({ anchor: 1, target: 1 });
+  const drag = useRef({ anchorNumber: 1, targetNumber: 1 });
 
   function getPoemNumberAt({ x, y }: { x: number; y: number }): number {
     const columnIndex = clamp(
@@ -104,9 +104,9 @@ export function PoemNumberGrid({
     return rowIndex * COLUMN_COUNT + columnIndex + 1;
   }
 
-  function dragTo(target: number) {
-    drag.current.target = target;
-    onDrag(drag.current.anchor, target);
+  function updateDragTarget(targetNumber: number) {
+    drag.current.targetNumber = targetNumber;
+    onDrag(drag.current.anchorNumber, targetNumber);
   }
 
   const panGesture = usePanGesture({
@@ -114,15 +114,15 @@ export function PoemNumberGrid({
     activeOffsetX: DRAG_THRESHOLD,
     failOffsetY: DRAG_THRESHOLD,
     onBegin: (position) => {
-      drag.current.anchor = getPoemNumberAt(position);
+      drag.current.anchorNumber = getPoemNumberAt(position);
     },
     onActivate: (position) => {
       onDragStart();
-      dragTo(getPoemNumberAt(position));
+      updateDragTarget(getPoemNumberAt(position));
     },
     onUpdate: (position) => {
-      const target = getPoemNumberAt(position);
-      if (target !== drag.current.target) dragTo(target);
+      const targetNumber = getPoemNumberAt(position);
+      if (targetNumber !== drag.current.targetNumber) updateDragTarget(targetNumber);
     },
   });
 

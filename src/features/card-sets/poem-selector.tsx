@@ -54,10 +54,10 @@ export function PoemSelector({
     rangesTextBeforeDrag.current = rangesText;
   }
 
-  function extendDrag(anchor: number, target: number) {
+  function extendDrag(anchorNumber: number, targetNumber: number) {
     haptics.playEffect('light');
-    onChangeRanges(togglePoemRange(rangesTextBeforeDrag.current, anchor, target));
-    setPreviewedNumber(target);
+    onChangeRanges(togglePoemRange(rangesTextBeforeDrag.current, anchorNumber, targetNumber));
+    setPreviewedNumber(targetNumber);
   }
 
   const preview = <PoemPreview poemNumber={deferredNumber} />;

@@ -14,7 +14,7 @@ export const cardSets = {
     noCustomSets: 'No sets of your own yet',
     customHint: 'Gather a test range or your favorites to learn, play and hear.',
     customUses: 'You can also learn your sets in Courses.',
-    partlyLocked: 'Free play uses only poems 1–{{freeCount}}.',
+    partlyLocked: 'The free version uses poems 1–{{freeCount}}.',
     tooFewFree: 'Karuta needs {{minCount}} poems, and only Nos. 1–{{freeCount}} are free.',
     tooFew: 'Karuta needs at least {{minCount}} poems.',
     empty: 'This set has no poems. Edit it or choose another.',
@@ -33,8 +33,7 @@ export const cardSets = {
     selected: 'Selected',
     save: 'Save',
     delete: 'Delete this set',
-    partlyLocked:
-      'Free study and karuta use Nos. 1–{{freeCount}}. The reciter reads the whole set.',
+    partlyLocked: 'The free version uses poems 1–{{freeCount}}. The reciter reads the whole set.',
     errors: {
       nameTooLong: 'Use at most {{maxLength}} characters.',
       empty: 'Choose at least one poem.',

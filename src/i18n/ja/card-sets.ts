@@ -36,12 +36,13 @@ export const cardSets: Japanese<typeof english> = {
     selected: 'えらんだ札',
     save: '保存する',
     delete: 'このセットを削除する',
-    partlyLocked: '学習とかるたは いま 1〜{{freeCount}}番です。\n読み上げは すべてつかえます。',
+    partlyLocked:
+      '学習とかるたで つかえるのは 1〜{{freeCount}}番です。\n読み上げは すべてつかえます。',
     errors: {
-      nameTooLong: '{{maxLength}}文字までで 入力してください。',
+      nameTooLong: '{{maxLength}}文字以内で 入力してください。',
       empty: '歌を 1首以上えらんでください。',
       notNumber: '「{{part}}」が読みとれません。1〜15 のように入力してください。',
-      outOfRange: '「{{part}}」は 1〜100 の範囲の外です。',
+      outOfRange: '「{{part}}」は つかえません。番号は 1〜100 です。',
       descending: '「{{part}}」は 小さい番号を先にしてください。',
     },
   },
