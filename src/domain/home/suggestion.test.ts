@@ -42,6 +42,11 @@ test('due reviews precede an unfinished lesson', () => {
   });
 });
 
+test('of 17 due poems, the 10 of the next review are counted', () => {
+  const records = createRecords(1, 17, { dueDate: '2026-11-18' });
+  expect(suggestNextStep(records)).toEqual({ kind: 'review', count: 10 });
+});
+
 test('an unfinished lesson precedes new poems', () => {
   expect(suggestNextStep([], { unfinishedLesson: LESSON })).toEqual({
     kind: 'continueLesson',

@@ -1,9 +1,13 @@
 import type { NumberedCourse } from '../card-sets';
 import { countAnsweredQuestions, type LessonPlan } from '../lesson/lesson';
-import { selectDuePoemNumbers, selectNewPoemNumbers } from '../lesson/lesson-plans';
+import {
+  MAX_REVIEW_POEM_COUNT,
+  selectDuePoemNumbers,
+  selectNewPoemNumbers,
+} from '../lesson/lesson-plans';
 import type { StudyContext } from '../lesson/questions';
 
-/** `count` is the number of due poems, of unanswered questions or of new poems. */
+/** `count` is the number of poems in the review, of unanswered questions or of new poems. */
 export type Suggestion =
   | { kind: 'review' | 'continueLesson'; count: number }
   | { kind: 'startCourse' | 'continueCourse'; count: number; course: NumberedCourse }
@@ -21,7 +25,7 @@ export function getSuggestion(
   { unfinishedLesson, nextCourse, isGoalMet }: SuggestionInput,
 ): Suggestion {
   const dueCount = selectDuePoemNumbers(context).length;
-  if (dueCount > 0) return { kind: 'review', count: dueCount };
+  if (dueCount > 0) return { kind: 'review', count: Math.min(dueCount, MAX_REVIEW_POEM_COUNT) };
 
   if (unfinishedLesson) {
     const { questions } = unfinishedLesson;

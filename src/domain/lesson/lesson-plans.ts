@@ -8,7 +8,7 @@ import { generateQuestions, type StudyContext } from './questions';
 
 const LESSON_POEM_COUNT = 5;
 const MAX_LESSON_DUE_POEM_COUNT = 5;
-const MAX_REVIEW_POEM_COUNT = 10;
+export const MAX_REVIEW_POEM_COUNT = 10;
 const MAX_REVIEW_QUESTIONS_PER_POEM = 2;
 
 function getAvailablePoemNumbers(course: CardSet, { isUnlocked }: StudyContext): number[] {

@@ -1,15 +1,15 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCourseBounds, type CardSet } from '../../domain/card-sets';
-import type { StudyContext } from '../../domain/lesson/questions';
 import { CardSetCaption } from '../../ui/card-sets/card-set-caption';
 import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { LockBadge } from '../../ui/indicators/lock-badge';
 import { panelSurface } from '../../ui/surfaces/panel';
 import { artTints, radii, spacing } from '../../ui/theme';
-import { useCourseLink } from './use-course-link';
+import { useCourseLink, type CourseStatus } from './use-course-link';
 
 const THEME_TINTS = {
   spring: artTints.pink,
@@ -32,9 +32,10 @@ function CourseArt({ course }: { course: CardSet }) {
   );
 }
 
-export function CourseTile({ course, context }: { course: CardSet; context: StudyContext }) {
+export const CourseTile = memo(function CourseTile(status: CourseStatus) {
+  const { course } = status;
   const { t } = useTranslation('courses');
-  const { counts, isLocked, label, openCourse } = useCourseLink(course, context);
+  const { counts, isLocked, label, openCourse } = useCourseLink(status);
   const hasPanel = course.kind === 'syllable' || course.kind === 'color';
   const ranges = course.kind === 'numbered' ? [t('shortRange', getCourseBounds(course))] : [];
 
@@ -48,7 +49,7 @@ export function CourseTile({ course, context }: { course: CardSet; context: Stud
       {isLocked && hasPanel && <LockBadge style={styles.panelBadge} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xxs },

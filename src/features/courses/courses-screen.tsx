@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getItemAt } from '../../domain/arrays';
@@ -9,6 +8,8 @@ import { useCardSets } from '../../hooks/use-card-sets';
 import { useStudyContext } from '../../hooks/use-study-context';
 import { CardSetGrid } from '../../ui/card-sets/card-set-grid';
 import { Columns } from '../../ui/layout/columns';
+import { DeferredContent } from '../../ui/layout/deferred-content';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { TabHeader } from '../../ui/screen/tab-header';
 import { LockNotice } from '../../ui/surfaces/notice';
@@ -16,6 +17,7 @@ import { SectionHeader } from '../../ui/text/section-header';
 import { CourseTile } from './course-tile';
 import { CurrentCoursePanel } from './current-course-panel';
 import { PersonalCoursesPanel } from './personal-courses-panel';
+import { getCourseStatus } from './use-course-link';
 
 const MIN_BOOK_TILE_WIDTH = 64;
 const SECTIONS = [
@@ -26,11 +28,12 @@ const SECTIONS = [
 
 export function CoursesScreen() {
   const { t } = useTranslation(['courses', 'common']);
+  const { isWide } = useLayout();
   const cardSets = useCardSets();
   const context = useStudyContext();
   const numberedCourses = filterCardSetsByKind(cardSets, 'numbered');
   const currentCourse = findNextCourse(cardSets, context) ?? getItemAt(numberedCourses, 0);
-  const renderTile = (course: CardSet) => <CourseTile course={course} context={context} />;
+  const renderTile = (course: CardSet) => <CourseTile {...getCourseStatus(course, context)} />;
 
   return (
     <Screen header={<TabHeader title={t('common:tabs.courses')} />}>
@@ -49,8 +52,8 @@ export function CoursesScreen() {
             />
           </>
         }
-        end={SECTIONS.map(({ kind, minTileWidth }) => (
-          <Fragment key={kind}>
+        end={SECTIONS.map(({ kind, minTileWidth }, index) => (
+          <DeferredContent key={kind} isDeferred={!isWide && index > 0}>
             <SectionHeader title={t(`sections.${kind}.title`)} note={t(`sections.${kind}.note`)} />
             <CardSetGrid
               cardSets={filterCardSetsByKind(cardSets, kind)}
@@ -61,7 +64,7 @@ export function CoursesScreen() {
             {kind === 'color' && !context.isUnlocked && (
               <LockNotice message={t('colorLimit', { freeCount: FREE_POEM_COUNT })} />
             )}
-          </Fragment>
+          </DeferredContent>
         ))}
       />
     </Screen>

@@ -13,7 +13,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text, TextSpan } from '../../ui/text/text';
 import { levelColors, spacing } from '../../ui/theme';
-import { useCourseLink } from './use-course-link';
+import { getCourseStatus, useCourseLink } from './use-course-link';
 
 interface CurrentCoursePanelProps {
   course: NumberedCourse;
@@ -23,14 +23,17 @@ interface CurrentCoursePanelProps {
 export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps) {
   const { t } = useTranslation(['courses', 'poem']);
   const { isNarrowForText } = useLayout();
-  const { counts, label, openCourse } = useCourseLink(course, context);
+  const { counts, label, openCourse } = useCourseLink(getCourseStatus(course, context));
   const { progressByPoem } = context;
   const newCount = selectNewPoemNumbers(course, context).length;
   const learningCount = filterByStudyStatus(course.poemNumbers, progressByPoem, 'learning').length;
+  const range = t('range', getCourseBounds(course));
+  const learningText = t('learningCount', { learningCount });
+  const summaryLabel = `${range}, ${label}, ${t('poem:statuses.learning')} ${learningText}`;
 
   return (
     <Panel>
-      <View accessible role="group" aria-label={label} style={styles.summary}>
+      <View accessible role="group" aria-label={summaryLabel} style={styles.summary}>
         <CardSetIcon cardSet={course} size={isNarrowForText ? 72 : 100} />
         <View style={styles.details}>
           <View style={styles.line}>
@@ -38,7 +41,7 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
               {t('poem:cardSets.numbered', { courseNumber: course.courseNumber })}
             </Text>
             <Text variant="label" size={13} color="textSecondary">
-              {t('range', getCourseBounds(course))}
+              {range}
             </Text>
           </View>
           <View style={styles.levels}>
@@ -52,8 +55,7 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
               {t('poem:statuses.memorized')} <TextSpan>{t('fraction', counts)}</TextSpan>
             </Text>
             <Text variant="caption" style={styles.count}>
-              {t('poem:statuses.learning')}{' '}
-              <TextSpan>{t('learningCount', { learningCount })}</TextSpan>
+              {t('poem:statuses.learning')} <TextSpan>{learningText}</TextSpan>
             </Text>
           </View>
         </View>

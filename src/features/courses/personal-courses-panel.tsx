@@ -15,7 +15,7 @@ import { LinkRow } from '../../ui/controls/list-row';
 import { LockBadge } from '../../ui/indicators/lock-badge';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { colors, radii } from '../../ui/theme';
-import { useCourseLink } from './use-course-link';
+import { getCourseStatus, useCourseLink } from './use-course-link';
 
 function RowIcon({ glyph }: { glyph: IconGlyph }) {
   return (
@@ -27,7 +27,7 @@ function RowIcon({ glyph }: { glyph: IconGlyph }) {
 
 function CustomCourseRow({ course, context }: { course: CustomCardSet; context: StudyContext }) {
   const { t } = useTranslation('courses');
-  const { counts, isLocked, label, openCourse } = useCourseLink(course, context);
+  const { counts, isLocked, label, openCourse } = useCourseLink(getCourseStatus(course, context));
   const lockedCount = countLockedPoems(course.poemNumbers, context.isUnlocked);
 
   return (
@@ -54,11 +54,13 @@ interface PersonalCoursesPanelProps {
 export function PersonalCoursesPanel({ customCourses, context }: PersonalCoursesPanelProps) {
   const { t } = useTranslation(['courses', 'cardSets']);
   const dueCount = selectDuePoemNumbers(context).length;
+  const dueText = dueCount > 0 ? t('review.due', { count: dueCount }) : t('review.noneDue');
   return (
     <ListPanel>
       <LinkRow
         title={t('review.title')}
-        subtitle={dueCount > 0 ? t('review.due', { count: dueCount }) : t('review.noneDue')}
+        subtitle={dueText}
+        label={`${t('review.title')}, ${dueText}`}
         leading={<RowIcon glyph={ArrowsClockwiseIcon} />}
         onPress={() => router.navigate('/review')}
       />

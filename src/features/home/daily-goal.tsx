@@ -16,9 +16,7 @@ interface DailyGoalProps {
 export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
   const { t } = useTranslation('home');
   const { answerCount, goalMet } = todayLog;
-  const remainingCount = dailyGoal - answerCount;
-  const remainingText = t(answerCount === 0 ? 'goal.total' : 'goal.remaining', { remainingCount });
-  const [prefix, unit] = remainingText.split(String(remainingCount));
+  const stage = answerCount === 0 ? 'total' : 'remaining';
 
   return (
     <View
@@ -48,7 +46,12 @@ export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
             {t('goal.met')}
           </Text>
         ) : (
-          <Quantity prefix={prefix} value={remainingCount} unit={unit?.trim()} accessible={false} />
+          <Quantity
+            prefix={t('goal.prefix')}
+            value={dailyGoal - answerCount}
+            unit={t(`goal.units.${stage}`)}
+            accessible={false}
+          />
         )}
       </View>
     </View>

@@ -14,8 +14,8 @@ export const home = {
     continueLesson_one: 'Your lesson has *{{count}} question* left.',
     continueLesson_other: 'Your lesson has *{{count}} questions* left.',
     startCourse: 'Start course {{courseNumber}} with its first *{{count}} poems*.',
-    continueCourse_one: 'Learn the *last poem* of course {{courseNumber}}.',
-    continueCourse_other: 'Learn *{{count}} more poems* of course {{courseNumber}}.',
+    continueCourse_one: 'Learn the *last poem* in course {{courseNumber}}.',
+    continueCourse_other: 'Learn *{{count}} more poems* in course {{courseNumber}}.',
     play: 'Well done today.\nHow about *karuta*?',
     playOrPractice: 'Play *karuta*, or *practice* for your goal.',
   },
@@ -31,8 +31,9 @@ export const home = {
   goal: {
     title: 'Today’s goal',
     label: 'Today’s goal: {{answerCount}} of {{dailyGoal}} answers',
-    total: '{{remainingCount}} answers',
-    remaining: '{{remainingCount}} to go',
+    /** `prefix` and a unit surround the number of remaining answers. */
+    prefix: '',
+    units: { total: 'answers', remaining: 'to go' },
     met: 'Done!',
   },
   streak: {

@@ -23,15 +23,15 @@ export const home: Japanese<typeof english> = {
     continueLesson: 'レッスンをつづける',
     startCourse: 'コース{{courseNumber}}をはじめる',
     continueCourse: 'つぎの歌をおぼえる',
-    play: 'かるたであそぶ',
+    play: 'かるたをする',
     playOrPractice: 'かるたをする',
     practice: '練習する',
   },
   goal: {
     title: 'きょうの目標',
     label: 'きょうの目標：{{dailyGoal}}問中 {{answerCount}}問',
-    total: 'あと{{remainingCount}}問',
-    remaining: 'あと{{remainingCount}}問',
+    prefix: 'あと',
+    units: { total: '問', remaining: '問' },
     met: '達成！',
   },
   streak: {
