@@ -74,6 +74,18 @@ testScreenStates([
     scenarios: ['meaningQuestion'],
     prepare: selectWrongChoice,
   },
+  {
+    name: 'lesson-wrong-author',
+    path: '/lesson',
+    scenarios: ['authorQuestion'],
+    prepare: selectWrongChoice,
+  },
+  {
+    name: 'lesson-muted',
+    path: '/lesson',
+    scenarios: ['listeningQuestion', 'muted'],
+    prepare: listenWhileMuted,
+  },
   { name: 'lesson-results', path: '/lesson', scenarios: ['nothingDue', 'finishedLesson'] },
   { name: 'lesson-results-low', path: '/lesson', scenarios: ['lowScoreLesson'] },
   { name: 'lesson-results-title', path: '/lesson', scenarios: ['titleLesson'] },

@@ -7,7 +7,13 @@ import { generateQuestions } from '../domain/lesson/questions';
 import { ALL_POEM_NUMBERS } from '../domain/poem';
 import { readDailyLogs } from './daily-logs';
 import type { Database } from './database';
-import { readLatestLesson, readUnfinishedLesson, writeAnswer, writeNewLesson } from './lessons';
+import {
+  markTitlesAnnounced,
+  readLatestLesson,
+  readUnfinishedLesson,
+  writeAnswer,
+  writeNewLesson,
+} from './lessons';
 import { readProgressByPoem, writePoemProgress } from './poem-progress';
 import { readTitleAwards } from './title-awards';
 
@@ -152,6 +158,7 @@ test('a later lesson does not announce a title again', async () => {
   const { database } = await createLessonDatabase(1, ALL_POEM_NUMBERS.slice(1, 10));
   saveAnswer(database);
   saveAnswer(database, { questionIndex: 1 });
+  markTitlesAnnounced(database);
   startLesson(database);
   saveAnswer(database, { lessonId: 2 });
   expect(readLatestLesson(database)?.earnedTitleIds).toEqual([]);

@@ -34,14 +34,18 @@ export function readUnfinishedLesson(database: Database): LessonSession | null {
   return lesson?.finishedAt === null ? lesson : null;
 }
 
-/** Replaces the stored lesson. Titles of an unfinished one move to the new lesson's results. */
+/** Replaces the stored lesson. Its unannounced titles move to the new lesson's results. */
 export function writeNewLesson(database: Database, plan: LessonPlan, startedAt: Date): void {
-  const earnedTitleIds = readUnfinishedLesson(database)?.earnedTitleIds ?? [];
+  const earnedTitleIds = readLatestLesson(database)?.earnedTitleIds ?? [];
   database.delete(lessonSessionsTable).run();
   database
     .insert(lessonSessionsTable)
     .values({ ...plan, startedAt, earnedTitleIds })
     .run();
+}
+
+export function markTitlesAnnounced(database: Database): void {
+  database.update(lessonSessionsTable).set({ earnedTitleIds: [] }).run();
 }
 
 /** Stores and returns the titles that the progress qualifies for and that were not yet earned. */

@@ -96,6 +96,10 @@ export function buildCustomCardSet({ id, name, poemNumbers }: StoredCardSet): Cu
   return { id: `custom-${id}`, kind: 'custom', customId: id, name, poemNumbers };
 }
 
+export function isCustomCardSetId(id: string): boolean {
+  return /^custom-\d+$/.test(id);
+}
+
 export function filterCardSetsByKind<Kind extends CardSet['kind']>(
   cardSets: readonly CardSet[],
   kind: Kind,

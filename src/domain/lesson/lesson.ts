@@ -43,7 +43,7 @@ export interface LessonSession extends LessonPlan {
   startedAt: Date;
   /** The time of the last answer, or null while a question is unanswered. */
   finishedAt: Date | null;
-  /** The titles that the lesson's results announce. */
+  /** The earned titles that no results screen has announced yet. */
   earnedTitleIds: TitleId[];
 }
 

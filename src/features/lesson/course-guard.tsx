@@ -2,14 +2,12 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardSet } from '../../domain/card-sets';
+import { isCustomCardSetId, type CardSet } from '../../domain/card-sets';
 import { isCourseLocked } from '../../domain/locks';
 import { useCardSets } from '../../hooks/use-card-sets';
 import { useEntitlement } from '../../hooks/use-entitlement';
 import { NotFoundScreen } from '../../ui/screen/not-found-screen';
 import { NothingToStudyScreen } from './nothing-to-study-screen';
-
-const CUSTOM_SET_ID_PATTERN = /^custom-\d+$/;
 
 /** Renders `children` only when the route's `courseId` names a card set with poems to study. */
 export function CourseGuard({ children }: { children: (course: CardSet) => ReactNode }) {
@@ -19,7 +17,7 @@ export function CourseGuard({ children }: { children: (course: CardSet) => React
   const course = useCardSets().find(({ id }) => id === courseId);
 
   if (!course) {
-    const isDeleted = CUSTOM_SET_ID_PATTERN.test(courseId);
+    const isDeleted = isCustomCardSetId(courseId);
     return isDeleted ? <NothingToStudyScreen title={t('deletedSet')} /> : <NotFoundScreen />;
   }
   if (isCourseLocked(course, isUnlocked)) return <Redirect href="/unlock" />;

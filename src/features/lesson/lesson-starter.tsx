@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readUnfinishedLesson } from '../../db/lessons';
@@ -38,6 +38,7 @@ export function LessonStarter({
   const today = useToday();
   const lesson = useDatabaseQuery(readUnfinishedLesson);
   const startLesson = useLessonStart(createPlan, onStart);
+  const [hasAttemptedStart, setHasAttemptedStart] = useState(false);
   const isResumable =
     lesson?.kind === kind &&
     lesson.courseId === courseId &&
@@ -46,10 +47,13 @@ export function LessonStarter({
   const openLesson = useEffectEvent(() => {
     if (isResumable) onStart();
     else if (hasPoems) startLesson();
+    setHasAttemptedStart(true);
   });
   useLayoutEffect(() => openLesson(), []);
 
   if (!hasPoems) return fallback;
+  // The layout effect replaces this render before it is drawn.
+  if (!hasAttemptedStart) return null;
   return (
     <Screen
       header={<Header title={t(`${kind}.title`)} />}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCustomCardSetScenario } from '../../../dev/scenarios/card-set';
 import { createSampleLessonScenario } from '../../../dev/scenarios/lesson';
 import {
   answerCorrectly,
@@ -8,7 +9,6 @@ import {
   selectChoice,
 } from '../../../test/lesson';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
-import { writeCustomCardSet } from '../../db/card-sets';
 import { readDailyLog } from '../../db/daily-logs';
 import { readLatestLesson } from '../../db/lessons';
 
@@ -19,7 +19,7 @@ function getStepBar() {
 describe('Learn', () => {
   test('a tap on the card shows the lower verse and the meaning', async () => {
     await renderApp({ url: '/learn/course-1' });
-    await pressControl(/^あきのたの/);
+    await pressStudyControl(/^あきのたの/);
     expect(screen.getByText('つゆにぬれつつ', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByText(/sleeves/)).toBeOnTheScreen();
   });
@@ -42,6 +42,12 @@ describe('Learn', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^The sound is off/);
   });
 
+  test('Listen plays even when the volume reads 0', async () => {
+    const { services } = await renderApp({ url: '/learn/course-1', scenarios: ['muted'] });
+    await pressStudyControl('Listen');
+    expect(services.audio.getStartedClips()).toEqual([{ kind: 'upper', poemNumber: 1 }]);
+  });
+
   test('a double tap on Flip card does not skip the lower verse', async () => {
     await renderApp({ url: '/learn/course-1' });
     await pressStudyControl('Flip card');
@@ -49,12 +55,40 @@ describe('Learn', () => {
     expect(getStepBar()).toHaveAccessibleName('Poem 1 of 5');
   });
 
+  test('a double tap on the card flips it once', async () => {
+    await renderApp({ url: '/learn/course-1' });
+    await pressStudyControl(/^あきのたの/);
+    await pressControl(/^わがころもでは/);
+    expect(screen.getByRole('button', { name: /^わがころもでは/ })).toBeOnTheScreen();
+  });
+
   test('Previous returns to the front of the preceding card', async () => {
     await renderApp({ url: '/learn/course-1' });
     await pressStudyControl('Flip card');
     await pressStudyControl('Next poem');
-    await pressControl('Previous');
+    await pressStudyControl('Previous');
     expect(screen.getByRole('button', { name: /^あきのたの/ })).toBeOnTheScreen();
+  });
+});
+
+describe('a failed write', () => {
+  test.each([[['Try again']], [['Close', 'Start review']]])(
+    'of a review is repeated by %j',
+    async (labels) => {
+      await renderApp({ scenarios: ['reviewsDue', 'failedWrite'] });
+      for (const label of ['Start review', ...labels]) await pressStudyControl(label);
+      expect(getStepBar()).toHaveAccessibleName('Question 1 of 10');
+    },
+  );
+
+  test('of a new lesson is repeated by Try again', async () => {
+    await renderApp({
+      url: '/learn/custom-1',
+      scenarios: [createCustomCardSetScenario([17]), 'failedWrite'],
+    });
+    await completeLearnCards(1);
+    await pressStudyControl('Try again');
+    expect(getStepBar()).toHaveAccessibleName('Question 1 of 6');
   });
 });
 
@@ -62,9 +96,7 @@ describe('card sets', () => {
   test('a set of one poem is learned and then practiced, in six questions each', async () => {
     const { database, restartApp } = await renderApp({
       url: '/learn/custom-1',
-      scenarios: [
-        ({ database }) => writeCustomCardSet(database, { name: 'One', poemNumbers: [17] }, []),
-      ],
+      scenarios: [createCustomCardSetScenario([17])],
     });
     await completeLearnCards(1);
     await answerCorrectly(database, 6);
@@ -80,7 +112,7 @@ describe('card sets', () => {
       url: '/learn/custom-1',
       scenarios: ['partlyLockedCardSet', 'firstCourseSeen'],
     });
-    expect(screen.getByText(/^10 more poems of this set open/)).toBeOnTheScreen();
+    expect(screen.getByText('Unlock 10 more poems in this set.')).toBeOnTheScreen();
     await pressControl('Start practice');
     const poemNumbers = readLatestLesson(database)?.questions.map(({ poemNumber }) => poemNumber);
     expect(new Set(poemNumbers)).toEqual(new Set([16, 17, 18, 19, 20]));
@@ -143,6 +175,22 @@ test('Results announces a title that the lesson earned', async () => {
   expect(screen.getByText('Budding poet')).toBeOnTheScreen();
 });
 
+test.each([
+  ['skipped', 1, '/'],
+  ['seen', 0, '/lesson'],
+])(
+  'after results that were %s, the next results announce their title %d times',
+  async (_, expectedCount, url) => {
+    const { database, restartApp } = await renderApp({
+      url,
+      scenarios: ['titleLesson', createCustomCardSetScenario([2])],
+    });
+    await restartApp('/practice/custom-1');
+    await answerCorrectly(database, 6);
+    expect(screen.queryAllByText('Budding poet')).toHaveLength(expectedCount);
+  },
+);
+
 test('a goal met at 23:58 keeps the streak after another answer at 00:02', async () => {
   const poemNumbers = [1, 2, 3, 4, 5, 1, 2, 3, 4];
   const { database } = await renderApp({
@@ -159,7 +207,7 @@ test('a goal met at 23:58 keeps the streak after another answer at 00:02', async
   await answerCorrectly(database, 1);
 
   expect(readDailyLog(database, '2026-11-18')).toMatchObject({ answerCount: 10, goalMet: true });
-  expect(screen.getByText('9 more answers to today’s goal')).toBeOnTheScreen();
+  expect(screen.getByText('9 more answers to reach today’s goal')).toBeOnTheScreen();
   expect(screen.getByText('day streak').parent).toHaveTextContent(/^8/);
 });
 
@@ -168,7 +216,7 @@ describe.each(['/learn/course-1', '/lesson'])('%s', (url) => {
     '"%s" opens the feedback form',
     async (name) => {
       await renderApp({ url, scenarios: [createSampleLessonScenario()] });
-      await pressControl(name);
+      await pressStudyControl(name);
       expect(screen.getByRole('radio', { checked: true })).toBeOnTheScreen();
     },
   );

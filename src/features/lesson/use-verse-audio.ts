@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { PoemClip } from '../../domain/clip';
 import { useIsMuted } from '../../hooks/use-is-muted';
 import { useRecitation } from '../../hooks/use-recitation';
+import { useSettings } from '../../hooks/use-settings';
 
 export type VerseAudio = ReturnType<typeof useVerseAudio>;
 
@@ -13,12 +14,13 @@ export type VerseAudio = ReturnType<typeof useVerseAudio>;
 export function useVerseAudio(clips: readonly PoemClip[]) {
   const { t } = useTranslation('lesson');
   const { playback, isPlaying, hasFailed, playClips, stopClips } = useRecitation();
+  const [{ isVoiceEnabled }] = useSettings();
   const isMuted = useIsMuted();
   const [wasRequestedWhileMuted, setWasRequestedWhileMuted] = useState(false);
 
   function playVerse() {
     setWasRequestedWhileMuted(isMuted);
-    if (!isMuted) playClips(clips);
+    if (isVoiceEnabled) playClips(clips);
   }
 
   function getErrorMessage() {

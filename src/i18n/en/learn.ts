@@ -14,8 +14,8 @@ export const learn = {
     title: 'No new poems here',
     message: 'Practice the ones you know, starting with the weakest.',
   },
-  lockedPoems_one: '{{count}} more poem of this set opens with the purchase.',
-  lockedPoems_other: '{{count}} more poems of this set open with the purchase.',
+  lockedPoems_one: 'Unlock {{count}} more poem in this set.',
+  lockedPoems_other: 'Unlock {{count}} more poems in this set.',
   emptySet: 'This set has no poems',
   deletedSet: 'This set was deleted',
 } as const;

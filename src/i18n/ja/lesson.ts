@@ -22,7 +22,7 @@ export const lesson: Japanese<typeof english> = {
   marks: { correct: '正解', selected: 'えらんだ札' },
   feedback: {
     correct: '正解です！',
-    wrong: 'たしかめましょう',
+    wrong: 'ざんねん！',
     similar: 'おしい！ よく似た札です',
     versePair: '「{{upperText}}」と聞いたら\n「{{lowerText}}」ですね。',
     poemAuthor: '{{poemNumber}}番、{{author}}の歌です。',
@@ -38,7 +38,7 @@ export const lesson: Japanese<typeof english> = {
     ready: '復習の用意ができました',
     start: '復習をはじめる',
     empty: 'きょうの復習は ありません',
-    firstUse: 'おぼえた歌を、ここで復習できます。',
+    firstUse: '学んだ歌を、ここで復習できます。',
     nextDate: '{{dueDate}}・{{poemCount}}',
     learnNew: 'あたらしい歌をおぼえる',
   },

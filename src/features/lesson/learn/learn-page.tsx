@@ -10,9 +10,11 @@ import { useLanguage } from '../../../i18n/use-language';
 import { getCardWidth } from '../../../ui/cards/card-geometry';
 import { FlipCard } from '../../../ui/cards/flip-card';
 import { TakingCard } from '../../../ui/cards/taking-card';
+import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { TextButton } from '../../../ui/controls/text-button';
 import { Touchable } from '../../../ui/controls/touchable';
 import { ContentColumn } from '../../../ui/layout/content-column';
+import { DeferredContent } from '../../../ui/layout/deferred-content';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { ReportCardButton } from '../../../ui/screen/feedback-links';
@@ -57,46 +59,54 @@ export function LearnPage({ poem, isFlipped, playback, onFlip, onPrevious }: Lea
 
   return (
     <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <ContentColumn style={[styles.page, isWide && styles.widePage]}>
-        <View style={[styles.cardArea, isWide && styles.half]}>
-          <Touchable
-            label={cardLabel}
-            accessibilityLanguage="ja-JP"
-            accessibilityHint={t('flipHint')}
-            onPress={onFlip}
-          >
-            <FlipCard
-              isFlipped={isFlipped}
-              front={
-                <CardFront poem={poem} width={frontWidth} playback={isFlipped ? null : playback} />
-              }
-              back={
-                <TakingCard
-                  poem={poem}
-                  width={backWidth}
-                  noVoicingMarks={noVoicingMarks}
-                  accessible={false}
-                />
-              }
-            />
-          </Touchable>
-        </View>
-        <View style={isWide && [styles.half, styles.wideDetails]}>
-          {(isWide || !isFlipped) && <UpperVersePanel poem={poem} />}
-          {isFlipped && <LowerVersePanel poem={poem} />}
-          <View style={styles.links}>
-            {onPrevious && (
-              <TextButton
-                variant="subtle"
-                icon={CaretLeftIcon}
-                label={t('previous')}
-                onPress={onPrevious}
+      <DoubleTapGuard resetKey={String(isFlipped)} style={styles.content}>
+        <ContentColumn style={[styles.page, isWide && styles.widePage]}>
+          <View style={[styles.cardArea, isWide && styles.half]}>
+            <Touchable
+              label={cardLabel}
+              accessibilityLanguage="ja-JP"
+              accessibilityHint={t('flipHint')}
+              onPress={onFlip}
+            >
+              <FlipCard
+                isFlipped={isFlipped}
+                front={
+                  <CardFront
+                    poem={poem}
+                    width={frontWidth}
+                    playback={isFlipped ? null : playback}
+                  />
+                }
+                back={
+                  <DeferredContent>
+                    <TakingCard
+                      poem={poem}
+                      width={backWidth}
+                      noVoicingMarks={noVoicingMarks}
+                      accessible={false}
+                    />
+                  </DeferredContent>
+                }
               />
-            )}
-            <ReportCardButton poemNumber={poem.number} />
+            </Touchable>
           </View>
-        </View>
-      </ContentColumn>
+          <View style={isWide && [styles.half, styles.wideDetails]}>
+            {(isWide || !isFlipped) && <UpperVersePanel poem={poem} />}
+            {isFlipped && <LowerVersePanel poem={poem} />}
+            <View style={styles.links}>
+              {onPrevious && (
+                <TextButton
+                  variant="subtle"
+                  icon={CaretLeftIcon}
+                  label={t('previous')}
+                  onPress={onPrevious}
+                />
+              )}
+              <ReportCardButton poemNumber={poem.number} />
+            </View>
+          </View>
+        </ContentColumn>
+      </DoubleTapGuard>
     </ScrollView>
   );
 }

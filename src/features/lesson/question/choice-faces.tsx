@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Poem } from '../../../domain/poem';
 import { findNameBreakIndex } from '../../../domain/poem-text/author-name';
 import { findFirstDifferingKanaIndex } from '../../../domain/poem-text/taking-card-text';
-import { useSettings } from '../../../hooks/use-settings';
 import { useLanguage } from '../../../i18n/use-language';
 import { CardFrame } from '../../../ui/cards/card-frame';
 import { TakingCard } from '../../../ui/cards/taking-card';
@@ -31,9 +30,9 @@ interface CardProps {
 export const LowerVerseCard = memo(function LowerVerseCard({
   poem,
   width,
+  noVoicingMarks,
   answer,
-}: CardProps & { answer: Answer | null }) {
-  const [{ noVoicingMarks }] = useSettings();
+}: CardProps & { noVoicingMarks: boolean; answer: Answer | null }) {
   const ringedKanaIndex =
     answer && isSimilarCardSelected(answer)
       ? findFirstDifferingKanaIndex(answer.poem, answer.selectedPoem, noVoicingMarks)

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPoem } from '../../../content/poems';
 import { createRange } from '../../../domain/arrays';
 import { CHOICE_COUNT, type Question } from '../../../domain/lesson/lesson';
+import { useSettings } from '../../../hooks/use-settings';
 import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
 import { getAnswer } from './answer-feedback';
@@ -21,6 +22,7 @@ interface ChoiceFieldProps {
 
 export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFieldProps) {
   const { t } = useTranslation('lesson');
+  const [{ noVoicingMarks }] = useSettings();
   const { choiceContent } = QUESTION_FORMATS[question.type];
   const { pendingPoemNumber, selectChoice } = usePendingChoice(onSelect);
   const answer = getAnswer(question);
@@ -50,6 +52,7 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
                   content={choiceContent}
                   answer={answer}
                   cardWidth={cardWidth}
+                  noVoicingMarks={noVoicingMarks}
                   isSelected={poemNumber === (question.selectedPoemNumber ?? pendingPoemNumber)}
                   isCorrect={poemNumber === question.poemNumber}
                   onSelect={selectChoice}

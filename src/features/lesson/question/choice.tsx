@@ -29,6 +29,7 @@ interface ChoiceProps {
   isSelected: boolean;
   isCorrect: boolean;
   cardWidth: number;
+  noVoicingMarks: boolean;
   onSelect: (poemNumber: number) => void;
 }
 
@@ -39,6 +40,7 @@ export const Choice = memo(function Choice({
   isSelected,
   isCorrect,
   cardWidth,
+  noVoicingMarks,
   onSelect,
 }: ChoiceProps) {
   const { t } = useTranslation('lesson');
@@ -51,7 +53,7 @@ export const Choice = memo(function Choice({
   return (
     <Touchable
       {...getSpokenLabel(poem, content, language)}
-      accessibilityHint={markLabel}
+      accessibilityValue={{ text: markLabel }}
       disabled={answer !== null}
       onPress={() => onSelect(poem.number)}
       style={[styles.choice, answer && !markLabel && styles.dimmed]}
@@ -63,7 +65,12 @@ export const Choice = memo(function Choice({
         ]}
       >
         {content === 'lower' && (
-          <LowerVerseCard poem={poem} width={cardWidth} answer={markLabel ? answer : null} />
+          <LowerVerseCard
+            poem={poem}
+            width={cardWidth}
+            noVoicingMarks={noVoicingMarks}
+            answer={markLabel ? answer : null}
+          />
         )}
         {content === 'upper' && (
           <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isRevealed} />

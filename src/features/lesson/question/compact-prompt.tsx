@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Verse } from '../../../domain/poem-text/phrases';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { useContentSize } from '../../../ui/layout/use-content-size';
@@ -13,7 +14,8 @@ import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
-import { DecidingSyllables, type PromptProps } from './prompt-parts';
+import { DecidingSyllables } from './deciding-syllables';
+import { getPrintedVerse, type PromptProps } from './question-formats';
 
 const LISTEN_BUTTON_SIZE = 52;
 const VERSE_FONT_SIZES = { regular: 24, small: 20 };
@@ -26,8 +28,7 @@ function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
 }
 
 /** After the answer, the verse shows its deciding syllables and makes room for the feedback. */
-function VerseSubject({ poem, type, isCorrect, audio }: PromptProps) {
-  const verse = type === 'upperVerse' ? 'lower' : 'upper';
+function VerseSubject({ poem, verse, isCorrect, audio }: PromptProps & { verse: Verse }) {
   const { isShort } = useLayout();
   const maxWidth = useContentSize().width - 2 * spacing.xxs;
   return (
@@ -90,8 +91,10 @@ function PoemSubject({ poem, audio }: Pick<PromptProps, 'poem' | 'audio'>) {
 }
 
 function Subject(props: PromptProps) {
-  const { poem, type, isCorrect, audio } = props;
-  if (type === 'author') return <PoemSubject poem={poem} audio={audio} />;
+  const { poem, type, audio } = props;
+  const verse = getPrintedVerse(props);
+  if (verse === 'both') return <PoemSubject poem={poem} audio={audio} />;
+  if (verse !== null) return <VerseSubject {...props} verse={verse} />;
   if (type === 'meaning') {
     return (
       <Panel>
@@ -99,8 +102,7 @@ function Subject(props: PromptProps) {
       </Panel>
     );
   }
-  if (type === 'listening' && isCorrect === null) return <ListeningSubject audio={audio} />;
-  if (type === 'deciding' && isCorrect === null) {
+  if (type === 'deciding') {
     return (
       <Panel style={[styles.row, styles.audioPanel]}>
         <DecidingSyllables poem={poem} fontSize={32} />
@@ -108,7 +110,7 @@ function Subject(props: PromptProps) {
       </Panel>
     );
   }
-  return <VerseSubject {...props} />;
+  return <ListeningSubject audio={audio} />;
 }
 
 export function CompactPrompt(props: PromptProps) {

@@ -29,8 +29,9 @@ export const QuestionPrompt = memo(function QuestionPrompt({
   const audio = useVerseAudio(
     QUESTION_FORMATS[type].clipKinds.map((kind) => ({ kind, poemNumber: poem.number })),
   );
-  const [wasMutedOnMount] = useState(audio.isMuted);
-  const isAudible = !wasMutedOnMount && !audio.hasFailed;
+  // `audio.hasFailed` resets with each new playback, and the printed verse must stay.
+  const [isAudible, setIsAudible] = useState(!audio.isMuted);
+  if (isAudible && audio.hasFailed) setIsAudible(false);
   const displayedType = type === 'listening' && !isAudible ? 'lowerVerse' : type;
   const isListening = displayedType === 'listening';
 

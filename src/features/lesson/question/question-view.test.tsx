@@ -36,6 +36,10 @@ function createSettings(changes: Partial<Settings>): Scenario {
   return ({ database }) => writeSettings(database, GENERAL_SETTINGS, changes);
 }
 
+function getMarkedChoice(text: string | RegExp) {
+  return screen.getByRole('button', { value: { text } });
+}
+
 function isInPrompt(pattern: RegExp): boolean {
   const prompt = within(screen.getByTestId('question-prompt'));
   const texts = prompt.queryAllByText(pattern, { includeHiddenElements: true });
@@ -75,8 +79,8 @@ test('a correct answer is confirmed at once', async () => {
 test('a wrong answer marks the correct card and the selected one', async () => {
   await renderQuestion('lowerVerse');
   await pressStudyControl(SIMILAR_CARD);
-  expect(screen.getByHintText('Correct')).toHaveAccessibleName(CORRECT_CARD);
-  expect(screen.getByHintText('Your choice')).toHaveAccessibleName(SIMILAR_CARD);
+  expect(getMarkedChoice('Correct')).toHaveAccessibleName(CORRECT_CARD);
+  expect(getMarkedChoice('Your choice')).toHaveAccessibleName(SIMILAR_CARD);
 });
 
 test.each([
@@ -117,6 +121,27 @@ test('a clip that fails to load is replaced by its text', async () => {
   expect(isInPrompt(/^あきのたの/)).toBe(true);
   await pressStudyControl(CORRECT_CARD);
   expect(screen.getByText('Correct!')).toBeOnTheScreen();
+});
+
+test('the text of a failed clip stays while the clip plays again', async () => {
+  const { services } = await renderQuestion('listening', {
+    scenarios: [({ services }) => services.audio.setLoadFailure(true)],
+  });
+  await screen.findByRole('alert');
+  services.audio.setLoadFailure(false);
+  await pressStudyControl('Listen');
+  expect(isInPrompt(/^あきのたの/)).toBe(true);
+});
+
+test('the error report shows the poem only once the question is answered', async () => {
+  await renderQuestion('lowerVerse');
+  await pressStudyControl('Report an error in this card');
+  expect(screen.queryByText(/Emperor Tenji/)).toBeNull();
+
+  await pressStudyControl('Close');
+  await pressStudyControl(CORRECT_CARD);
+  await pressStudyControl('Report an error in this card');
+  expect(screen.getByText(/Emperor Tenji/)).toBeOnTheScreen();
 });
 
 test('Next during playback stops the clip', async () => {
@@ -166,7 +191,7 @@ test('of two choices tapped in one frame, only the first is marked and saved', a
   await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
   await pressControl(SIMILAR_CARD);
   await pressControl(CORRECT_CARD);
-  expect(screen.getByHintText(/Correct|Your choice/)).toHaveAccessibleName(SIMILAR_CARD);
+  expect(getMarkedChoice(/Correct|Your choice/)).toHaveAccessibleName(SIMILAR_CARD);
   await advanceTime(ANSWER_SAVE_DELAY_MS);
   expect(readLatestLesson(database)?.questions[0]?.selectedPoemNumber).toBe(15);
 });

@@ -9,7 +9,7 @@ import { useIsMotionReduced } from '../../../ui/motion/reduced-motion';
 import { ChoiceField } from './choice-field';
 import { QuestionFooter } from './question-footer';
 import { QuestionPrompt } from './question-prompt';
-import { useAnswer } from './use-answer';
+import { useAnswerSaver } from './use-answer-saver';
 
 const MARK_LABEL_MARGIN = 24;
 
@@ -22,7 +22,7 @@ interface QuestionViewProps {
 /** Give each question its own `key`, so that its audio, timer and marks end with it. */
 export function QuestionView({ lesson, questionIndex, onNext }: QuestionViewProps) {
   const question = getItemAt(lesson.questions, questionIndex);
-  const saveAnswer = useAnswer(lesson.id, questionIndex, question.poemNumber);
+  const saveAnswer = useAnswerSaver(lesson.id, questionIndex, question.poemNumber);
   const isMotionReduced = useIsMotionReduced();
   const { margins, padding } = useSideInsetStyles();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VerseSelection } from '../../../domain/poem-text/phrases';
 import { Character } from '../../../ui/art/character';
 import { CardBack } from '../../../ui/cards/card-back';
 import { Button } from '../../../ui/controls/button';
@@ -17,20 +16,13 @@ import { Text } from '../../../ui/text/text';
 import { FOLD_GUTTER, spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { getRabbitName } from './answer-feedback';
-import { DecidingSyllables, type PromptProps } from './prompt-parts';
+import { DecidingSyllables } from './deciding-syllables';
+import { getPrintedVerse, type PromptProps } from './question-formats';
 import { useWidePromptHeight } from './use-question-layout';
 
 /** Fractions of the width of one half of the screen. */
 const RABBIT_HEIGHT_FRACTION = 0.42;
 const AVATAR_SIZE_FRACTION = 0.3;
-
-/** Returns the verse that the prompt prints, or null while its text would reveal the answer. */
-function getPrintedVerse({ type, isCorrect }: PromptProps): VerseSelection | null {
-  if (type === 'meaning') return null;
-  if (type === 'author') return 'both';
-  if (type === 'upperVerse') return 'lower';
-  return type === 'lowerVerse' || isCorrect !== null ? 'upper' : null;
-}
 
 function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
   const { poem, type, isCorrect, audio } = props;

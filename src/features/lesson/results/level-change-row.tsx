@@ -41,13 +41,14 @@ export function LevelChangeRow({
   const levelCount = Math.abs(levelDelta);
   const dueDate = formatDueDate(progress.dueDate, today, tPoem);
   const isNewlyMemorized = levelDelta > 0 && getStudyStatus(progress) === 'memorized';
-  const label = t('results.levelChange', {
+  const changeLabel = t('results.levelChange', {
     poemNumber,
     phrase: getItemAt(getPhrases(poem, language === 'ja' ? 'modern' : 'romanized'), 0),
     level,
     change: t(`results.${messageKey}`, { levelCount }),
     dueDate,
   });
+  const label = isNewlyMemorized ? `${t('results.memorized')} ${changeLabel}` : changeLabel;
 
   return (
     <View accessible role="group" aria-label={label} style={styles.row}>

@@ -20,7 +20,7 @@ function useResponseTimer(): () => number {
 }
 
 /** Returns the function that saves the answer to the question about `poemNumber`. */
-export function useAnswer(lessonId: number, questionIndex: number, poemNumber: number) {
+export function useAnswerSaver(lessonId: number, questionIndex: number, poemNumber: number) {
   const { clock, haptics } = useServices();
   const runTransaction = useTransaction();
   const getResponseTimeMs = useResponseTimer();
