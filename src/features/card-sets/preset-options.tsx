@@ -18,6 +18,7 @@ import { colors, radii, spacing } from '../../ui/theme';
 import type { PickerListProps, PickerOption } from './picker-option';
 
 const ICON_SIZES = { picture: 50, numeral: 34 };
+const UNFOLDED_ICON_SIZES = { picture: 70, numeral: 42 };
 const TABLET_ICON_SIZES = { picture: 92, numeral: 52 };
 const MIN_ROW_TILE_WIDTH = 160;
 const MIN_TILE_WIDTHS = {
@@ -29,10 +30,16 @@ function isRowTile({ kind }: CardSet): boolean {
   return kind === 'all' || kind === 'missed';
 }
 
+function useIconSizes() {
+  const { isWide, isTablet, isLandscapePhone } = useLayout();
+  if (isTablet) return TABLET_ICON_SIZES;
+  return isWide && !isLandscapePhone ? UNFOLDED_ICON_SIZES : ICON_SIZES;
+}
+
 function PresetTile({ cardSet, option }: { cardSet: CardSet; option: PickerOption }) {
   const { t } = useTranslation('cardSets');
   const { label, countText, isSelected, isLocked, onPress } = option;
-  const iconSizes = useLayout().isTablet ? TABLET_ICON_SIZES : ICON_SIZES;
+  const iconSizes = useIconSizes();
   const detail =
     cardSet.kind === 'numbered' ? t('picker.range', getCourseBounds(cardSet)) : countText;
 

@@ -36,8 +36,7 @@ export const cardSets: Japanese<typeof english> = {
     selected: 'えらんだ札',
     save: '保存する',
     delete: 'このセットを削除する',
-    partlyLocked:
-      '学習とかるたで つかえるのは 1〜{{freeCount}}番です。\n読み上げは すべてつかえます。',
+    partlyLocked: '学習とかるたは {{freeCount}}番までです。\n読み上げは すべてつかえます。',
     errors: {
       nameTooLong: '{{maxLength}}文字以内で 入力してください。',
       empty: '歌を 1首以上えらんでください。',

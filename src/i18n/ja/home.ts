@@ -15,7 +15,7 @@ export const home: Japanese<typeof english> = {
     continueLesson_other: 'レッスンの つづきが あと*{{count}}問* あります。',
     startCourse: 'コース{{courseNumber}}の *{{count}}首*から はじめましょう。',
     continueCourse_other: 'コース{{courseNumber}}の つぎの*{{count}}首*を おぼえましょう。',
-    play: 'よくできました。*かるた*は いかが？',
+    play: 'よくできました。\n*かるた*は いかが？',
     playOrPractice: '*かるた*や *練習*で 力を ためしましょう。',
   },
   actions: {

@@ -49,7 +49,8 @@ interface LearnPageProps {
 
 export function LearnPage({ poem, isFlipped, playback, onFlip, onPrevious }: LearnPageProps) {
   const { t } = useTranslation('learn');
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
+  const isLargeScreen = isWide && !isLandscapePhone;
   const [{ noVoicingMarks }] = useSettings();
   const frontWidth = useCardWidth('front');
   const backWidth = useCardWidth('back');
@@ -91,7 +92,9 @@ export function LearnPage({ poem, isFlipped, playback, onFlip, onPrevious }: Lea
             </Touchable>
           </View>
           <View style={isWide && [styles.half, styles.wideDetails]}>
-            {(isWide || !isFlipped) && <UpperVersePanel poem={poem} />}
+            {(isLargeScreen || !isFlipped) && (
+              <UpperVersePanel poem={poem} hasLargeTip={isLargeScreen && !isFlipped} />
+            )}
             {isFlipped && <LowerVersePanel poem={poem} />}
             <View style={styles.links}>
               {onPrevious && (

@@ -10,36 +10,61 @@ import { Character } from '../../../ui/art/character';
 import { DecidingText } from '../../../ui/poem/deciding-text';
 import { Romanization } from '../../../ui/poem/romanization';
 import { Divider, Panel } from '../../../ui/surfaces/panel';
+import { RabbitHint } from '../../../ui/surfaces/rabbit-hint';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { formatDecidingSyllables } from '../poem-labels';
 import { PoemMeaning } from '../poem-meaning';
 
-export const UpperVersePanel = memo(function UpperVersePanel({ poem }: { poem: Poem }) {
+function InlineTip({ tip }: { tip: string }) {
+  return (
+    <View style={styles.tip}>
+      <View style={styles.rabbitFace}>
+        <Character name="rabbit-greeting" height={64} />
+      </View>
+      <PhraseText variant="caption" size={15} style={styles.tipText}>
+        {tip}
+      </PhraseText>
+    </View>
+  );
+}
+
+interface UpperVersePanelProps {
+  poem: Poem;
+  /** Moves the tip from the panel to a speech bubble below it. */
+  hasLargeTip: boolean;
+}
+
+export const UpperVersePanel = memo(function UpperVersePanel({
+  poem,
+  hasLargeTip,
+}: UpperVersePanelProps) {
   const { t } = useTranslation('learn');
   const syllables = formatDecidingSyllables(poem, useLanguage());
+  const tip = t('decidingTip', { syllables });
   return (
-    <Panel style={styles.panel}>
-      <View style={styles.verse}>
-        <Text variant="label" size={13} color="accentText">
-          {t('upperReading', { author: poem.authorEnglish })}
-        </Text>
-        <DecidingText
-          {...splitUpperKana(poem)}
-          reading={getModernReading(poem, 'upper')}
-          fontSize={16}
-        />
-        <Romanization poem={poem} verse="upper" />
-      </View>
-      <View style={styles.tip}>
-        <View style={styles.rabbitFace}>
-          <Character name="rabbit-greeting" height={64} />
+    <>
+      <Panel style={styles.panel}>
+        <View style={styles.verse}>
+          <Text variant="label" size={13} color="accentText">
+            {t('upperReading', { author: poem.authorEnglish })}
+          </Text>
+          <DecidingText
+            {...splitUpperKana(poem)}
+            reading={getModernReading(poem, 'upper')}
+            fontSize={16}
+          />
+          <Romanization poem={poem} verse="upper" />
         </View>
-        <Text variant="caption" size={15} style={styles.tipText}>
-          {t('decidingTip', { syllables })}
-        </Text>
-      </View>
-    </Panel>
+        {!hasLargeTip && <InlineTip tip={tip} />}
+      </Panel>
+      {hasLargeTip && (
+        <RabbitHint pose="greeting" rabbitHeight={140}>
+          <PhraseText variant="bodyBold">{tip}</PhraseText>
+        </RabbitHint>
+      )}
+    </>
   );
 });
 

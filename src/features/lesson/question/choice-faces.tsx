@@ -19,7 +19,7 @@ import { isSimilarCardSelected, type Answer } from './answer-feedback';
 /** Fractions of the card's width. */
 const UPPER_VERSE = { top: 0.07, width: 0.84, height: 1.21 };
 const MAX_SINGLE_LINE_NAME_LENGTH = 7;
-const AVATAR_SIZES = { compact: 80, wide: 104 };
+const AVATAR_SIZES = { short: 60, compact: 80, wide: 104 };
 
 interface CardProps {
   poem: Poem;
@@ -80,12 +80,13 @@ function breakLongName(name: string): string {
 }
 
 export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const regularSize = isWide ? AVATAR_SIZES.wide : AVATAR_SIZES.compact;
   const isJapanese = useLanguage() === 'ja';
   const japaneseName = breakLongName(poem.author);
   return (
-    <View style={[styles.tile, styles.authorTile, isWide && styles.wideAuthorTile]}>
-      <PoetAvatar poem={poem} size={isWide ? AVATAR_SIZES.wide : AVATAR_SIZES.compact} />
+    <View style={[styles.tile, styles.authorTile, isWide && !isShort && styles.wideAuthorTile]}>
+      <PoetAvatar poem={poem} size={isShort ? AVATAR_SIZES.short : regularSize} />
       <View>
         <Text variant="micro" color="textSecondary" align="center">
           {isJapanese ? poem.authorKana : japaneseName}
@@ -103,9 +104,10 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
 });
 
 export const PoemTile = memo(function PoemTile({ poem }: { poem: Poem }) {
+  const { isTablet } = useLayout();
   return (
     <View style={[styles.tile, styles.poemTile]}>
-      <PoemLines poem={poem} fontSize={18} accessible={false} />
+      <PoemLines poem={poem} fontSize={isTablet ? 24 : 18} accessible={false} />
       <Romanization poem={poem} verse="both" variant="micro" />
     </View>
   );
@@ -122,7 +124,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.cardFace,
     boxShadow: shadows.card,
   },
-  wideAuthorTile: { gap: spacing.sm, paddingVertical: spacing.lg },
+  wideAuthorTile: { gap: spacing.xs, paddingVertical: spacing.md },
   authorTile: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Language } from '../../../domain/language';
 import type { Poem } from '../../../domain/poem';
@@ -19,6 +19,13 @@ function getSpokenLabel(poem: Poem, content: ChoiceContent, language: Language) 
   if (content === 'author' && language === 'en') return { label: poem.authorEnglish };
   const label = content === 'author' ? poem.authorKana : getModernReading(poem, content);
   return { label, accessibilityLanguage: 'ja-JP' };
+}
+
+/** A plain view until it shakes, because an animated one is slower to mount and to update. */
+function ShakingView({ isShaking, style, children }: ViewProps & { isShaking: boolean }) {
+  const shake = useAnimation(SHAKE);
+  if (!isShaking) return <View style={style}>{children}</View>;
+  return <AnimatedView style={[style, shake]}>{children}</AnimatedView>;
 }
 
 interface ChoiceProps {
@@ -44,7 +51,6 @@ export const Choice = memo(function Choice({
   onSelect,
 }: ChoiceProps) {
   const { t } = useTranslation('lesson');
-  const shake = useAnimation(SHAKE);
   const language = useLanguage();
   const isRevealed = isCorrect && answer !== null;
   const markLabel =
@@ -58,11 +64,9 @@ export const Choice = memo(function Choice({
       onPress={() => onSelect(poem.number)}
       style={[styles.choice, answer && !markLabel && styles.dimmed]}
     >
-      <AnimatedView
-        style={[
-          isSingleVerse(content) ? styles.card : styles.tile,
-          answer && isSelected && !isCorrect && shake,
-        ]}
+      <ShakingView
+        isShaking={answer !== null && isSelected && !isCorrect}
+        style={isSingleVerse(content) ? styles.card : styles.tile}
       >
         {content === 'lower' && (
           <LowerVerseCard
@@ -78,7 +82,7 @@ export const Choice = memo(function Choice({
         {content === 'author' && <AuthorTile poem={poem} />}
         {content === 'both' && <PoemTile poem={poem} />}
         {markLabel !== undefined && <AnswerMark isCorrect={isCorrect} label={markLabel} />}
-      </AnimatedView>
+      </ShakingView>
       {isSingleVerse(content) && (
         <Romanization
           poem={poem}

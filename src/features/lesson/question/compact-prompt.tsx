@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Verse } from '../../../domain/poem-text/phrases';
+import type { VerseSelection } from '../../../domain/poem-text/phrases';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { SoundBars } from '../../../ui/indicators/sound-bars';
 import { useContentSize } from '../../../ui/layout/use-content-size';
@@ -11,7 +12,7 @@ import { Romanization } from '../../../ui/poem/romanization';
 import { RubyVerse } from '../../../ui/poem/ruby-verse';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Panel } from '../../../ui/surfaces/panel';
-import { Text } from '../../../ui/text/text';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { DecidingSyllables } from './deciding-syllables';
@@ -28,7 +29,7 @@ function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
 }
 
 /** After the answer, the verse shows its deciding syllables and makes room for the feedback. */
-function VerseSubject({ poem, verse, isCorrect, audio }: PromptProps & { verse: Verse }) {
+function VerseSubject({ poem, verse, isCorrect, audio }: PromptProps & { verse: VerseSelection }) {
   const { isShort } = useLayout();
   const maxWidth = useContentSize().width - 2 * spacing.xxs;
   return (
@@ -57,17 +58,32 @@ function VerseSubject({ poem, verse, isCorrect, audio }: PromptProps & { verse: 
   );
 }
 
+function AudioPanel({ audio, children }: Pick<PromptProps, 'audio'> & { children: ReactNode }) {
+  const paddingVertical = useLayout().isShort ? spacing.xxs : spacing.sm;
+  return (
+    <Panel style={[styles.row, styles.audioPanel, { paddingVertical }]}>
+      {children}
+      <ListenButton audio={audio} />
+    </Panel>
+  );
+}
+
 function ListeningSubject({ audio }: Pick<PromptProps, 'audio'>) {
   const { t } = useTranslation('lesson');
   const { isNarrowForText } = useLayout();
   return (
-    <Panel style={[styles.row, styles.audioPanel]}>
+    <AudioPanel audio={audio}>
       <SoundBars isPlaying={audio.isPlaying} barCount={isNarrowForText ? 10 : 20} />
-      <Text aria-hidden variant="label" color="secondary" align="right" style={styles.listenLabel}>
+      <PhraseText
+        aria-hidden
+        variant="label"
+        color="secondary"
+        align="right"
+        style={styles.listenLabel}
+      >
         {t(audio.isPlaying ? 'audio.stop' : 'audio.listenAgain')}
-      </Text>
-      <ListenButton audio={audio} />
-    </Panel>
+      </PhraseText>
+    </AudioPanel>
   );
 }
 
@@ -91,9 +107,12 @@ function PoemSubject({ poem, audio }: Pick<PromptProps, 'poem' | 'audio'>) {
 }
 
 function Subject(props: PromptProps) {
-  const { poem, type, audio } = props;
+  const { poem, type, isCorrect, audio } = props;
+  const { isShort } = useLayout();
   const verse = getPrintedVerse(props);
-  if (verse === 'both') return <PoemSubject poem={poem} audio={audio} />;
+  if (verse === 'both' && isCorrect === null && !isShort) {
+    return <PoemSubject poem={poem} audio={audio} />;
+  }
   if (verse !== null) return <VerseSubject {...props} verse={verse} />;
   if (type === 'meaning') {
     return (
@@ -104,10 +123,9 @@ function Subject(props: PromptProps) {
   }
   if (type === 'deciding') {
     return (
-      <Panel style={[styles.row, styles.audioPanel]}>
+      <AudioPanel audio={audio}>
         <DecidingSyllables poem={poem} fontSize={32} />
-        <ListenButton audio={audio} />
-      </Panel>
+      </AudioPanel>
     );
   }
   return <ListeningSubject audio={audio} />;
@@ -117,9 +135,9 @@ export function CompactPrompt(props: PromptProps) {
   const { t } = useTranslation('lesson');
   return (
     <>
-      <Text role="heading" variant="bodyBold" color="secondary" style={styles.instruction}>
+      <PhraseText role="heading" variant="bodyBold" color="secondary" style={styles.instruction}>
         {t(`instructions.${props.type}`)}
-      </Text>
+      </PhraseText>
       <Subject {...props} />
     </>
   );
@@ -129,7 +147,7 @@ const styles = StyleSheet.create({
   instruction: { paddingHorizontal: spacing.xxs },
   verse: { gap: spacing.xxs, paddingHorizontal: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  audioPanel: { paddingVertical: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  audioPanel: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   listenLabel: { flex: 1 },
   poemPanel: { flexDirection: 'row', alignItems: 'flex-end' },
   poem: { flex: 1, alignItems: 'center' },

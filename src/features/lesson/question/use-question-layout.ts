@@ -11,7 +11,13 @@ import { isSingleVerse, type ChoiceContent } from './question-formats';
 
 export const FIELD_PADDING = spacing.md;
 
-const WIDE_GRID = { columnCount: CHOICE_COUNT, gap: FOLD_GUTTER };
+const SINGLE_ROW_GRID = { columnCount: CHOICE_COUNT, gap: FOLD_GUTTER };
+const WIDE_GRIDS = {
+  upper: SINGLE_ROW_GRID,
+  lower: SINGLE_ROW_GRID,
+  author: SINGLE_ROW_GRID,
+  both: { columnCount: 2, gap: FOLD_GUTTER },
+};
 const COMPACT_GRIDS = {
   upper: { columnCount: 2, gap: spacing.lg },
   lower: { columnCount: 2, gap: spacing.lg },
@@ -61,7 +67,7 @@ function useChoicesHeight(isAnswered: boolean, romanizationHeight: number): numb
 
 /** `cardWidth` is the largest at which four verse cards fit without scrolling. */
 export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
-  const { columnCount, gap } = useLayout().isWide ? WIDE_GRID : COMPACT_GRIDS[content];
+  const { columnCount, gap } = (useLayout().isWide ? WIDE_GRIDS : COMPACT_GRIDS)[content];
   const textScale = useTextScale();
   const isRomanized = useLanguage() === 'en';
   const romanizationHeight = isRomanized ? ESTIMATED_HEIGHTS.romanization * textScale : 0;

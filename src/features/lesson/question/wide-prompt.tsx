@@ -12,7 +12,7 @@ import { Romanization } from '../../../ui/poem/romanization';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Panel } from '../../../ui/surfaces/panel';
 import { SpeechBubble } from '../../../ui/surfaces/speech-bubble';
-import { Text } from '../../../ui/text/text';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { FOLD_GUTTER, spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { getRabbitName } from './answer-feedback';
@@ -31,7 +31,7 @@ function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
 
   if (type === 'meaning') {
     return (
-      <Panel style={[styles.meaningPanel, { width, minHeight }]}>
+      <Panel style={[styles.meaningPanel, { width }]}>
         <PoemMeaning poemNumber={poem.number} />
       </Panel>
     );
@@ -78,9 +78,9 @@ export function WidePrompt(props: PromptProps) {
         <Character name={getRabbitName(isCorrect)} height={rabbitHeight} />
         <View style={styles.speech}>
           <SpeechBubble>
-            <Text role="heading" variant="button" color="secondary">
+            <PhraseText role="heading" variant="button" color="secondary">
               {t(`instructions.${type}`)}
-            </Text>
+            </PhraseText>
             {verse !== null && <Romanization poem={poem} verse={verse} />}
           </SpeechBubble>
           {type !== 'meaning' && <Button {...audio.buttonProps} variant="secondary" isIconFilled />}
@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: FOLD_GUTTER, paddingBottom: spacing.xxs },
   guide: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   speech: { flex: 1, gap: spacing.sm },
-  meaningPanel: { justifyContent: 'center', padding: spacing.xl },
+  meaningPanel: { justifyContent: 'center', paddingHorizontal: spacing.xl },
   poemPanel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
 });
