@@ -33,6 +33,11 @@ describe('Home', () => {
     expect(screen.getByText('Your lesson has 7 questions left.')).toBeOnTheScreen();
   });
 
+  test('the goal counts the remaining answers', async () => {
+    await renderApp({ scenarios: ['lowerVerseQuestion'] });
+    expect(screen.getByLabelText(/^Today’s goal:/)).toHaveTextContent(/Just7to go$/);
+  });
+
   test('at midnight Home shows the new day and keeps the streak', async () => {
     await renderApp({ now: '2026-11-18T23:58:00', scenarios: ['finishedLesson'] });
     expect(screen.getByLabelText('Today’s goal: 10 of 10 answers')).toBeOnTheScreen();

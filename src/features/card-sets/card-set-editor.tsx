@@ -38,7 +38,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
   const { t } = useTranslation('cardSets');
   const runTransaction = useTransaction();
   const { isUnlocked } = useEntitlement();
-  const { isWide, isShort, isNarrowForText } = useLayout();
+  const { isShort, isNarrowForText } = useLayout();
   const isMotionReduced = useIsMotionReduced();
   const { isClosing, closeScreen } = useCloseScreen();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -93,7 +93,7 @@ export function CardSetEditor({ cardSet, defaultName, activity }: CardSetEditorP
     />
   );
   // Above the keyboard of a small screen, a notice in the bar would cover the fields.
-  const showsNoticeInBar = isWide || !(isShort || isNarrowForText);
+  const showsNoticeInBar = !isShort && !isNarrowForText;
   const lockNotice = poemNumbers.some((poemNumber) => isPoemLocked(poemNumber, isUnlocked)) && (
     <LockNotice message={t('editor.partlyLocked', { freeCount: FREE_POEM_COUNT })} />
   );

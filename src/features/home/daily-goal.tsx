@@ -16,7 +16,6 @@ interface DailyGoalProps {
 export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
   const { t } = useTranslation('home');
   const { answerCount, goalMet } = todayLog;
-  const stage = answerCount === 0 ? 'total' : 'remaining';
 
   return (
     <View
@@ -49,7 +48,7 @@ export function DailyGoal({ todayLog, dailyGoal, ringSize }: DailyGoalProps) {
           <Quantity
             prefix={t('goal.prefix')}
             value={dailyGoal - answerCount}
-            unit={t(`goal.units.${stage}`)}
+            unit={t('goal.unit')}
             accessible={false}
           />
         )}

@@ -31,9 +31,9 @@ export const home = {
   goal: {
     title: 'Today’s goal',
     label: 'Today’s goal: {{answerCount}} of {{dailyGoal}} answers',
-    /** `prefix` and a unit surround the number of remaining answers. */
-    prefix: '',
-    units: { total: 'answers', remaining: 'to go' },
+    /** `prefix` and `unit` surround the number of remaining answers. */
+    prefix: 'Just',
+    unit: 'to go',
     met: 'Done!',
   },
   streak: {

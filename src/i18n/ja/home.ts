@@ -31,7 +31,7 @@ export const home: Japanese<typeof english> = {
     title: 'きょうの目標',
     label: 'きょうの目標：{{dailyGoal}}問中 {{answerCount}}問',
     prefix: 'あと',
-    units: { total: '問', remaining: '問' },
+    unit: '問',
     met: '達成！',
   },
   streak: {

@@ -62,7 +62,9 @@ export function LearnPage({ poem, isFlipped, playback, onFlip, onPrevious }: Lea
     <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <DoubleTapGuard resetKey={String(isFlipped)} style={styles.content}>
         <ContentColumn style={[styles.page, isWide && styles.widePage]}>
-          <View style={[styles.cardArea, isWide && styles.half]}>
+          <View
+            style={[styles.cardArea, isWide && styles.half, isLandscapePhone && styles.topAligned]}
+          >
             <Touchable
               label={cardLabel}
               accessibilityLanguage="ja-JP"
@@ -119,6 +121,7 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   widePage: { flexDirection: 'row', gap: spacing.xl },
   cardArea: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  topAligned: { justifyContent: 'flex-start' },
   half: { flexGrow: 1, flexBasis: 0 },
   wideDetails: { justifyContent: 'center', gap: spacing.xs },
   links: {

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
   wideFeedback: { flex: 1 },
   rabbit: { marginTop: -RABBIT_OVERHANG },
   texts: { flex: 1 },
-  wideReport: { maxWidth: '30%' },
+  wideReport: { maxWidth: '36%' },
   wideNext: { minWidth: '22%' },
 });
