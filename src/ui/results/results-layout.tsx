@@ -10,7 +10,6 @@ import { ResultsBackdrop } from './results-backdrop';
 interface ResultsLayoutProps {
   isCelebration: boolean;
   footer: ReactNode;
-  /** How long `footer` ignores touches, when that is longer than a double tap. */
   children: ReactNode;
 }
 
