@@ -2,6 +2,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PhraseText } from '../text/phrase-text';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
 import { Icon, type IconGlyph } from './icon';
@@ -22,9 +23,9 @@ export function ListRow({ title, subtitle, leading, trailing }: ListRowProps) {
       <View style={styles.texts}>
         <Text variant="bodyBold">{title}</Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <PhraseText variant="caption" color="textSecondary">
             {subtitle}
-          </Text>
+          </PhraseText>
         )}
       </View>
       {trailing}
