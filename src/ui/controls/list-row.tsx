@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PhraseText } from '../text/phrase-text';
-import { Text } from '../text/text';
 import { spacing } from '../theme';
 import { Icon, type IconGlyph } from './icon';
 import { Touchable } from './touchable';
@@ -21,7 +20,7 @@ export function ListRow({ title, subtitle, leading, trailing }: ListRowProps) {
     <View style={styles.row}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyBold">{title}</Text>
+        <PhraseText variant="bodyBold">{title}</PhraseText>
         {subtitle !== undefined && (
           <PhraseText variant="caption" color="textSecondary">
             {subtitle}
