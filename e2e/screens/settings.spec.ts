@@ -1,4 +1,4 @@
-import { getButton } from '../support/app';
+import { getButton, getVisibleText } from '../support/app';
 import { testScreenStates } from '../support/screen-states';
 
 const path = '/settings';
@@ -14,7 +14,8 @@ testScreenStates([
   {
     name: 'settings-scrolled',
     path,
-    prepare: (page, { settings }) => page.getByText(settings.privacyNote).scrollIntoViewIfNeeded(),
+    prepare: (page, { settings }) =>
+      getVisibleText(page, settings.privacyNote).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-unlocked',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../ui/layout/use-layout';
 import { RabbitHint } from '../../ui/surfaces/rabbit-hint';
-import { Text } from '../../ui/text/text';
+import { PhraseText } from '../../ui/text/phrase-text';
 
 export function WritingHint({ kind }: { kind: 'bug' | 'request' }) {
   const { t } = useTranslation('feedback');
@@ -12,7 +12,7 @@ export function WritingHint({ kind }: { kind: 'bug' | 'request' }) {
       pose={kind === 'bug' ? 'thinking' : 'greeting'}
       rabbitHeight={isShort || isNarrowForText ? 64 : 120}
     >
-      <Text size={15}>{t(`hints.${kind}`)}</Text>
+      <PhraseText size={15}>{t(`hints.${kind}`)}</PhraseText>
     </RabbitHint>
   );
 }

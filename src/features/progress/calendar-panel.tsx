@@ -15,6 +15,7 @@ import { formatShortMonth } from '../../i18n/format-date';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Panel } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { useAnnouncement } from '../../ui/text/use-announcement';
@@ -102,9 +103,9 @@ export function CalendarPanel() {
       {logs.length > 0 ? (
         <Legend />
       ) : (
-        <Text variant="caption" color="textSecondary" align="center">
+        <PhraseText variant="caption" color="textSecondary" align="center">
           {t('calendar.hint')}
-        </Text>
+        </PhraseText>
       )}
     </Panel>
   );
@@ -123,7 +124,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  pager: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.xxs },
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -spacing.xxs,
+    marginRight: -spacing.xs,
+  },
   streak: { paddingHorizontal: spacing.xs },
   legend: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { Button } from '../../ui/controls/button';
 import { Columns } from '../../ui/layout/columns';
 import { useLayout } from '../../ui/layout/use-layout';
 import { RabbitHint } from '../../ui/surfaces/rabbit-hint';
-import { Text } from '../../ui/text/text';
+import { PhraseText } from '../../ui/text/phrase-text';
 
 export function FirstLessonHint() {
   const { t } = useTranslation('progress');
@@ -15,9 +15,9 @@ export function FirstLessonHint() {
     <Columns
       start={
         <RabbitHint pose="greeting" rabbitHeight={isNarrowForText ? 72 : 96}>
-          <Text variant="label" size={15}>
+          <PhraseText variant="label" size={15}>
             {t('empty.message')}
-          </Text>
+          </PhraseText>
         </RabbitHint>
       }
       end={

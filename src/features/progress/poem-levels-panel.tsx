@@ -8,6 +8,7 @@ import { filterByStudyStatus, MAX_LEVEL, type ProgressByPoem } from '../../domai
 import { Touchable } from '../../ui/controls/touchable';
 import { openPoemDetail } from '../../ui/screen/open-poem-detail';
 import { Panel } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
 import { colors, levelColors, spacing, textScaleLimits, type ColorName } from '../../ui/theme';
@@ -123,9 +124,9 @@ export const PoemLevelsPanel = memo(function PoemLevelsPanel({
         ))}
       </View>
       {progressByPoem.size === 0 && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <PhraseText variant="caption" color="textSecondary" align="center">
           {t('poems.hint')}
-        </Text>
+        </PhraseText>
       )}
     </Panel>
   );
@@ -144,7 +145,12 @@ const styles = StyleSheet.create({
     borderRadius: 5,
   },
   outlined: { borderWidth: 1, borderColor: colors.success },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.xxs,
+  },
   swatches: { flexDirection: 'row', gap: 2 },
   swatch: { width: 7, height: 11, borderRadius: 2 },
 });

@@ -9,6 +9,7 @@ import { Tag } from '../../ui/indicators/tag';
 import { useLayout } from '../../ui/layout/use-layout';
 import { TitleSeal } from '../../ui/results/seal';
 import { Sheet } from '../../ui/screen/sheet';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 
@@ -42,9 +43,9 @@ function TitleRow({ title, summary }: { title: Title; summary: MasterySummary })
           </Text>
           {!isNarrowForText && statusTag}
         </View>
-        <Text variant="caption" color="textSecondary">
+        <PhraseText variant="caption" color="textSecondary">
           {requirement}
-        </Text>
+        </PhraseText>
         {isNarrowForText && <View style={styles.wrappingRow}>{statusTag}</View>}
       </View>
     </View>

@@ -5,7 +5,7 @@ import { Character } from '../../ui/art/character';
 import { Columns } from '../../ui/layout/columns';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
-import { Text } from '../../ui/text/text';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { spacing } from '../../ui/theme';
 import { DeferredColumn } from './deferred-column';
 import { DisplaySettings } from './display-settings';
@@ -32,9 +32,9 @@ export function SettingsScreen() {
             <SupportLinks />
             <View style={styles.note}>
               <Character name="rabbit-greeting" height={84} />
-              <Text variant="caption" color="textSecondary" style={styles.noteText}>
+              <PhraseText variant="caption" color="textSecondary" style={styles.noteText}>
                 {t('privacyNote')}
-              </Text>
+              </PhraseText>
             </View>
           </DeferredColumn>
         }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { useLayout } from '../../ui/layout/use-layout';
-import { Text } from '../../ui/text/text';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { useAnnouncement } from '../../ui/text/use-announcement';
 import { spacing } from '../../ui/theme';
 import { BenefitList } from './benefit-list';
@@ -38,7 +38,7 @@ export function UnlockScreen() {
         contentContainerStyle={styles.content}
       >
         <View>
-          <Text
+          <PhraseText
             role="heading"
             variant="title"
             size={isCompact ? 18 : undefined}
@@ -46,10 +46,10 @@ export function UnlockScreen() {
             align="center"
           >
             {t(`${headingKey}.title`)}
-          </Text>
-          <Text size={isCompact ? 14 : 15} color="textSecondary" align="center">
+          </PhraseText>
+          <PhraseText size={isCompact ? 14 : 15} color="textSecondary" align="center">
             {t(`${headingKey}.subtitle`)}
-          </Text>
+          </PhraseText>
         </View>
         <BenefitList isUnlocked={isUnlocked} />
         {noticeStatus === null && !isUnlocked && <PurchaseTerms />}

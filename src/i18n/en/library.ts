@@ -1,6 +1,6 @@
 export const library = {
   searchLabel: 'Search by text, author or number',
-  searchPlaceholder: 'Text, author or number',
+  searchPlaceholder: 'Text, author, number',
   clearSearch: 'Clear the search',
   allSeasons: 'All',
   level: 'Level',

@@ -13,7 +13,7 @@ export const settings = {
   },
   seasonalDecor: {
     title: 'Seasonal decoration',
-    subtitle: 'On Home from December 15 to January 15',
+    subtitle: 'On Home from December\u00A015 to January\u00A015',
   },
   noVoicingMarks: {
     title: 'No voicing marks on taking cards',

@@ -50,7 +50,7 @@ export const feedback: Japanese<typeof english> = {
     copied: {
       title: 'コピーしました',
       message:
-        'メールアプリを ひらけないため、文章を コピーしました。\n{{supportEmail}} あてに 送るか、このアプリから 送ってください。',
+        'メールアプリを ひらけないため、\n文章を コピーしました。\n{{supportEmail}} あてに 送るか、このアプリから 送ってください。',
     },
     copyFailed: { title: 'メールを ひらけません', message: 'このアプリから、そのまま送れます。' },
     unreachable: {

@@ -20,7 +20,7 @@ export const poemDetail: Japanese<typeof english> = {
   sameOpening: {
     title: '友札（はじめの音が同じ歌）',
     hint: 'かこんだ音で ききわけます。',
-    empty: 'この音ではじまる歌は、ほかにありません。',
+    empty: 'この音で はじまる歌は、ほかに ありません。',
     rowLabel: '{{poemNumber}}番、{{reading}}、ちがう音は {{kana}}',
   },
   similarTakingCards: {

@@ -2,7 +2,7 @@ import type { progress as english } from '../en/progress';
 import type { Japanese } from '../japanese';
 
 export const progress: Japanese<typeof english> = {
-  empty: { message: 'レッスンをすると、\nここに きろくがのこります。', action: 'コースをえらぶ' },
+  empty: { message: 'レッスンをすると、\nここに きろくが のこります。', action: 'コースをえらぶ' },
   titles: {
     label: '称号',
     heading: '称号',
@@ -33,6 +33,6 @@ export const progress: Japanese<typeof english> = {
     streak_other: '{{count}}日れんぞく',
     today: 'きょう',
     statuses: { goalMet: '目標達成', studied: '学習した日' },
-    hint: 'この月のきろくは ありません。\n目標を達成した日に、梅がさきます。',
+    hint: 'この月のきろくは ありません。\n目標を達成した日に、梅が さきます。',
   },
 };

@@ -8,7 +8,7 @@ export const settings: Japanese<typeof english> = {
     subtitle: 'レッスンと復習で こたえる数',
     option: '{{answerCount}}問',
   },
-  seasonalDecor: { title: 'お正月かざり', subtitle: '12月15日〜1月15日のホーム' },
+  seasonalDecor: { title: 'お正月かざり', subtitle: '12月15日〜1月15日の ホーム' },
   noVoicingMarks: { title: '取り札を濁点なしにする', subtitle: 'かぐやま → かくやま' },
   textSize: {
     title: '文字の大きさ',
@@ -18,7 +18,7 @@ export const settings: Japanese<typeof english> = {
     sample: '見本',
   },
   language: { title: '言語 / Language', system: '自動', ja: '日本語', en: 'English' },
-  voice: { title: '読み上げの声', subtitle: 'オフにすると、聞く問題は出ません' },
+  voice: { title: '読み上げの声', subtitle: 'オフにすると、きく問題は 出ません' },
   purchase: {
     unlock: '百首すべてをひらく',
     oneTime: '買い切り',

@@ -2,7 +2,7 @@ import type { unlock as english } from '../en/unlock';
 import type { Japanese } from '../japanese';
 
 export const unlock: Japanese<typeof english> = {
-  offer: { title: '百首すべてを、この手に。', subtitle: 'いちどの購入で、ずっと つかえます' },
+  offer: { title: '百首すべてを、この手に。', subtitle: 'いちどの購入で、ずっとつかえます' },
   owned: { title: '百首すべて ひらきました', subtitle: 'ご購入ありがとうございます' },
   benefits: {
     poems: { title: '21〜100番の学習とかるた', subtitle: 'のこり80首が ひらきます' },

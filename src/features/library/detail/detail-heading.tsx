@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 
 export function DetailHeading({ title, note }: { title: string; note?: string }) {
@@ -9,9 +10,9 @@ export function DetailHeading({ title, note }: { title: string; note?: string })
         {title}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <PhraseText variant="caption" color="textSecondary">
           {note}
-        </Text>
+        </PhraseText>
       )}
     </View>
   );

@@ -9,16 +9,18 @@ import { getDecidingLengths } from '../../../domain/poem-text/deciding-syllables
 import { useActivePhraseIndex } from '../../../hooks/use-active-phrase-index';
 import { Decoration } from '../../../ui/art/decoration';
 import { getCardTint } from '../../../ui/cards/card-styles';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { POEM_PANEL_INSET, PoemPanel } from '../../../ui/poem/poem-panel';
 import { PoetPortrait } from '../../../ui/poem/poet-portrait';
 import { VerticalAuthorName } from '../../../ui/poem/vertical-author-name';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
-import { spacing } from '../../../ui/theme';
+import { FOOTER_HEIGHT, spacing } from '../../../ui/theme';
 
 /** From this width on, the portrait stands beside the poem instead of below it. */
 const MIN_LANDSCAPE_WIDTH = 520;
 const PORTRAIT_WIDTH_RATIO = 0.47;
 const POEM_FONT_SIZE = 28;
+const MIN_POEM_HEIGHT = 200;
 const MAX_NAME_HEIGHT = 220;
 const NAME_COLUMN_WIDTH = 30;
 const MAX_KANA_PER_NAME_COLUMN = 18;
@@ -37,11 +39,13 @@ interface IllustratedPoemProps {
 /** Only this component renders again when the recitation reaches the next phrase. */
 function RecitedPoem({ poem, width, playback }: IllustratedPoemProps) {
   const activePhraseIndex = useActivePhraseIndex(playback, getPoemClips(poem.number));
+  const visibleHeight = useContentSize().height - FOOTER_HEIGHT - spacing.xxl;
   return (
     <VerticalPoem
       poem={poem}
       fontSize={POEM_FONT_SIZE}
       maxWidth={width}
+      maxHeight={Math.max(MIN_POEM_HEIGHT, visibleHeight)}
       activePhraseIndex={activePhraseIndex ?? undefined}
       {...getDecidingLengths(poem)}
     />

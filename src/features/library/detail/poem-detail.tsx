@@ -82,10 +82,12 @@ export const PoemDetail = memo(function PoemDetail({
             <View style={styles.column}>
               {overview}
               {record}
-              {sameOpening}
               {similarCards}
             </View>
-            <View style={styles.column}>{sections}</View>
+            <View style={styles.column}>
+              {sections}
+              {sameOpening}
+            </View>
           </View>
         )}
         {layout === 'poemAboveColumns' && (

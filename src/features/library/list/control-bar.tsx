@@ -8,7 +8,7 @@ import { spacing } from '../../../ui/theme';
 // Widths of the pane, with its margins, at a text scale of 1.
 const MIN_SINGLE_ROW_WIDTH = 570;
 const MIN_ALL_CHIPS_WIDTHS = { ja: 388, en: 440 };
-const MIN_SHARED_SEARCH_ROW_WIDTH = 340;
+const MIN_SHARED_SEARCH_ROW_WIDTHS = { ja: 340, en: 360 };
 
 interface ControlBarProps {
   width: number;
@@ -23,7 +23,8 @@ export function ControlBar({ width, searchField, seasonFilter, statusFilter }: C
   const unscaledWidth = width / useTextScale();
   const isSingleRow = unscaledWidth >= MIN_SINGLE_ROW_WIDTH;
   const isStatusBesideSearch =
-    unscaledWidth >= MIN_SHARED_SEARCH_ROW_WIDTH && unscaledWidth < MIN_ALL_CHIPS_WIDTHS[language];
+    unscaledWidth >= MIN_SHARED_SEARCH_ROW_WIDTHS[language] &&
+    unscaledWidth < MIN_ALL_CHIPS_WIDTHS[language];
 
   return (
     <View style={isSingleRow ? styles.row : styles.column}>
@@ -42,7 +43,7 @@ export function ControlBar({ width, searchField, seasonFilter, statusFilter }: C
 const styles = StyleSheet.create({
   column: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  searchCell: { flexGrow: 1, flexBasis: 250 },
+  searchCell: { flexGrow: 1, flexBasis: 200 },
   searchField: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },
   chipCell: { flexShrink: 1 },

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useIsKeyboardVisible } from '../../../hooks/use-is-keyboard-visible';
 import { Button } from '../../../ui/controls/button';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { EmptyState } from '../../../ui/surfaces/empty-state';
 import { Notice } from '../../../ui/surfaces/notice';
 import { spacing } from '../../../ui/theme';
@@ -19,7 +20,9 @@ interface NoResultsProps extends NoResultsActions {
 
 export function NoResults({ excludedPoemCount, onClearFilters, onShowAllPoems }: NoResultsProps) {
   const { t } = useTranslation('library', { keyPrefix: 'noResult' });
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { isLandscapePhone, isShort, isNarrowForText } = useLayout();
+  // The illustration would push the message behind the keyboard or out of the window.
+  const isCompact = useIsKeyboardVisible() || isLandscapePhone || (isShort && isNarrowForText);
   const isCausedByFilters = excludedPoemCount > 0;
   const message = isCausedByFilters
     ? t('filterHint', { count: excludedPoemCount })
@@ -34,8 +37,7 @@ export function NoResults({ excludedPoemCount, onClearFilters, onShowAllPoems }:
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {/* The illustration would push the message behind the keyboard. */}
-      {isKeyboardVisible ? (
+      {isCompact ? (
         <>
           <Notice title={t('title')} message={message} />
           {action}
