@@ -7,6 +7,7 @@ import { Icon } from '../../ui/controls/icon';
 import { Touchable } from '../../ui/controls/touchable';
 import { Tag } from '../../ui/indicators/tag';
 import { panelSurface } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 
@@ -37,9 +38,9 @@ export function ActivityTile({ href, title, tag, description, art }: ActivityTil
             </Text>
             {tag !== null && <Tag label={tag} />}
           </View>
-          <Text variant="caption" size={14} color="textSecondary">
+          <PhraseText variant="caption" size={14} color="textSecondary">
             {description}
-          </Text>
+          </PhraseText>
         </View>
         <Icon glyph={CaretRightIcon} color="textSecondary" size={18} />
       </View>

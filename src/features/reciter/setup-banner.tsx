@@ -9,6 +9,7 @@ import { Decoration } from '../../ui/art/decoration';
 import { Button } from '../../ui/controls/button';
 import { ProgressRing } from '../../ui/indicators/progress-ring';
 import { Panel } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { openReadList, playReading } from './navigation';
@@ -20,10 +21,10 @@ function Introduction() {
       <View style={styles.summary}>
         <Decoration name="tile-reciter" width={72} height={56} />
         <View style={styles.texts}>
-          <Text variant="bodyBold">{t('setup.introTitle')}</Text>
-          <Text variant="caption" color="textSecondary">
+          <PhraseText variant="bodyBold">{t('setup.introTitle')}</PhraseText>
+          <PhraseText variant="caption" color="textSecondary">
             {t('setup.introMessage')}
-          </Text>
+          </PhraseText>
         </View>
       </View>
     </Panel>

@@ -3,7 +3,7 @@ import type { Japanese } from '../japanese';
 
 export const group: Japanese<typeof english> = {
   title: 'みんなで',
-  monkFlip: { tag: '1〜6人', description: '絵だけで勝負。この1台であそべます' },
+  monkFlip: { tag: '1〜6人', description: '絵だけで勝負。この1台で あそべます' },
   reciter: {
     title: '読み上げ',
     tag: '1日1回 無料',

@@ -44,7 +44,7 @@ export const monkFlip: Japanese<typeof english> = {
     deckCount: 'のこり {{deckCount}}枚',
     pile: '場の札',
     leader: 'いま1位',
-    instruction: '山札を タップして めくりましょう。',
+    instruction: '山札を タップして\nめくりましょう。',
     effects: {
       nobleman: '札を 1枚 もらった！',
       emperor: '札を 1枚 もらった！',

@@ -7,7 +7,7 @@ export const reciter: Japanese<typeof english> = {
     title: '読み上げの準備',
     help: 'あそびかた',
     introTitle: '札を ならべましょう',
-    introMessage: '順番をまぜて、わたしが読み上げます。',
+    introMessage: '順番をまぜて、わたしが 読み上げます。',
     unfinished: '前回のつづき',
     resume: '再開する',
     finished: '前回の読み上げ',
@@ -42,7 +42,7 @@ export const reciter: Japanese<typeof english> = {
   discard: {
     title: 'あたらしく 読みはじめますか？',
     message: '前回のつづきと、読んだ札の一覧は きえます。',
-    confirm: 'けして はじめる',
+    confirm: 'あたらしく はじめる',
   },
   play: {
     lockScreenTitle: '百人一首の読み上げ',
@@ -78,7 +78,7 @@ export const reciter: Japanese<typeof english> = {
     stop: '{{name}}を止める',
     resume: '読み上げを再開する',
     emptyTitle: 'まだ 札がありません',
-    emptyMessage: '読んだ札が、ここに順番にならびます。',
+    emptyMessage: '読んだ札が、ここに 順番に ならびます。',
     openSetup: '読み上げの準備へ',
   },
   finished: {

@@ -14,7 +14,7 @@ import type { PlayerProfile } from '../player-profiles';
 import { CardAnchor } from './card-anchors';
 import { HandCards } from './hand-cards';
 
-const MIN_NAME_SIZE = 12;
+const MIN_NAME_SIZE = 11;
 const NAME_SIZE = 14;
 
 function ChangeBadge({ change }: { change: number }) {

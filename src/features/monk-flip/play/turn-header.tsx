@@ -19,6 +19,7 @@ import { describeTurn } from './flip-text';
 
 const REGULAR_SIZES = { avatarSize: 56, minSize: 36, maxSize: 60 };
 const SHORT_SIZES = { avatarSize: 42, minSize: 28, maxSize: 42 };
+const LANDSCAPE_SIZES = { avatarSize: 36, minSize: 24, maxSize: 34 };
 const NAME_LINE_HEIGHT_RATIO = 1.2;
 const MAX_CAPTION_WIDTH = 100;
 /** In landscape, the name shares the header bar with two buttons and the caption. */
@@ -64,7 +65,8 @@ const NextPlayer = memo(function NextPlayer({ profile, isVisible }: NextPlayerPr
   const { t } = useTranslation('monkFlip');
   const { isShort, isLandscapePhone } = useLayout();
   const width = useContentSize().safeWidth - (isLandscapePhone ? BAR_ITEMS_WIDTH : 0);
-  const sizes = isShort ? SHORT_SIZES : REGULAR_SIZES;
+  const portraitSizes = isShort ? SHORT_SIZES : REGULAR_SIZES;
+  const sizes = isLandscapePhone ? LANDSCAPE_SIZES : portraitSizes;
   const nameSize = fitNameSize(profile.name, width - sizes.avatarSize - 3 * spacing.sm, sizes);
   return (
     <BannerLayer isVisible={isVisible}>

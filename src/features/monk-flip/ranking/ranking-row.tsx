@@ -16,11 +16,11 @@ import type { PlayerProfile } from '../player-profiles';
 
 const RANK_MARK_SIZE = 40;
 const AVATAR_SIZE = 32;
-const COUNT_WIDTH = 44;
+/** Before text scaling. */
+const COUNT_WIDTHS = { withUnit: 72, withoutUnit: 38 };
 const ROW_PADDING = spacing.sm;
 const CELL_GAP = spacing.xs;
-const WIDTH_AROUND_NAME =
-  RANK_MARK_SIZE + AVATAR_SIZE + COUNT_WIDTH + 2 * ROW_PADDING + 3 * CELL_GAP;
+const FIXED_WIDTH = RANK_MARK_SIZE + AVATAR_SIZE + 2 * ROW_PADDING + 3 * CELL_GAP;
 const MIN_NAME_SIZE = 14;
 const NAME_SIZE = 16;
 const RANK_SUFFIX_KEYS = ['first', 'second', 'third'] as const;
@@ -44,15 +44,18 @@ function RankMark({ rank }: { rank: number }) {
 interface RankingRowProps extends Rank {
   profile: PlayerProfile;
   handCount: number;
+  isTall: boolean;
 }
 
-export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps) {
+export function RankingRow({ profile, handCount, rank, isTied, isTall }: RankingRowProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { isWide, isShort, isNarrowForText } = useLayout();
+  const { isNarrowForText } = useLayout();
   const { endColumnWidth } = useContentSize();
-  const nameSize = fitNameSize(profile.name, endColumnWidth - WIDTH_AROUND_NAME, {
+  const textScale = useTextScale();
+  const countWidth = COUNT_WIDTHS[isNarrowForText ? 'withoutUnit' : 'withUnit'] * textScale;
+  const nameSize = fitNameSize(profile.name, endColumnWidth - FIXED_WIDTH - countWidth, {
     minSize: MIN_NAME_SIZE,
-    maxSize: NAME_SIZE * useTextScale(),
+    maxSize: NAME_SIZE * textScale,
   });
   const label = [
     t('ranking.rank', { rank }),
@@ -68,7 +71,7 @@ export function RankingRow({ profile, handCount, rank, isTied }: RankingRowProps
       accessible
       role="img"
       aria-label={label}
-      style={[styles.row, isWide && !isShort && styles.tallRow, rank === 1 && styles.winnerRow]}
+      style={[styles.row, isTall && styles.tallRow, rank === 1 && styles.winnerRow]}
     >
       <RankMark rank={rank} />
       <PlayerAvatar {...profile} size={AVATAR_SIZE} />

@@ -22,9 +22,12 @@ import { createPlayerProfile } from '../player-profiles';
 import { RankingRow } from './ranking-row';
 import { WinnerBanner } from './winner-banner';
 
+/** More tall rows would not fit below the banner on a phone. */
+const MAX_TALL_ROW_COUNT = 4;
+
 export function RankingScreen({ game }: { game: MonkFlipGame }) {
   const { t } = useTranslation('monkFlip');
-  const { isWide, isNarrowForText } = useLayout();
+  const { isWide, isShort, isNarrowForText } = useLayout();
   const { random } = useServices();
   const runTransaction = useTransaction();
   const ranking = rankPlayers(
@@ -34,6 +37,7 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
     })),
   );
   const winners = ranking.filter(({ rank }) => rank === 1).map(({ profile }) => profile);
+  const hasTallRows = !isShort && (isWide || ranking.length <= MAX_TALL_ROW_COUNT);
 
   function restartGame() {
     runTransaction((database) =>
@@ -53,7 +57,7 @@ export function RankingScreen({ game }: { game: MonkFlipGame }) {
     <>
       <ListPanel style={styles.list}>
         {ranking.map((entry) => (
-          <RankingRow key={entry.profile.playerIndex} {...entry} />
+          <RankingRow key={entry.profile.playerIndex} {...entry} isTall={hasTallRows} />
         ))}
       </ListPanel>
       {game.pileCount > 0 && (

@@ -6,11 +6,15 @@ import { COMPUTER_COUNTS } from '../../../domain/monk-flip/setup';
 import { SegmentedControl } from '../../../ui/controls/segmented-control';
 import { Divider, Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
+import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 import { ComputerAvatar } from '../player-avatar';
 import { COMPUTER_IDS } from '../player-profiles';
 import { NameField } from './name-field';
 import type { SetupPanelProps } from './use-setup-draft';
+
+/** A longer name wraps, so that the avatars stay evenly spaced. */
+const MAX_NAME_WIDTH = 60;
 
 export function ComputerPlayersPanel({
   setup: { names, computerCount },
@@ -18,6 +22,7 @@ export function ComputerPlayersPanel({
   onChange,
 }: SetupPanelProps) {
   const { t } = useTranslation('monkFlip');
+  const maxNameWidth = MAX_NAME_WIDTH * useTextScale();
   return (
     <Panel>
       <Text variant="bodyBold">{t('setup.ownName')}</Text>
@@ -45,7 +50,7 @@ export function ComputerPlayersPanel({
         {COMPUTER_IDS.slice(0, computerCount).map((computerId) => (
           <View key={computerId} style={styles.computer}>
             <ComputerAvatar computerId={computerId} size={54} />
-            <Text variant="label" size={12}>
+            <Text variant="label" size={12} align="center" style={{ maxWidth: maxNameWidth }}>
               {t(`computerNames.${computerId}`)}
             </Text>
           </View>

@@ -9,7 +9,7 @@ import { TextButton } from '../../../ui/controls/text-button';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
-import { colors, radii, spacing, textScaleLimits } from '../../../ui/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing, textScaleLimits } from '../../../ui/theme';
 import { NameField } from './name-field';
 import type { SetupPanelProps } from './use-setup-draft';
 
@@ -84,8 +84,8 @@ export function GroupPlayersPanel({ setup: { names }, inputsRef, onChange }: Set
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs, padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  number: { width: 28, paddingLeft: spacing.xxs },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  number: { width: 28, paddingLeft: spacing.xxs, lineHeight: MIN_TOUCH_SIZE },
   field: { flex: 1 },
   addButton: {
     borderRadius: radii.input,
