@@ -120,6 +120,15 @@ testScreenStates([
     },
   },
   {
+    name: 'karuta-resuming',
+    path: MATCH_PATH,
+    async prepare(page, { common, karuta }) {
+      await getButton(page, common.pause).click();
+      await setGameTimerSpeed(page, 'frozen');
+      await getButton(page, karuta.pause.resume).click();
+    },
+  },
+  {
     name: 'karuta-quit',
     path: DRILL_PATH,
     async prepare(page, { common, karuta }) {

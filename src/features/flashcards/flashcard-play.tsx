@@ -104,7 +104,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
 
 const styles = StyleSheet.create({
   mat: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'space-evenly', paddingHorizontal: spacing.md },
   halves: { flex: 1, flexDirection: 'row' },
   cardHalf: { flex: 1, justifyContent: 'center' },
   controlsHalf: { flex: 1, minWidth: 340 },

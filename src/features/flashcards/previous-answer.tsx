@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 2,
-    borderRadius: radii.sheet,
+    borderRadius: radii.button,
   },
   placeholder: { justifyContent: 'center' },
   correction: { alignItems: 'center', paddingTop: spacing.xxs },

@@ -20,13 +20,14 @@ export function ResultsActions({
   onPlayFullSet,
 }: ResultsActionsProps) {
   const { t } = useTranslation('flashcards');
-  const { isNarrowForText } = useLayout();
+  const { isLandscapePhone, isNarrowForText } = useLayout();
+  const retryButton = missedCount > 0 && (
+    <Button label={t('results.retryMissed', { count: missedCount })} onPress={onRetryMissed} />
+  );
 
   return (
     <>
-      {missedCount > 0 && (
-        <Button label={t('results.retryMissed', { count: missedCount })} onPress={onRetryMissed} />
-      )}
+      {!isLandscapePhone && retryButton}
       <ButtonRow>
         <Button variant="secondary" label={t('results.done')} onPress={navigateBack} />
         <Button
@@ -35,6 +36,7 @@ export function ResultsActions({
           label={t(isFullSet ? 'results.playAgain' : 'results.playFullSet')}
           onPress={onPlayFullSet}
         />
+        {isLandscapePhone && retryButton}
       </ButtonRow>
     </>
   );

@@ -7,7 +7,7 @@ import { CardSetRow } from '../../ui/card-sets/card-set-row';
 import { LockNotice, Notice } from '../../ui/surfaces/notice';
 import { spacing } from '../../ui/theme';
 
-function findCardSetProblem(poemCount: number, availableCount: number) {
+function validateCardSet(poemCount: number, availableCount: number) {
   if (availableCount >= MIN_POEM_COUNT) return null;
   if (poemCount === 0) return 'empty';
   return availableCount === 0 ? 'locked' : 'single';
@@ -19,7 +19,7 @@ export function CardSetSection() {
   const selection = useSelectedCardSet('karuta');
   const poemCount = selection.cardSet.poemNumbers.length;
   const availableCount = selection.availablePoemNumbers.length;
-  const problem = findCardSetProblem(poemCount, availableCount);
+  const problem = validateCardSet(poemCount, availableCount);
 
   return (
     <>

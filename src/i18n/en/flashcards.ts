@@ -8,8 +8,8 @@ export const flashcards = {
     description: 'How fast can you get through the stack?',
     steps: {
       look: 'Look at the taking card.',
-      recall: 'Say its deciding syllables.',
-      check: 'Move on, and tap the answer if you missed it.',
+      recall: 'Say its deciding syllables, and move on.',
+      check: 'Tap the answer if you missed it.',
     },
     emptySet: 'This set has no cards. Choose another card set.',
     lockedSet: 'Every card in this set is locked. Unlock them, or choose another card set.',

@@ -71,7 +71,7 @@ export const karuta = {
   },
   smallSet: {
     practice: 'A personal best needs at least {{poemCount}} poems.',
-    match: 'Wins and losses count with at least {{poemCount}} poems.',
+    match: 'Wins and losses count only with at least {{poemCount}} poems.',
   },
   setup: {
     title: 'Game Setup',

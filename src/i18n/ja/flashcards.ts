@@ -11,8 +11,8 @@ export const flashcards: Japanese<typeof english> = {
     description: 'めくりおわるまでの\nタイムをはかります',
     steps: {
       look: '取り札を見ます。',
-      recall: '決まり字を 言います。',
-      check: 'めくって、こたえを たしかめます。\nちがったら、こたえを タップします。',
+      recall: '決まり字を言って、めくります。',
+      check: 'ちがったら、こたえを タップします。',
     },
     emptySet: '札がありません。\nほかのセットを えらんでください。',
     lockedSet: 'このセットの札は、購入すると あそべます。ほかの札も えらべます。',

@@ -92,7 +92,7 @@ export const karuta: Japanese<typeof english> = {
     shorteningNote: '進むほど 決まり字が短くなります',
     guideTitle: '場にない歌も 読まれます',
     guideMessage:
-      'およそ半分は、空札（からふだ）です。\n空札のときに 札にさわると、お手つきで {{penalty}}へります。\nさわらずに、つぎの歌を 待ちましょう。',
+      'およそ半分は、空札（からふだ）です。\n空札のときに 札にさわると、\nお手つきで {{penalty}}へります。\nさわらずに、つぎの歌を 待ちましょう。',
     pointPenalty: '{{points}}点',
     cardPenalty: '1枚',
     guideAction: 'わかりました',

@@ -10,18 +10,20 @@ import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { OpponentTile } from './opponent-tile';
 
-const MAX_DISC_SIZE = 150;
+/** In landscape, the smaller size leaves the top of the practice list in view. */
+const MAX_DISC_SIZES = { regular: 150, landscapePhone: 84 };
 const ROW_DISC_SIZE = 72;
 /** The part of a disc that rises above the mat. */
 const SKY_HEIGHT_RATIO = 0.85;
 
 export function OpponentPicker() {
   const { t } = useTranslation('karuta');
-  const { width, isWide, isNarrowForText } = useLayout();
+  const { width, isWide, isLandscapePhone, isNarrowForText } = useLayout();
   const { margins } = useSideInsetStyles();
   const gap = isWide ? spacing.xl : spacing.xs;
   const columnWidth = (width - 2 * spacing.md - 2 * gap) / OPPONENT_IDS.length;
-  const discSize = isNarrowForText ? ROW_DISC_SIZE : Math.min(MAX_DISC_SIZE, columnWidth);
+  const maxDiscSize = MAX_DISC_SIZES[isLandscapePhone ? 'landscapePhone' : 'regular'];
+  const discSize = isNarrowForText ? ROW_DISC_SIZE : Math.min(maxDiscSize, columnWidth);
 
   return (
     <>

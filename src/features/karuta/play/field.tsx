@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createRange } from '../../../domain/arrays';
 import { useSettings } from '../../../hooks/use-settings';
 import { Text } from '../../../ui/text/text';
+import { TextScaleContext, useTextScale } from '../../../ui/text/text-scale';
 import { textScaleLimits } from '../../../ui/theme';
 import { FIELD_PADDING, type FieldLayout } from './board-layout';
 import { FieldSlot } from './field-slot';
@@ -12,6 +13,9 @@ import { useSilenceCause } from './use-silence-cause';
 
 /** The label of a narrower card at the edge of the field would leave the screen if centered. */
 const MAX_LABEL_WIDTH = 140;
+/** Labels shrink with a narrower card, so that those of two adjacent cards stay readable. */
+const FULL_LABEL_CARD_WIDTH = 96;
+const MIN_LABEL_SCALE = 0.86;
 
 /** It shares the space above the cards with the label of a marked card. */
 function SilenceNote() {
@@ -43,6 +47,8 @@ export function Field({ layout }: { layout: FieldLayout }) {
   const rules = useGameRules();
   const [{ noVoicingMarks }] = useSettings();
   const { width, columnGap, rowGap, columnCount, cardWidth } = layout;
+  const maxLabelScale = Math.max(MIN_LABEL_SCALE, cardWidth / FULL_LABEL_CARD_WIDTH);
+  const labelScale = Math.min(useTextScale(), maxLabelScale);
 
   return (
     <View style={styles.field}>
@@ -52,16 +58,18 @@ export function Field({ layout }: { layout: FieldLayout }) {
         aria-label={t('play.field')}
         style={[styles.slots, { width, columnGap, rowGap }]}
       >
-        {createRange(rules.fieldSize).map((slotIndex) => (
-          <FieldSlot
-            key={slotIndex}
-            slotIndex={slotIndex}
-            rules={rules}
-            width={cardWidth}
-            noVoicingMarks={noVoicingMarks}
-            labelAlignment={getLabelAlignment(slotIndex % columnCount, layout)}
-          />
-        ))}
+        <TextScaleContext value={labelScale}>
+          {createRange(rules.fieldSize).map((slotIndex) => (
+            <FieldSlot
+              key={slotIndex}
+              slotIndex={slotIndex}
+              rules={rules}
+              width={cardWidth}
+              noVoicingMarks={noVoicingMarks}
+              labelAlignment={getLabelAlignment(slotIndex % columnCount, layout)}
+            />
+          ))}
+        </TextScaleContext>
       </View>
     </View>
   );

@@ -373,7 +373,7 @@ describe('the results', () => {
     [
       'a match with 2 poems say that it does not count',
       5,
-      'Wins and losses count with at least 16 poems.',
+      'Wins and losses count only with at least 16 poems.',
     ],
   ])('of %s', async (_, resultId, expectedText) => {
     await renderApp({ url: `/karuta/results?resultId=${resultId}`, scenarios: ['karutaResults'] });

@@ -32,7 +32,7 @@ const SCORE_SIZE = 30;
 const DISPLAY_HEIGHT = 66;
 const MAX_DISPLAY_WIDTH = 420;
 const MIN_BAR_SIDES_WIDTH = 340;
-const DISPLAY_WIDTH_RATIO = 0.44;
+const DISPLAY_WIDTH_RATIO = 0.41;
 const MIN_SIDE_ART_WIDTH = 120;
 const MAX_SIDE_ART_WIDTH = 260;
 /** Fractions of the width beside the field. */
@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  score: { minWidth: 40, alignItems: 'center' },
+  score: { minWidth: 40, marginLeft: spacing.xxs, alignItems: 'center' },
   mat: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   matSide: { flex: 1, alignItems: 'center' },
   pile: { gap: spacing.md, paddingTop: spacing.sm },

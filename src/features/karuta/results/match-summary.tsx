@@ -10,7 +10,7 @@ import { useMatchRecordText } from '../use-records';
 import { useSummaryWidth } from './use-summary-width';
 
 /** Fractions of the summary's width. */
-const SIZE_RATIOS = { scoreFont: 0.12, characterHeight: 0.35 };
+const SIZE_RATIOS = { scoreFont: 0.108, characterHeight: 0.35 };
 const APPEARANCES = {
   win: { pose: 'cheering', expression: 'surprised', playerColor: 'primary', opponentColor: 'text' },
   draw: { pose: 'greeting', expression: 'neutral', playerColor: 'text', opponentColor: 'text' },

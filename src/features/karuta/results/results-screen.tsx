@@ -51,13 +51,7 @@ function Results({ result, previousBestScore, poemNumbers }: ResultsProps) {
         </>
       }
     >
-      <Text
-        role="heading"
-        variant="title"
-        size={28}
-        maxScale={textScaleLimits.regular}
-        align="center"
-      >
+      <Text role="heading" variant="title" maxScale={textScaleLimits.tight} align="center">
         {title}
       </Text>
       <Columns
