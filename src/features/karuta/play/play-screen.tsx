@@ -12,7 +12,6 @@ import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { useEntitlement } from '../../../hooks/use-entitlement';
 import { useSettings } from '../../../hooks/use-settings';
 import { useServices } from '../../../services/services';
-import { NotFoundScreen } from '../../../ui/screen/not-found-screen';
 import { GameRequestGuard } from '../game-request-guard';
 import { getGamePath, type GameRequest } from '../routes';
 import { useGameOptions } from '../use-game-options';

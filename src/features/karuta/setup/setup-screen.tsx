@@ -6,7 +6,6 @@ import { MIN_POEM_COUNT, resolveRules } from '../../../domain/karuta/rules';
 import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
-import { NotFoundScreen } from '../../../ui/screen/not-found-screen';
 import { Screen } from '../../../ui/screen/screen';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { CardSetSection } from '../card-set-section';
