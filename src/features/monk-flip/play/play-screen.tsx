@@ -10,7 +10,7 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../../ui/screen/screen';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
-import { durationsMs, spacing } from '../../../ui/theme';
+import { spacing } from '../../../ui/theme';
 import { createPlayerProfile } from '../player-profiles';
 import { CardAnchorProvider } from './card-anchors';
 import { CardArea } from './card-area';

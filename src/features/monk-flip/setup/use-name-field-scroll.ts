@@ -1,8 +1,10 @@
 import { useRef, type ComponentRef, type RefObject } from 'react';
-import type { LayoutChangeEvent, ScrollView, TextInput, View } from 'react-native';
+import type { HostInstance, LayoutChangeEvent, ScrollView, View } from 'react-native';
+
+type NameInput = HostInstance & { isFocused(): boolean };
 
 /** Indexed by player. */
-export type NameInputsRef = RefObject<(ComponentRef<typeof TextInput> | null)[]>;
+export type NameInputsRef = RefObject<(NameInput | null)[]>;
 
 /** Centers the focused name field when the keyboard resizes the scroll view. */
 export function useNameFieldScroll() {
