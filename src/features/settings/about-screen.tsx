@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services';
 import { Icon } from '../../ui/controls/icon';
 import { Columns } from '../../ui/layout/columns';
+import { DeferredContent } from '../../ui/layout/deferred-content';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
@@ -14,7 +16,6 @@ import { ListPanel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { Credits } from './credits';
-import { DeferredColumn } from './deferred-column';
 
 const TOPICS = [
   { name: 'records', icon: DeviceMobileIcon },
@@ -51,14 +52,15 @@ function Overview() {
 
 export function AboutScreen() {
   const { t } = useTranslation('settings');
+  const { isWide } = useLayout();
   return (
     <Screen header={<Header title={t('about.title')} />}>
       <Columns
         start={<Overview />}
         end={
-          <DeferredColumn>
+          <DeferredContent isDeferred={!isWide}>
             <Credits />
-          </DeferredColumn>
+          </DeferredContent>
         }
       />
     </Screen>

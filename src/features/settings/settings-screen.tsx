@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Character } from '../../ui/art/character';
 import { Columns } from '../../ui/layout/columns';
+import { DeferredContent } from '../../ui/layout/deferred-content';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { PhraseText } from '../../ui/text/phrase-text';
 import { spacing } from '../../ui/theme';
-import { DeferredColumn } from './deferred-column';
 import { DisplaySettings } from './display-settings';
 import { PurchaseLinks } from './purchase-links';
 import { SoundSettings } from './sound-settings';
@@ -16,6 +17,7 @@ import { SupportLinks } from './support-links';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
+  const { isWide } = useLayout();
   return (
     <Screen header={<Header title={t('common:tabs.settings')} />}>
       <Columns
@@ -26,7 +28,7 @@ export function SettingsScreen() {
           </>
         }
         end={
-          <DeferredColumn>
+          <DeferredContent isDeferred={!isWide}>
             <SoundSettings />
             <PurchaseLinks />
             <SupportLinks />
@@ -36,7 +38,7 @@ export function SettingsScreen() {
                 {t('privacyNote')}
               </PhraseText>
             </View>
-          </DeferredColumn>
+          </DeferredContent>
         }
       />
     </Screen>
