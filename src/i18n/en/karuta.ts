@@ -8,7 +8,7 @@ export const karuta = {
   best: 'Personal best',
   modes: { solo: 'Solo Take', drill: 'Drill', flashcards: 'Timed Flashcards' },
   summaries: {
-    solo: 'Faster takes score more',
+    solo: 'Faster scores more',
     drill: 'Deciding syllables only',
     flashcards: 'See it, then say it',
   },

@@ -45,7 +45,7 @@ export const karuta: Japanese<typeof english> = {
     practice: 'ひとりで練習',
     cards: '札をえらぶ',
     noRecord: 'きろくなし',
-    lockedPoems: 'いまは 1〜20番の札であそべます。\n購入すると 100番まで あそべます。',
+    lockedPoems: 'いまは 1〜20番の札で あそべます。\n購入すると 100番まで あそべます。',
   },
   help: {
     title: 'あそびかた',
@@ -65,7 +65,7 @@ export const karuta: Japanese<typeof english> = {
     single: 'かるたには 2首以上が必要です。ほかの札を えらんでください。',
   },
   smallSet: {
-    practice: '{{poemCount}}首以上で、自己ベストをねらえます。',
+    practice: '{{poemCount}}首以上で、自己ベストを ねらえます。',
     match: '{{poemCount}}首以上の対戦を、勝ち負けに 数えます。',
   },
   setup: {
@@ -77,12 +77,12 @@ export const karuta: Japanese<typeof english> = {
     start: { solo: '札取りをはじめる', match: '対戦をはじめる', drill: '特訓をはじめる' },
   },
   options: {
-    showsText: '読まれた句を表示',
+    showsText: '読まれた句を 表示',
     showsTextNote: '声にあわせて、文字が出ます',
     showsTextForced: '音が出ないあいだは、いつも出ます',
     hints: 'ヒント',
     hintsNote: '札に決まり字が出ます\n自己ベストには のこりません',
-    noVoicingMarks: '取り札を濁点なしにする',
+    noVoicingMarks: '取り札を 濁点なしにする',
     competition: '競技ルール',
   },
   competition: {
@@ -138,15 +138,15 @@ export const karuta: Japanese<typeof english> = {
     takenOfTotal: '{{cardCount}}枚中 {{takeCount}}枚',
     previousBest: 'このルールの自己ベストは {{score}}です。',
     exclusions: {
-      hints: 'ヒントなしで、自己ベストをねらえます。',
-      drillFault: 'お手つきなしで、自己ベストをねらえます。',
-      soloFaults: 'お手つきをへらすと、自己ベストをねらえます。',
+      hints: 'ヒントなしで、自己ベストを ねらえます。',
+      drillFault: 'お手つきなしで、自己ベストを ねらえます。',
+      soloFaults: 'お手つきをへらすと、自己ベストを ねらえます。',
     },
     averageUnit: '秒（平均）',
     totalRecord: '通算 {{record}}',
     chart: '1枚ごとのタイム',
     legend: { take: '取った札', slow: 'おそかった札', fault: 'お手つき', opponent: '相手の札' },
-    followUp: 'にがてな{{cardCount}}枚を特訓する',
+    followUp: 'にがてな{{cardCount}}枚を 特訓する',
     toHub: 'かるたへもどる',
     again: 'もういちど',
   },
