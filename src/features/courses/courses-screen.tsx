@@ -22,7 +22,7 @@ import { getCourseStatus } from './use-course-link';
 const MIN_BOOK_TILE_WIDTH = 64;
 const SECTIONS = [
   { kind: 'syllable', minTileWidth: 70 },
-  { kind: 'theme', minTileWidth: 66 },
+  { kind: 'theme', minTileWidth: 68 },
   { kind: 'color', minTileWidth: 56 },
 ] as const;
 

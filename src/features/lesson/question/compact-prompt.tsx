@@ -20,7 +20,7 @@ import { getPrintedVerse, type PromptProps } from './question-formats';
 
 const LISTEN_BUTTON_SIZE = 52;
 const VERSE_FONT_SIZES = { regular: 24, small: 20 };
-const POEM_HEIGHT_FRACTION = 0.29;
+const POEM_HEIGHT_FRACTION = 0.27;
 
 function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
   return (
