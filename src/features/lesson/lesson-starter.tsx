@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readUnfinishedLesson } from '../../db/lessons';
@@ -7,6 +7,7 @@ import type { LessonPlan } from '../../domain/lesson/lesson';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useToday } from '../../hooks/use-today';
 import { Button } from '../../ui/controls/button';
+import { DeferredContent } from '../../ui/layout/deferred-content';
 import { Header } from '../../ui/screen/header';
 import { Screen } from '../../ui/screen/screen';
 import { EmptyState } from '../../ui/surfaces/empty-state';
@@ -38,7 +39,6 @@ export function LessonStarter({
   const today = useToday();
   const lesson = useDatabaseQuery(readUnfinishedLesson);
   const startLesson = useLessonStart(createPlan, onStart);
-  const [hasAttemptedStart, setHasAttemptedStart] = useState(false);
   const isResumable =
     lesson?.kind === kind &&
     lesson.courseId === courseId &&
@@ -47,19 +47,19 @@ export function LessonStarter({
   const openLesson = useEffectEvent(() => {
     if (isResumable) onStart();
     else if (hasPoems) startLesson();
-    setHasAttemptedStart(true);
   });
   useLayoutEffect(() => openLesson(), []);
 
   if (!hasPoems) return fallback;
-  // The layout effect replaces this render before it is drawn.
-  if (!hasAttemptedStart) return null;
+  // After a successful write, the lesson replaces this screen before it mounts.
   return (
-    <Screen
-      header={<Header title={t(`${kind}.title`)} />}
-      footer={<Button label={t(`${kind}.start`)} onPress={startLesson} />}
-    >
-      <EmptyState pose="reading" title={t(`${kind}.ready`)} />
-    </Screen>
+    <DeferredContent>
+      <Screen
+        header={<Header title={t(`${kind}.title`)} />}
+        footer={<Button label={t(`${kind}.start`)} onPress={startLesson} />}
+      >
+        <EmptyState pose="reading" title={t(`${kind}.ready`)} />
+      </Screen>
+    </DeferredContent>
   );
 }
