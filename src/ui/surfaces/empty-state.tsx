@@ -16,26 +16,29 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, pose = 'thinking', children }: EmptyStateProps) {
-  const rabbitHeight = useLayout().isShort ? 104 : 160;
+  const { isShort, isLandscapePhone } = useLayout();
+  const rabbitHeight = isShort ? 104 : 160;
   const discSize = rabbitHeight * 1.3;
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
+    <View style={[styles.container, isLandscapePhone && styles.landscapeContainer]}>
+      <View>
         <Mist width={discSize * 0.6} style={styles.leftMist} />
         <Mist width={discSize * 0.6} style={styles.rightMist} />
         <View style={[styles.disc, { width: discSize, height: discSize }]}>
           <Character name={`rabbit-${pose}`} height={rabbitHeight} />
         </View>
       </View>
-      <PhraseText role="heading" variant="title" size={22} align="center">
-        {title}
-      </PhraseText>
-      {message !== undefined && (
-        <PhraseText color="textSecondary" align="center">
-          {message}
+      <View style={styles.texts}>
+        <PhraseText role="heading" variant="title" size={22} align="center">
+          {title}
         </PhraseText>
-      )}
-      {children}
+        {message !== undefined && (
+          <PhraseText color="textSecondary" align="center">
+            {message}
+          </PhraseText>
+        )}
+        {children}
+      </View>
     </View>
   );
 }
@@ -45,10 +48,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.xxl,
     paddingVertical: spacing.xl,
   },
-  illustration: { marginBottom: spacing.lg },
+  landscapeContainer: { flexDirection: 'row', gap: 2 * spacing.xxl },
+  texts: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: spacing.sm },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Decoration } from '../../../ui/art/decoration';
 import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
+import { DeferredContent } from '../../../ui/layout/deferred-content';
 import { Header } from '../../../ui/screen/header';
 import { colors, spacing } from '../../../ui/theme';
 import { PANEL_GAP, type FieldLayout } from './board-layout';
 import { Field } from './field';
 import { GameCardCounter, GameProgressBar } from './game-progress';
 import { GameFeedbackButton, GamePauseButton } from './header-buttons';
-import { SkyOrnaments } from './sky-ornaments';
 
 interface CompactBoardProps {
   /** Replaces the card counter and the progress bar. */
@@ -48,10 +48,10 @@ export function CompactBoard({
       <View style={styles.scene}>
         <View style={[styles.sky, { height: skyHeight }]}>
           <Waves />
-          <SkyOrnaments>
+          <DeferredContent>
             <Decoration name="gold-flecks" width={180} style={styles.leftFlecks} />
             <Decoration name="gold-flecks" width={200} style={styles.rightFlecks} />
-          </SkyOrnaments>
+          </DeferredContent>
           {showsProgress && <GameProgressBar />}
           {sky}
         </View>

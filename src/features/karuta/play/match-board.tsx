@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import type { OpponentId } from '../../../domain/karuta/opponent';
 import { Decoration } from '../../../ui/art/decoration';
 import { Mist } from '../../../ui/art/mist';
+import { DeferredContent } from '../../../ui/layout/deferred-content';
 import { PANEL_GAP, type CompactLayout } from './board-layout';
 import { CompactBoard } from './compact-board';
 import { MatchTally } from './match-tally';
 import { OpponentSpeech } from './opponent-speech';
 import { ReadingStrip } from './reading-strip';
 import { layOutScene, SceneCharacter, SceneMoon } from './scene';
-import { SkyOrnaments } from './sky-ornaments';
 
 /** A fraction of the board's width. */
 const MAX_CHARACTER_HEIGHT_RATIO = 0.8;
@@ -32,12 +32,12 @@ export function MatchBoard({ layout, opponent }: { layout: CompactLayout; oppone
       sky={
         <>
           <SceneMoon scene={scene} />
-          <SkyOrnaments>
+          <DeferredContent>
             <Mist isNight style={styles.rightMist} />
             <Mist isNight style={styles.leftMist} />
             <Decoration name="blossom" width={19} style={styles.upperBlossom} />
             <Decoration name="blossom" width={14} style={styles.lowerBlossom} />
-          </SkyOrnaments>
+          </DeferredContent>
           <OpponentSpeech opponent={opponent} skyHeight={scene.skyHeight} />
         </>
       }

@@ -104,6 +104,8 @@ export const PoemList = memo(function PoemList({
         </Text>
       )}
       <FlashList
+        // The list would keep the row heights of its previous column count.
+        key={columnCount}
         ref={listRef}
         testID="poem-list"
         data={results}
