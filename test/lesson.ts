@@ -4,11 +4,9 @@ import type { Database } from '../src/db/database';
 import { readUnfinishedLesson } from '../src/db/lessons';
 import { getItemAt } from '../src/domain/arrays';
 import { countAnsweredQuestions } from '../src/domain/lesson/lesson';
+import { ANSWER_SAVE_DELAY_MS } from '../src/features/lesson/question/use-pending-choice';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../src/ui/controls/double-tap-guard';
 import { advanceTime, pressControl } from './render-app';
-
-/** An answer is saved after the frame that draws its mark. */
-export const ANSWER_SAVE_DELAY_MS = 32;
 
 /** Presses a button of a study step, after the double-tap timeout. */
 export async function pressStudyControl(name: string | RegExp): Promise<void> {

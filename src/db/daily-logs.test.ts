@@ -1,4 +1,6 @@
 import { createTestDatabase } from '../../test/test-database';
+import { createRange } from '../domain/arrays';
+import { addCalendarDays } from '../domain/calendar-date';
 import { readStreakDayCount, writeDailyLog } from './daily-logs';
 
 async function calculateStreak(today: string, metDates: string[], unmetDates: string[] = []) {
@@ -41,3 +43,13 @@ test('the streak continues across the start of daylight saving', async () => {
 test('after the clock is set back, the streak ignores later days', async () => {
   expect(await calculateStreak('2026-11-17', ['2026-11-16', '2026-11-17', '2026-11-18'])).toBe(2);
 });
+
+test.each([365, 366, 800])(
+  'a missed day %d days ago ends a streak of that length',
+  async (dayCount) => {
+    const metDates = createRange(1000)
+      .filter((daysAgo) => daysAgo !== dayCount)
+      .map((daysAgo) => addCalendarDays('2026-11-18', -daysAgo));
+    expect(await calculateStreak('2026-11-18', metDates)).toBe(dayCount);
+  },
+);

@@ -31,7 +31,7 @@ function ShakingView({ isShaking, style, children }: ViewProps & { isShaking: bo
 interface ChoiceProps {
   poem: Poem;
   content: ChoiceContent;
-  /** Null until the answer is saved, which is a frame after `isSelected` turns true. */
+  /** Null until the answer is saved, which is two frames after `isSelected` turns true. */
   answer: Answer | null;
   isSelected: boolean;
   isCorrect: boolean;

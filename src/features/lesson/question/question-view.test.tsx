@@ -4,7 +4,6 @@ import { createSampleLessonScenario } from '../../../../dev/scenarios/lesson';
 import type { Scenario } from '../../../../dev/scenarios/scenario';
 import { setAppState } from '../../../../test/app-state';
 import {
-  ANSWER_SAVE_DELAY_MS,
   answerCorrectly,
   getChoices,
   pressStudyControl,
@@ -19,6 +18,7 @@ import { writeSettings } from '../../../db/settings';
 import type { QuestionType } from '../../../domain/lesson/lesson';
 import { GENERAL_SETTINGS, type Settings } from '../../../domain/settings';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../../ui/controls/double-tap-guard';
+import { ANSWER_SAVE_DELAY_MS } from './use-pending-choice';
 
 const CORRECT_CARD = /^わがころもでは/;
 const SIMILAR_CARD = /^わがころもでに/;

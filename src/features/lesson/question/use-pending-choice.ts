@@ -1,7 +1,10 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
+/** Two frames at 60 Hz. */
+export const ANSWER_SAVE_DELAY_MS = 32;
+
 /**
- * Holds the first tapped choice for one frame before it calls `onSelect`, so that the choice's
+ * Holds the first tapped choice briefly before it calls `onSelect`, so that the choice's
  * mark is drawn without waiting for the write and the rest of the feedback.
  */
 export function usePendingChoice(onSelect: (poemNumber: number) => void) {
@@ -17,11 +20,8 @@ export function usePendingChoice(onSelect: (poemNumber: number) => void) {
   });
   useEffect(() => {
     if (pendingPoemNumber === null) return;
-    // The first callback runs before the frame that draws the mark, and the second after it.
-    let frameId = requestAnimationFrame(() => {
-      frameId = requestAnimationFrame(() => submitChoice(pendingPoemNumber));
-    });
-    return () => cancelAnimationFrame(frameId);
+    const timer = setTimeout(() => submitChoice(pendingPoemNumber), ANSWER_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [pendingPoemNumber]);
 
   return { pendingPoemNumber, selectChoice };
