@@ -22,7 +22,7 @@ testScreenStates([
     path,
     scenarios: ['unlocked'],
     prepare: (page, { settings }) =>
-      page.getByText(settings.purchase.unlocked).scrollIntoViewIfNeeded(),
+      getVisibleText(page, settings.purchase.unlocked).scrollIntoViewIfNeeded(),
   },
   {
     name: 'settings-reminder-denied',

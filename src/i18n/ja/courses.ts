@@ -9,7 +9,7 @@ export const courses: Japanese<typeof english> = {
   memorized: 'おぼえた歌 {{poemCount}}首中 {{memorizedCount}}首',
   memorizedAndLocked:
     'おぼえた歌 {{poemCount}}首中 {{memorizedCount}}首\n{{lockedCount}}首は 購入でひらきます',
-  learnNext_other: 'つぎの{{count}}首をおぼえる',
+  learnNext_other: 'つぎの{{count}}首を おぼえる',
   practice: 'コースを練習する',
   review: {
     title: '復習',
