@@ -29,6 +29,9 @@ function createPlatformProject(platform) {
 module.exports = {
   // With an empty cache, the first screen test also transforms the whole app.
   testTimeout: 300_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       displayName: 'node',
