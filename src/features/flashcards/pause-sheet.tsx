@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
+import { getConfirmationSheetProps } from '../../ui/screen/confirmation-sheet';
 import { PauseMenu } from '../../ui/screen/pause-menu';
 import { Sheet } from '../../ui/screen/sheet';
 
@@ -16,22 +16,15 @@ export function PauseSheet({ poemNumber, onResume, onQuit }: PauseSheetProps) {
   const [isConfirmingQuit, setIsConfirmingQuit] = useState(false);
 
   if (isConfirmingQuit) {
-    const cancelQuit = () => setIsConfirmingQuit(false);
-    return (
-      <Sheet
-        pose="thinking"
-        title={t('quit.title')}
-        message={t('quit.message')}
-        onClose={cancelQuit}
-      >
-        <ConfirmationActions
-          confirmLabel={t('quit.confirm')}
-          cancelLabel={t('quit.cancel')}
-          onConfirm={onQuit}
-          onCancel={cancelQuit}
-        />
-      </Sheet>
-    );
+    const sheetProps = getConfirmationSheetProps({
+      title: t('quit.title'),
+      message: t('quit.message'),
+      confirmLabel: t('quit.confirm'),
+      cancelLabel: t('quit.cancel'),
+      onConfirm: onQuit,
+      onCancel: () => setIsConfirmingQuit(false),
+    });
+    return <Sheet {...sheetProps} />;
   }
   return (
     <Sheet title={t('common:paused')} message={t('pause.message')} onClose={onResume}>

@@ -1,3 +1,5 @@
+import type { ComponentProps } from 'react';
+
 import { Button } from '../controls/button';
 import { Sheet } from './sheet';
 
@@ -28,11 +30,22 @@ interface ConfirmationSheetProps extends ConfirmationActionsProps {
   message: string;
 }
 
+/** For the confirming step of a flow that keeps one `Sheet` mounted. */
+export function getConfirmationSheetProps({
+  title,
+  message,
+  ...actionProps
+}: ConfirmationSheetProps): ComponentProps<typeof Sheet> {
+  return {
+    pose: 'thinking',
+    title,
+    message,
+    onClose: actionProps.onCancel,
+    children: <ConfirmationActions {...actionProps} />,
+  };
+}
+
 /** Asks before an action that discards the user's data. */
-export function ConfirmationSheet({ title, message, ...actionProps }: ConfirmationSheetProps) {
-  return (
-    <Sheet pose="thinking" title={title} message={message} onClose={actionProps.onCancel}>
-      <ConfirmationActions {...actionProps} />
-    </Sheet>
-  );
+export function ConfirmationSheet(props: ConfirmationSheetProps) {
+  return <Sheet {...getConfirmationSheetProps(props)} />;
 }

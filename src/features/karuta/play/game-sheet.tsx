@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DEAD_CARD_PENALTY } from '../../../domain/karuta/score';
 import { Button } from '../../../ui/controls/button';
 import { Icon } from '../../../ui/controls/icon';
-import { ConfirmationActions } from '../../../ui/screen/confirmation-sheet';
+import { getConfirmationSheetProps } from '../../../ui/screen/confirmation-sheet';
 import { PauseMenu } from '../../../ui/screen/pause-menu';
 import { Sheet } from '../../../ui/screen/sheet';
 import { ShowTextToggle, VoicingMarksToggle } from '../display-toggles';
@@ -51,21 +51,15 @@ export function GameSheet({ request }: { request: GameRequest }) {
     );
   }
   if (step === 'confirmingQuit') {
-    return (
-      <Sheet
-        pose="thinking"
-        title={t('quit.title')}
-        message={t('quit.message')}
-        onClose={cancelQuit}
-      >
-        <ConfirmationActions
-          confirmLabel={t('quit.confirm')}
-          cancelLabel={t('quit.cancel')}
-          onConfirm={quitGame}
-          onCancel={cancelQuit}
-        />
-      </Sheet>
-    );
+    const sheetProps = getConfirmationSheetProps({
+      title: t('quit.title'),
+      message: t('quit.message'),
+      confirmLabel: t('quit.confirm'),
+      cancelLabel: t('quit.cancel'),
+      onConfirm: quitGame,
+      onCancel: cancelQuit,
+    });
+    return <Sheet {...sheetProps} />;
   }
   if (step === 'unsaved') {
     return (
