@@ -8,23 +8,37 @@ import { Header } from '../../ui/screen/header';
 import { Text } from '../../ui/text/text';
 import { colors, radii, spacing, textScaleLimits } from '../../ui/theme';
 
-const DISC_SIZE = 104;
+const BANNER_SIZES = {
+  tablet: { disc: 190, headline: 36, description: 18 },
+  regular: { disc: 104, headline: 22, description: 14 },
+};
 
 export function SetupHeader() {
   const { t } = useTranslation('flashcards');
-  const { isShort } = useLayout();
+  const { isShort, isTablet } = useLayout();
+  const sizes = BANNER_SIZES[isTablet ? 'tablet' : 'regular'];
   return (
     <Header title={t('title')}>
       {!isShort && (
         <View style={styles.introduction}>
-          <View style={styles.disc}>
-            <Character name="rabbit-reading" height={DISC_SIZE - spacing.xs} />
+          <View style={[styles.disc, { width: sizes.disc, height: sizes.disc }]}>
+            <Character name="rabbit-reading" height={sizes.disc - spacing.xs} />
           </View>
           <View style={styles.texts}>
-            <Text variant="title" size={22} color="onInverse" maxScale={textScaleLimits.tight}>
+            <Text
+              variant="title"
+              size={sizes.headline}
+              color="onInverse"
+              maxScale={textScaleLimits.tight}
+            >
               {t('setup.headline')}
             </Text>
-            <Text variant="caption" size={14} color="onInverse" maxScale={textScaleLimits.regular}>
+            <Text
+              variant="caption"
+              size={sizes.description}
+              color="onInverse"
+              maxScale={textScaleLimits.regular}
+            >
               {t('setup.description')}
             </Text>
           </View>
@@ -45,8 +59,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

@@ -8,10 +8,12 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
+import { useIsLargeWindow } from '../use-is-large-window';
 import { OpponentTile } from './opponent-tile';
 
 /** In landscape, the smaller size leaves the top of the practice list in view. */
-const MAX_DISC_SIZES = { regular: 150, landscapePhone: 84 };
+const MAX_DISC_SIZES = { large: 210, regular: 150, landscapePhone: 84 };
+const MAX_TILES_WIDTHS = { large: 900, regular: 720 };
 const ROW_DISC_SIZE = 72;
 /** The part of a disc that rises above the mat. */
 const SKY_HEIGHT_RATIO = 0.85;
@@ -20,9 +22,11 @@ export function OpponentPicker() {
   const { t } = useTranslation('karuta');
   const { width, isWide, isLandscapePhone, isNarrowForText } = useLayout();
   const { margins } = useSideInsetStyles();
+  const sizeClass = useIsLargeWindow() ? 'large' : 'regular';
+  const maxWidth = MAX_TILES_WIDTHS[sizeClass];
   const gap = isWide ? spacing.xl : spacing.xs;
   const columnWidth = (width - 2 * spacing.md - 2 * gap) / OPPONENT_IDS.length;
-  const maxDiscSize = MAX_DISC_SIZES[isLandscapePhone ? 'landscapePhone' : 'regular'];
+  const maxDiscSize = MAX_DISC_SIZES[isLandscapePhone ? 'landscapePhone' : sizeClass];
   const discSize = isNarrowForText ? ROW_DISC_SIZE : Math.min(maxDiscSize, columnWidth);
 
   return (
@@ -44,7 +48,9 @@ export function OpponentPicker() {
           <TatamiEdge />
           <TatamiFloor style={styles.mat} />
         </View>
-        <View style={[styles.tiles, isNarrowForText ? styles.rows : styles.columns, { gap }]}>
+        <View
+          style={[styles.tiles, isNarrowForText ? styles.rows : styles.columns, { gap, maxWidth }]}
+        >
           {OPPONENT_IDS.map((opponent) => (
             <OpponentTile
               key={opponent}
@@ -65,7 +71,6 @@ const styles = StyleSheet.create({
   mat: { flex: 1 },
   tiles: {
     width: '100%',
-    maxWidth: 720,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.sm,

@@ -11,7 +11,10 @@ import { Text } from '../../../ui/text/text';
 import { colors, radii, shadows, spacing } from '../../../ui/theme';
 import { CharacterMedallion } from '../character-medallion';
 import { getGamePath } from '../routes';
+import { useIsLargeWindow } from '../use-is-large-window';
 import { useMatchRecordText } from '../use-records';
+
+const NAME_SIZES = { large: 22, regular: 17 };
 
 interface OpponentTileProps {
   opponent: OpponentId;
@@ -24,6 +27,7 @@ export function OpponentTile({ opponent, discSize, isRow }: OpponentTileProps) {
   const { t } = useTranslation(['karuta', 'common']);
   const isLocked = isOpponentLocked(opponent, useEntitlement().isUnlocked);
   const recordText = useMatchRecordText(opponent);
+  const nameSize = NAME_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
   const name = t(`opponents.${opponent}.name`);
   const level = t(`opponents.${opponent}.level`);
   const status = isLocked ? t('common:locked') : recordText;
@@ -40,7 +44,7 @@ export function OpponentTile({ opponent, discSize, isRow }: OpponentTileProps) {
         <Text variant="label" size={13} color="accentText">
           {level}
         </Text>
-        <Text variant="heading" size={17} align="center">
+        <Text variant="heading" size={nameSize} align="center">
           {name}
         </Text>
         <Text

@@ -16,9 +16,10 @@ import { getGamePath } from '../routes';
 import { formatScoreWithUnit } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 import { useGameOptions } from '../use-game-options';
+import { useIsLargeWindow } from '../use-is-large-window';
 import { useBestScore } from '../use-records';
 
-const ICON_SIZE = 54;
+const ICON_SIZES = { large: 68, regular: 54 };
 const ACTIVITIES = {
   solo: { image: 'tile-solo', tint: artTints.green, unit: 'points' },
   drill: { image: 'tile-drill', tint: artTints.pink, unit: 'seconds' },
@@ -34,6 +35,7 @@ interface PracticeRowProps {
 function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
   const { t } = useTranslation('karuta');
   const { isNarrowForText } = useLayout();
+  const iconSize = ICON_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
   const { image, tint, unit } = ACTIVITIES[activity];
   const title = t(`modes.${activity}`);
   const recordText =
@@ -54,7 +56,7 @@ function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
       subtitle={isNarrowForText ? recordText : t(`summaries.${activity}`)}
       leading={
         <View style={[styles.icon, { backgroundColor: tint }]}>
-          <Decoration name={image} width={ICON_SIZE} />
+          <Decoration name={image} width={iconSize} />
         </View>
       }
       trailing={!isNarrowForText && record}

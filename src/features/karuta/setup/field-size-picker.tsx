@@ -5,23 +5,33 @@ import { StyleSheet, View } from 'react-native';
 import { createRange } from '../../../domain/arrays';
 import { FIELD_SIZES, KARUTA_SETTINGS } from '../../../domain/karuta/rules';
 import { useSettingsSection } from '../../../hooks/use-settings';
+import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { Touchable } from '../../../ui/controls/touchable';
 import { SelectionMark } from '../../../ui/indicators/selection-mark';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { countFieldColumns } from '../play/board-layout';
 
-const CARD_WIDTH = 18;
-const CARD_GAP = 4;
+/** At a scale of 1. */
+const DIAGRAM_SIZES = { matHeight: 66, cardWidth: 18, gap: 4 };
+/** A column of the screen that is wider than this scales the diagrams up. */
+const BASE_COLUMN_WIDTH = 270;
 
 function FieldDiagram({ fieldSize }: { fieldSize: number }) {
-  const width = countFieldColumns(fieldSize, useLayout()) * (CARD_WIDTH + CARD_GAP);
+  const layout = useLayout();
+  const { columnWidth } = useContentSize();
+  const scale = layout.isWide && !layout.isShort ? Math.max(1, columnWidth / BASE_COLUMN_WIDTH) : 1;
+  const cardWidth = DIAGRAM_SIZES.cardWidth * scale;
+  const gap = DIAGRAM_SIZES.gap * scale;
+  const width = countFieldColumns(fieldSize, layout) * (cardWidth + gap);
+  const cardSize = { width: cardWidth, height: getCardHeight(cardWidth), padding: 3 * scale };
   return (
-    <View style={styles.mat}>
-      <View style={[styles.cards, { width }]}>
+    <View style={[styles.mat, { height: DIAGRAM_SIZES.matHeight * scale }]}>
+      <View style={[styles.cards, { width, gap }]}>
         {createRange(fieldSize).map((index) => (
-          <View key={index} style={styles.card}>
+          <View key={index} style={[styles.card, cardSize]}>
             <View style={styles.textLines} />
           </View>
         ))}
@@ -85,17 +95,13 @@ const styles = StyleSheet.create({
   selectedOption: { borderColor: colors.secondary, backgroundColor: colors.secondaryMuted },
   selectionMark: { position: 'absolute', top: -10, left: -10 },
   mat: {
-    height: 66,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 8,
     backgroundColor: colors.tatami,
   },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: CARD_GAP },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   card: {
-    width: CARD_WIDTH,
-    height: 25,
-    padding: 3,
     borderRadius: 2,
     borderWidth: 2,
     borderColor: colors.cardBorder,

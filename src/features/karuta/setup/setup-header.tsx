@@ -10,8 +10,12 @@ import { Header } from '../../../ui/screen/header';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { CharacterMedallion } from '../character-medallion';
+import { useIsLargeWindow } from '../use-is-large-window';
 
-const DISC_SIZE = 112;
+const BANNER_SIZES = {
+  large: { disc: 230, name: 40, note: 18 },
+  regular: { disc: 112, name: 23, note: 14 },
+};
 
 function describeGame({ mode, opponent }: GameType, t: TFunction<'karuta'>) {
   if (opponent === null) {
@@ -34,23 +38,24 @@ export function SetupHeader(gameType: GameType) {
   const { t } = useTranslation('karuta');
   const { isShort, isNarrowForText } = useLayout();
   const { category, name, summary } = describeGame(gameType, t);
+  const sizes = BANNER_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
   const hasBanner = !isShort && !isNarrowForText;
 
   return (
     <Header title={hasBanner ? t('setup.title') : name}>
       {hasBanner && (
         <View style={styles.banner}>
-          <View style={styles.character}>
-            <CharacterMedallion opponent={gameType.opponent} discSize={DISC_SIZE} />
+          <View style={[styles.character, { height: sizes.disc - spacing.xxs }]}>
+            <CharacterMedallion opponent={gameType.opponent} discSize={sizes.disc} />
           </View>
           <View accessible style={styles.texts}>
-            <Text variant="label" color="onInverseAccent">
+            <Text variant="label" size={sizes.note} color="onInverseAccent">
               {category}
             </Text>
-            <Text variant="title" size={23} color="onInverse">
+            <Text variant="title" size={sizes.name} color="onInverse">
               {name}
             </Text>
-            <Text variant="caption" size={14} color="onInverse">
+            <Text variant="caption" size={sizes.note} color="onInverse">
               {summary}
             </Text>
           </View>
@@ -70,6 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     overflow: 'hidden',
   },
-  character: { alignSelf: 'flex-end', height: DISC_SIZE - spacing.xxs },
+  character: { alignSelf: 'flex-end' },
   texts: { flexShrink: 1, paddingBottom: spacing.xs },
 });
