@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { ScenarioName } from '../../dev/scenarios';
 import { getButton, getVisibleText } from '../support/app';
 import { findReadCard, pressReadCard, setGameTimerSpeed } from '../support/karuta';
 import { testScreenStates } from '../support/screen-states';
@@ -8,10 +9,17 @@ const SOLO_PATH = '/karuta/play?mode=solo';
 const MATCH_PATH = '/karuta/play?mode=match&opponent=cat';
 const DRILL_PATH = '/karuta/play?mode=drill';
 const SETUP_PATH = '/karuta/setup?mode=solo';
-/** With `similarPoemsCardSet`, this seed reads the dead card first. */
-const DEAD_CARD_SEED = 1;
+/** This seed reads the dead card first. */
+const DEAD_CARD_GAME = {
+  path: SOLO_PATH,
+  seed: 1,
+  scenarios: ['unlocked', 'competitionRules', 'similarPoemsCardSet'] satisfies ScenarioName[],
+};
 /** By this much text, the master's time has passed. */
 const LATE_TEXT_PATTERN = /(\S\s*){8}/;
+
+/** The player's hesitation before each take, which gives the bars different lengths. */
+const DRILL_TOUCH_DELAYS_MS = [1200, 2400, 1400];
 
 /** Takes `takeCount` cards, and freezes the game's timers in the next reading. */
 async function reachReading(page: Page, takeCount: number): Promise<void> {
@@ -25,6 +33,17 @@ async function reachOutcome(page: Page, takeCount: number, cardOffset = 0): Prom
   await reachReading(page, takeCount);
   await pressReadCard(page, cardOffset);
   await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
+}
+
+async function reachDrillTimes(page: Page): Promise<void> {
+  await setGameTimerSpeed(page, 'fast');
+  for (const [index, delayMs] of DRILL_TOUCH_DELAYS_MS.entries()) {
+    await findReadCard(page);
+    if (index === DRILL_TOUCH_DELAYS_MS.length - 1) await setGameTimerSpeed(page, 'frozen');
+    await page.waitForTimeout(delayMs);
+    await pressReadCard(page);
+    await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
+  }
 }
 
 async function reachDeadReading(page: Page, guideAction: string): Promise<void> {
@@ -87,13 +106,11 @@ testScreenStates([
       await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
     },
   },
-  { name: 'drill', path: DRILL_PATH, prepare: (page) => reachOutcome(page, 3) },
+  { name: 'drill', path: DRILL_PATH, prepare: reachDrillTimes },
   { name: 'dead-card-guide', path: SOLO_PATH, scenarios: ['competitionRules'] },
   {
     name: 'dead-card-fault',
-    path: SOLO_PATH,
-    seed: DEAD_CARD_SEED,
-    scenarios: ['unlocked', 'competitionRules', 'similarPoemsCardSet'],
+    ...DEAD_CARD_GAME,
     async prepare(page, { karuta }) {
       await reachDeadReading(page, karuta.competition.guideAction);
       await setGameTimerSpeed(page, 'frozen');
@@ -103,9 +120,7 @@ testScreenStates([
   },
   {
     name: 'shortened-syllables',
-    path: SOLO_PATH,
-    seed: DEAD_CARD_SEED,
-    scenarios: ['unlocked', 'competitionRules', 'similarPoemsCardSet'],
+    ...DEAD_CARD_GAME,
     async prepare(page, { karuta }) {
       await reachDeadReading(page, karuta.competition.guideAction);
       await page.getByTestId('field-card').tap();

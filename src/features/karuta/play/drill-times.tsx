@@ -9,9 +9,12 @@ import { colors, spacing, textScaleLimits } from '../../../ui/theme';
 import { describeTake } from '../score-format';
 import { useTakes } from './game-actor';
 
-const HEADING_HEIGHT = 48;
-const MIN_ROW_HEIGHT = 36;
+/** The heading, the label of the average line and the padding of the panel. */
+const HEADING_HEIGHT = 56;
+const MIN_ROW_HEIGHT = 34;
 const MIN_AXIS_MS = 3000;
+const COLUMN_WIDTHS = { number: 22, syllables: 98, time: 72 };
+const AVERAGE_LABEL_WIDTH = 64;
 
 interface TimeRowProps {
   take: Take;
@@ -55,18 +58,41 @@ function TimeRow({ take, takeNumber, averageMs, axisMs, height }: TimeRowProps) 
   );
 }
 
+function AverageLine({ fraction }: { fraction: number }) {
+  const { t } = useTranslation('karuta');
+  return (
+    <View aria-hidden style={styles.plot}>
+      <View testID="average-line" style={[styles.average, { left: `${100 * fraction}%` }]}>
+        <Text variant="micro" maxScale={1} color="textSecondary">
+          {t('average')}
+        </Text>
+        <View style={styles.averageLine} />
+      </View>
+    </View>
+  );
+}
+
 /** The latest takes that fit in `height`, newest first. A gold bar is slower than the average. */
 export function DrillTimes({ height }: { height: number }) {
   const { t } = useTranslation('karuta');
   const takes = useTakes();
   const rowCount = Math.floor((height - HEADING_HEIGHT) / MIN_ROW_HEIGHT);
   const shownTakes = takes.slice(-rowCount).reverse();
-  const averageMs = calculateAverageResponseMs(takes) ?? 0;
-  const axisMs = Math.max(MIN_AXIS_MS, ...shownTakes.map((take) => take.responseTimeMs));
+  const averageMs = calculateAverageResponseMs(takes);
+  const axisMs = Math.max(
+    MIN_AXIS_MS,
+    averageMs ?? 0,
+    ...shownTakes.map((take) => take.responseTimeMs),
+  );
 
   return (
     <Panel style={[styles.panel, { height }]}>
-      <Text variant="label" maxScale={textScaleLimits.tight} color="accentText">
+      <Text
+        variant="label"
+        maxScale={textScaleLimits.tight}
+        color="accentText"
+        style={styles.heading}
+      >
         {t('results.chart')}
       </Text>
       {shownTakes.map((take, index) => (
@@ -74,11 +100,12 @@ export function DrillTimes({ height }: { height: number }) {
           key={take.poemNumber}
           take={take}
           takeNumber={takes.length - index}
-          averageMs={averageMs}
+          averageMs={averageMs ?? 0}
           axisMs={axisMs}
           height={(height - HEADING_HEIGHT) / rowCount}
         />
       ))}
+      {averageMs !== null && <AverageLine fraction={averageMs / axisMs} />}
       {takes.length === 0 && (
         <View style={styles.hint}>
           <Text variant="caption" color="textSecondary" align="center">
@@ -91,12 +118,27 @@ export function DrillTimes({ height }: { height: number }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  panel: { gap: 0, paddingTop: 10, paddingBottom: spacing.xs },
+  heading: { marginBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
-  number: { width: 22 },
-  syllables: { width: 102 },
+  number: { width: COLUMN_WIDTHS.number },
+  syllables: { width: COLUMN_WIDTHS.syllables },
   track: { flex: 1 },
   bar: { minWidth: 4, height: 12, borderRadius: 4 },
-  time: { minWidth: 68 },
+  time: { minWidth: COLUMN_WIDTHS.time },
+  plot: {
+    position: 'absolute',
+    top: 30,
+    bottom: spacing.sm,
+    left: spacing.md + COLUMN_WIDTHS.number + COLUMN_WIDTHS.syllables,
+    right: spacing.md + COLUMN_WIDTHS.time,
+  },
+  average: {
+    height: '100%',
+    width: AVERAGE_LABEL_WIDTH,
+    marginLeft: -AVERAGE_LABEL_WIDTH / 2,
+    alignItems: 'center',
+  },
+  averageLine: { flex: 1, width: 1, backgroundColor: colors.borderStrong },
   hint: { flex: 1, justifyContent: 'center' },
 });
