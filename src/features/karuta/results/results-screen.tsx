@@ -30,7 +30,7 @@ interface ResultsProps {
 
 function Results({ result, previousBestScore, poemNumbers }: ResultsProps) {
   const { t } = useTranslation('karuta');
-  const { isShort, isNarrowForText } = useLayout();
+  const { isShort, isLandscapePhone, isNarrowForText } = useLayout();
   const { mode, opponent, takes } = result;
   const practiceOutcome = isNewBest(result, previousBestScore) ? 'newBest' : 'finished';
   const outcome = opponent ? getMatchOutcome(result) : practiceOutcome;
@@ -40,14 +40,16 @@ function Results({ result, previousBestScore, poemNumbers }: ResultsProps) {
   useAnnouncement(title);
 
   const navigationButtons = <NavigationButtons request={{ mode, opponent, poemNumbers }} />;
-  const hasButtonsInFooter = !isShort && !isNarrowForText;
+  const followUpButton = <FollowUpButton takes={takes} />;
+  // A low window has room for one row in the footer, so the other row scrolls with the content.
+  const hasNavigationInFooter = isLandscapePhone || (!isShort && !isNarrowForText);
   return (
     <ResultsLayout
       isCelebration={outcome === 'win' || outcome === 'newBest'}
       footer={
         <>
-          <FollowUpButton takes={takes} />
-          {hasButtonsInFooter && navigationButtons}
+          {!isLandscapePhone && followUpButton}
+          {hasNavigationInFooter && navigationButtons}
         </>
       }
     >
@@ -65,12 +67,17 @@ function Results({ result, previousBestScore, poemNumbers }: ResultsProps) {
             {(outcome === 'finished' || !result.isRecordEligible) && (
               <RecordNote result={result} bestScore={previousBestScore} />
             )}
-            {!hasButtonsInFooter && navigationButtons}
+            {!hasNavigationInFooter && navigationButtons}
             <TakeChart takes={takes} />
           </>
         }
         end={
-          <TakeList takes={mode === 'drill' ? rankWorstTakes(takes) : selectFollowUpTakes(takes)} />
+          <>
+            {isLandscapePhone && followUpButton}
+            <TakeList
+              takes={mode === 'drill' ? rankWorstTakes(takes) : selectFollowUpTakes(takes)}
+            />
+          </>
         }
       />
     </ResultsLayout>
