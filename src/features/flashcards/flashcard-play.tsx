@@ -30,7 +30,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
   const { isSideBySide } = usePlayMetrics();
   const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
-  const { run, stopwatch, isPaused, setIsPaused, submitAnswer, correctAnswer } =
+  const { run, stopwatch, isPaused, setIsPaused, submitAnswer, toggleAnswer } =
     useFlashcardRun(initialRun);
   const isComplete = isRunComplete(run);
   const pauseRun = () => setIsPaused(true);
@@ -46,7 +46,7 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
     </Text>
   );
   const cardStack = <CardStack run={run} isFaceDown={isPaused} />;
-  const previousAnswer = <PreviousAnswer run={run} onToggle={correctAnswer} />;
+  const previousAnswer = <PreviousAnswer run={run} onToggle={toggleAnswer} />;
   const buttons = isComplete ? (
     <FinishButton onPress={() => onComplete(run)} />
   ) : (

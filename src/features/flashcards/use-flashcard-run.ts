@@ -31,7 +31,7 @@ export function useFlashcardRun(initialRun: FlashcardRun) {
     setRun(nextRun);
   }
 
-  const correctAnswer = () => setRun(toggleLastAnswer);
+  const toggleAnswer = () => setRun(toggleLastAnswer);
 
-  return { run, stopwatch, isPaused, setIsPaused, submitAnswer, correctAnswer };
+  return { run, stopwatch, isPaused, setIsPaused, submitAnswer, toggleAnswer };
 }

@@ -19,6 +19,10 @@ test('a phone in landscape keeps four cards in one row', () => {
   expect(countFieldColumns(4, LANDSCAPE_PHONE)).toBe(4);
 });
 
+test('a phone in landscape centers a field of two cards', () => {
+  expect(countFieldColumns(2, LANDSCAPE_PHONE)).toBe(2);
+});
+
 test('no field size puts a column across the fold', () => {
   const columnCounts = [1, 2, 3, 4, 5, 6, 7, 8].map((size) => countFieldColumns(size, UNFOLDED));
   expect(columnCounts).toEqual([2, 2, 2, 2, 4, 4, 4, 4]);

@@ -44,6 +44,7 @@ export interface FieldLayout {
 /** On a wide screen the count is even, so that no card lies across the fold. */
 export function countFieldColumns(fieldSize: number, { isWide, height }: WindowLayout): number {
   if (!isWide) return fieldSize > MAX_COLUMN_COUNT ? Math.ceil(fieldSize / 2) : fieldSize;
+  if (fieldSize <= 2) return 2;
   const hasTwoColumns = fieldSize <= MAX_COLUMN_COUNT && height >= LANDSCAPE_PHONE_HEIGHT_THRESHOLD;
   return hasTwoColumns ? 2 : MAX_COLUMN_COUNT;
 }

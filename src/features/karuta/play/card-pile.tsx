@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     borderWidth: 1.5,
     borderStyle: 'dashed',
-    borderColor: `${colors.cardBorder}55`,
+    borderColor: `${colors.cardBorder}77`,
+    backgroundColor: `${colors.cardBorder}14`,
   },
 });

@@ -38,7 +38,7 @@ export function MatchBoard({ layout, opponent }: { layout: CompactLayout; oppone
             <Decoration name="blossom" width={19} style={styles.upperBlossom} />
             <Decoration name="blossom" width={14} style={styles.lowerBlossom} />
           </DeferredContent>
-          <OpponentSpeech opponent={opponent} skyHeight={scene.skyHeight} />
+          <OpponentSpeech opponent={opponent} scene={scene} />
         </>
       }
       foreground={<SceneCharacter scene={scene} />}

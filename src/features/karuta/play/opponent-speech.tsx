@@ -7,22 +7,17 @@ import { Text } from '../../../ui/text/text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { getOpponentExpression } from './character-reactions';
 import { useScoredOutcome } from './game-actor';
+import type { SceneLayout } from './scene';
 
 const MIN_HEIGHT_FOR_VERTICAL_TEXT = 150;
 
 /** A screen reader skips it, because the announcement of the outcome says the same. */
-export function OpponentSpeech({
-  opponent,
-  skyHeight,
-}: {
-  opponent: OpponentId;
-  skyHeight: number;
-}) {
+export function OpponentSpeech({ opponent, scene }: { opponent: OpponentId; scene: SceneLayout }) {
   const { t } = useTranslation('karuta');
-  const isVertical = useLanguage() === 'ja' && skyHeight >= MIN_HEIGHT_FOR_VERTICAL_TEXT;
+  const isVertical = useLanguage() === 'ja' && scene.skyHeight >= MIN_HEIGHT_FOR_VERTICAL_TEXT;
   const text = t(`opponents.${opponent}.${getOpponentExpression(useScoredOutcome())}`);
   return (
-    <View aria-hidden style={styles.bubble}>
+    <View aria-hidden style={[styles.bubble, { top: scene.characterTop + spacing.xs }]}>
       <View style={styles.tail} />
       <Text
         variant="heading"
@@ -40,7 +35,6 @@ export function OpponentSpeech({
 const styles = StyleSheet.create({
   bubble: {
     position: 'absolute',
-    top: spacing.xs,
     left: spacing.md,
     maxWidth: 100,
     padding: 10,

@@ -25,8 +25,10 @@ export function layOutScene({ height, centerX, maxCharacterHeight }: SceneArea) 
   };
 }
 
+export type SceneLayout = ReturnType<typeof layOutScene>;
+
 interface SceneProps {
-  scene: ReturnType<typeof layOutScene>;
+  scene: SceneLayout;
 }
 
 export function SceneMoon({ scene: { centerX, characterHeight, characterTop } }: SceneProps) {

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../../ui/text/text';
-import { colors, spacing } from '../../../ui/theme';
+import { colors, spacing, type ColorName } from '../../../ui/theme';
 import type { ScoreUnit } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 
@@ -22,38 +22,42 @@ interface SkyScoresProps {
   skyHeight: number;
 }
 
+interface ScoreFigureProps extends LabeledScore {
+  unit: ScoreUnit;
+  size: number;
+  color: ColorName;
+  style?: ViewStyle;
+}
+
+function ScoreFigure({ label, style, ...quantityProps }: ScoreFigureProps) {
+  return (
+    <View accessible style={style}>
+      <Text variant="label" color="onInverseMuted">
+        {label}
+      </Text>
+      <ScoreQuantity {...quantityProps} maxScale={1} accessible={false} />
+    </View>
+  );
+}
+
 /** The figures on the right of the sky. A low sky has room for the primary one only. */
 export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: SkyScoresProps) {
-  const width = boardWidth * SIZE_RATIOS.column;
   return (
-    <View style={[styles.column, { width }]}>
-      <View accessible>
-        <Text variant="label" color="onInverseMuted">
-          {primary.label}
-        </Text>
-        <ScoreQuantity
-          value={primary.value}
-          unit={unit}
-          size={boardWidth * SIZE_RATIOS.primaryFont}
-          maxScale={1}
-          color="onInverseAccent"
-          accessible={false}
-        />
-      </View>
+    <View style={[styles.column, { width: boardWidth * SIZE_RATIOS.column }]}>
+      <ScoreFigure
+        {...primary}
+        unit={unit}
+        size={boardWidth * SIZE_RATIOS.primaryFont}
+        color="onInverseAccent"
+      />
       {skyHeight >= MIN_HEIGHT_FOR_TWO_SCORES && (
-        <View accessible style={styles.secondary}>
-          <Text variant="label" color="onInverseMuted">
-            {secondary.label}
-          </Text>
-          <ScoreQuantity
-            value={secondary.value}
-            unit={unit}
-            size={boardWidth * SIZE_RATIOS.secondaryFont}
-            maxScale={1}
-            color="onInverse"
-            accessible={false}
-          />
-        </View>
+        <ScoreFigure
+          {...secondary}
+          unit={unit}
+          size={boardWidth * SIZE_RATIOS.secondaryFont}
+          color="onInverse"
+          style={styles.secondary}
+        />
       )}
     </View>
   );

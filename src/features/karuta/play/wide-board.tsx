@@ -9,6 +9,7 @@ import {
   countOpponentCards,
   countPlayerTakes,
 } from '../../../domain/karuta/takes';
+import { CHARACTER_ASPECT_RATIO } from '../../../ui/art/character';
 import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { Waves } from '../../../ui/art/waves';
 import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
@@ -117,6 +118,7 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
   );
   const hasSideArt = sideWidth >= MIN_SIDE_ART_WIDTH;
   const sideArtWidth = Math.min(MAX_SIDE_ART_WIDTH, sideWidth);
+  const characterHeight = Math.min(sideArtWidth, (sideWidth - spacing.md) / CHARACTER_ASPECT_RATIO);
 
   return (
     <>
@@ -144,7 +146,9 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
       <TatamiFloor style={[styles.mat, { paddingBottom: insets.bottom }]}>
         <View style={styles.matSide}>{hasSideArt && <PlayerPile width={sideArtWidth} />}</View>
         <Field layout={field} />
-        <View style={styles.matSide}>{hasSideArt && <GameCharacter height={sideArtWidth} />}</View>
+        <View style={styles.matSide}>
+          {hasSideArt && <GameCharacter height={characterHeight} />}
+        </View>
       </TatamiFloor>
     </>
   );
