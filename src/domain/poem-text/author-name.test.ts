@@ -1,4 +1,5 @@
-import { findNameBreakIndex } from './author-name';
+import { getPoem, POEMS } from '../../content/poems';
+import { findNameBreakIndex, getSpacedAuthorName } from './author-name';
 
 test.each([
   ['法性寺入道前関白太政大臣', '法性寺入道'],
@@ -9,4 +10,19 @@ test.each([
   ['柿本人麻呂', '柿本'],
 ])('breaks %s after %s', (author, expected) => {
   expect(author.slice(0, findNameBreakIndex(author))).toBe(expected);
+});
+
+test.each([
+  [76, 'kanji', '法性寺入道 前関白 太政大臣'],
+  [76, 'kana', 'ほっしょうじにゅうどう さきのかんぱく だいじょうだいじん'],
+  [83, 'kana', 'こうたいごうぐうのだいぶ としなり'],
+  [91, 'kanji', '後京極摂政 前太政大臣'],
+  [1, 'kanji', '天智天皇'],
+] as const)('spaces the author of poem %i in %s as %s', (poemNumber, script, expected) => {
+  expect(getSpacedAuthorName(getPoem(poemNumber), script)).toBe(expected);
+});
+
+test('no spaced kana name has a word of more than 12 kana', () => {
+  const words = POEMS.flatMap((poem) => getSpacedAuthorName(poem, 'kana').split(' '));
+  expect(words.filter((word) => word.length > 12)).toEqual([]);
 });

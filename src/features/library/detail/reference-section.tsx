@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPoemReference } from '../../../content/references';
 import type { Poem } from '../../../domain/poem';
-import { getSpokenAuthorName } from '../../../domain/poem-text/author-name';
+import { getSpacedAuthorName } from '../../../domain/poem-text/author-name';
 import { useLanguage } from '../../../i18n/use-language';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { Divider } from '../../../ui/surfaces/panel';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { DetailHeading } from './detail-heading';
@@ -43,12 +44,12 @@ export function ReferenceText({ name, poem }: ReferenceProps) {
           <View style={styles.author}>
             <PoetAvatar poem={poem} size={48} />
             <View style={styles.authorNames}>
-              <Text variant="heading" size={17} accessibilityLanguage="ja-JP">
-                {poem.author}
-              </Text>
-              <Text variant="caption" color="textSecondary">
-                {getSpokenAuthorName(poem, language)}
-              </Text>
+              <PhraseText variant="heading" size={17} accessibilityLanguage="ja-JP">
+                {getSpacedAuthorName(poem, 'kanji')}
+              </PhraseText>
+              <PhraseText variant="caption" color="textSecondary">
+                {language === 'ja' ? getSpacedAuthorName(poem, 'kana') : poem.authorEnglish}
+              </PhraseText>
             </View>
           </View>
           <Text>{reference.authorProfile}</Text>

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { getPoemReference } from '../../../content/references';
 import type { Poem, Season, Theme } from '../../../domain/poem';
-import { getAuthorName, getSpokenAuthorName } from '../../../domain/poem-text/author-name';
+import { getSpacedAuthorName, getSpokenAuthorName } from '../../../domain/poem-text/author-name';
 import { getLevel, MAX_LEVEL, type PoemProgress } from '../../../domain/study/progress';
 import { useLanguage } from '../../../i18n/use-language';
 import { Decoration } from '../../../ui/art/decoration';
@@ -14,6 +14,7 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { LevelDots } from '../../../ui/indicators/level-dots';
 import { PoemLines } from '../../../ui/poem/poem-lines';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { colors, spacing } from '../../../ui/theme';
 
@@ -92,9 +93,9 @@ export const PoemRow = memo(function PoemRow({
             {poem.number}
             {!isEnglish && numberAffix}
           </Text>
-          <Text variant="label" color="textSecondary" style={styles.author}>
-            {getAuthorName(poem, language)}
-          </Text>
+          <PhraseText variant="label" color="textSecondary">
+            {isEnglish ? poem.authorEnglish : getSpacedAuthorName(poem, 'kanji')}
+          </PhraseText>
           <View aria-hidden style={[styles.indicators, isEnglish && styles.fullLine]}>
             {motif && <MotifLabel motif={motif} />}
             <View style={[styles.iconLabel, styles.level]}>
@@ -134,7 +135,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
-  author: { maxWidth: '100%' },
   indicators: {
     flexGrow: 1,
     maxWidth: '100%',
