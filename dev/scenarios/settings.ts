@@ -1,8 +1,10 @@
 import { writeDailyLog } from '../../src/db/daily-logs';
 import { writeReminderTime } from '../../src/db/reminder';
+import { writeSettings } from '../../src/db/settings';
 import { createRange } from '../../src/domain/arrays';
 import { addCalendarDays } from '../../src/domain/calendar-date';
 import { ALL_POEM_NUMBERS } from '../../src/domain/poem';
+import { GENERAL_SETTINGS } from '../../src/domain/settings';
 import { MAX_LEVEL } from '../../src/domain/study/progress';
 import { createStudyHistoryScenario } from './records';
 import type { Scenario } from './scenario';
@@ -15,6 +17,8 @@ export const settingsScenarios = {
   notificationsDenied({ services }) {
     services.reminder.permission = 'denied';
   },
+  voiceDisabled: ({ database }) =>
+    writeSettings(database, GENERAL_SETTINGS, { isVoiceEnabled: false }),
   /** In the last 40 days, every eighth day has no study and every ninth has an unmet goal. */
   irregularStudyDays({ database, today }) {
     const daysAgoValues = createRange(40).filter((daysAgo) => daysAgo % 8 !== 0);

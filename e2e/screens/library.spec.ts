@@ -1,5 +1,28 @@
-import { getButton, getVisibleText } from '../support/app';
+import type { Page } from '@playwright/test';
+
+import type { jaMessages } from '../../src/i18n/ja';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import { testScreenStates } from '../support/screen-states';
+import { expect, test } from '../support/test';
+
+type Messages = typeof jaMessages;
+type NoticeKey = 'volumeZero' | 'voiceDisabled' | 'playbackFailed';
+
+async function playUntilNotice(page: Page, { poemDetail }: Messages, noticeKey: NoticeKey) {
+  await getButton(page, new RegExp(`^(${poemDetail.play}|${poemDetail.shortPlay})$`)).tap();
+  await getVisibleText(page, poemDetail[noticeKey]).waitFor();
+}
+
+/** Keeps a recitation from ending before the last screenshot on a slow machine. */
+function loopClips(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function playInLoop() {
+      this.loop = true;
+      return play.call(this);
+    };
+  });
+}
 
 testScreenStates([
   { name: 'library', path: '/library', scenarios: ['reviewsDue'] },
@@ -42,9 +65,32 @@ testScreenStates([
     name: 'poem-detail-reciting-muted',
     path: '/poems/76',
     scenarios: ['muted'],
+    async prepare(page, messages) {
+      await loopClips(page);
+      await playUntilNotice(page, messages, 'volumeZero');
+    },
+  },
+  {
+    name: 'poem-detail-voice-disabled',
+    path: '/poems/57',
+    scenarios: ['voiceDisabled'],
+    prepare: (page, messages) => playUntilNotice(page, messages, 'voiceDisabled'),
+  },
+  {
+    name: 'poem-detail-playback-failed',
+    path: '/poems/33',
+    async prepare(page, messages) {
+      await page.route('**/*.m4a', (route) => route.fulfill({ body: 'not audio' }));
+      await playUntilNotice(page, messages, 'playbackFailed');
+    },
+  },
+  {
+    name: 'poem-detail-author',
+    path: '/poems/76',
     async prepare(page, { poemDetail }) {
-      await getButton(page, new RegExp(`^(${poemDetail.play}|${poemDetail.shortPlay})$`)).tap();
-      await getVisibleText(page, poemDetail.volumeZero).waitFor();
+      const title = getVisibleText(page, poemDetail.sections.author);
+      await title.tap();
+      await title.evaluate((element) => element.scrollIntoView());
     },
   },
   {
@@ -66,3 +112,9 @@ testScreenStates([
     },
   },
 ]);
+
+test('the columns of the unfolded Library meet at the fold', async ({ page }) => {
+  await openApp(page, { path: '/library', device: 'unfolded' });
+  const secondRow = page.getByTestId('poem-list').getByLabel('No. 2,');
+  await expect.poll(async () => (await secondRow.boundingBox())?.x).toBeCloseTo(420, -1);
+});

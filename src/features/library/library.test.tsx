@@ -7,8 +7,6 @@ import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { PHONE_WINDOW, setWindow } from '../../../test/window';
 import { getClipDurationMs } from '../../content/clip-timing';
 import { writePoemProgress } from '../../db/poem-progress';
-import { writeSettings } from '../../db/settings';
-import { GENERAL_SETTINGS } from '../../domain/settings';
 import { TAB_ROLE } from '../../ui/controls/tab-roles';
 
 const TABLET_WINDOW = { width: 1000, height: 800 };
@@ -28,9 +26,6 @@ function createDueDateScenario(dueDate: string): Scenario {
   return ({ database }) =>
     writePoemProgress(database, createProgress({ poemNumber: 17, level: 3, dueDate }));
 }
-
-const disableVoice: Scenario = ({ database }) =>
-  writeSettings(database, GENERAL_SETTINGS, { isVoiceEnabled: false });
 
 describe('Library', () => {
   test('combines the search with the season and the level', async () => {
@@ -98,6 +93,13 @@ describe('Library', () => {
     await pressControl(/^No\. 4, Yamabe no Akahito/);
     expect(screen.getByRole('heading', { name: 'No. 4' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^No\. 4, Yamabe/ })).toBeSelected();
+  });
+
+  test('keeps the level sheet open when a fold moves its chip to another row', async () => {
+    await renderApp({ url: '/library', window: { width: 390, height: 844 } });
+    await pressControl('Level');
+    await setWindow({ width: 840, height: 700 });
+    expect(screen.getByRole('radio', { name: 'All levels' })).toBeChecked();
   });
 
   test('keeps the search when the window changes size', async () => {
@@ -182,7 +184,7 @@ describe('Poem Detail', () => {
   });
 
   test('asks for the voice setting instead of reciting while it is off', async () => {
-    const { services } = await renderApp({ url: '/poems/17', scenarios: [disableVoice] });
+    const { services } = await renderApp({ url: '/poems/17', scenarios: ['voiceDisabled'] });
     expect(screen.queryByRole('alert')).toBeNull();
     await pressControl('Play recitation');
     expect(screen.getByRole('alert')).toHaveTextContent(/Turn on the recitation voice/);

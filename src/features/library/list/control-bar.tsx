@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../../i18n/use-language';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 
@@ -20,6 +21,7 @@ interface ControlBarProps {
 /** Arranges the controls in as few rows as fit, and keeps `searchField` mounted at any `width`. */
 export function ControlBar({ width, searchField, seasonFilter, statusFilter }: ControlBarProps) {
   const language = useLanguage();
+  const { columnWidth } = useContentSize();
   const unscaledWidth = width / useTextScale();
   const isSingleRow = unscaledWidth >= MIN_SINGLE_ROW_WIDTH;
   const isStatusBesideSearch =
@@ -27,8 +29,8 @@ export function ControlBar({ width, searchField, seasonFilter, statusFilter }: C
     unscaledWidth < MIN_ALL_CHIPS_WIDTHS[language];
 
   return (
-    <View style={isSingleRow ? styles.row : styles.column}>
-      <View style={[styles.row, isSingleRow && styles.searchCell]}>
+    <View style={isSingleRow ? [styles.row, styles.singleRow] : styles.column}>
+      <View style={[styles.row, isSingleRow && [styles.searchCell, { maxWidth: columnWidth }]]}>
         <View style={styles.searchField}>{searchField}</View>
         {isStatusBesideSearch && statusFilter}
       </View>
@@ -43,6 +45,7 @@ export function ControlBar({ width, searchField, seasonFilter, statusFilter }: C
 const styles = StyleSheet.create({
   column: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  singleRow: { justifyContent: 'space-between' },
   searchCell: { flexGrow: 1, flexBasis: 200 },
   searchField: { flex: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xxs },

@@ -1,16 +1,14 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { SEASONS, type Season } from '../../../domain/poem';
 import type { StudyStatus } from '../../../domain/study/progress';
 import { Chip } from '../../../ui/controls/chip';
-import { StatusFilterSheet } from './status-filter-sheet';
 
-interface FilterProps<Value> {
-  selectedValue: Value | null;
-  onSelect: (value: Value | null) => void;
+interface SeasonFilterProps {
+  selectedSeason: Season | null;
+  onSelect: (season: Season | null) => void;
 }
 
 interface SeasonChipProps {
@@ -26,48 +24,36 @@ const SeasonChip = memo(function SeasonChip({ season, isSelected, onSelect }: Se
 });
 
 export const SeasonFilter = memo(function SeasonFilter({
-  selectedValue,
+  selectedSeason,
   onSelect,
-}: FilterProps<Season>) {
+}: SeasonFilterProps) {
   return [null, ...SEASONS].map((season) => (
     <SeasonChip
       key={season}
       season={season}
-      isSelected={season === selectedValue}
+      isSelected={season === selectedSeason}
       onSelect={onSelect}
     />
   ));
 });
 
-export const StatusFilter = memo(function StatusFilter({
-  selectedValue,
-  onSelect,
-}: FilterProps<StudyStatus>) {
-  const { t } = useTranslation(['library', 'poem']);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+interface StatusFilterProps {
+  selectedStatus: StudyStatus | null;
+  onPress: () => void;
+}
 
+export const StatusFilter = memo(function StatusFilter({
+  selectedStatus,
+  onPress,
+}: StatusFilterProps) {
+  const { t } = useTranslation(['library', 'poem']);
   return (
-    <>
-      <Chip
-        role="button"
-        label={selectedValue ? t(`poem:statuses.${selectedValue}`) : t('level')}
-        trailingIcon={CaretDownIcon}
-        isSelected={selectedValue !== null}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsSheetOpen(true);
-        }}
-      />
-      {isSheetOpen && (
-        <StatusFilterSheet
-          selectedStatus={selectedValue}
-          onSelect={(status) => {
-            onSelect(status);
-            setIsSheetOpen(false);
-          }}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <Chip
+      role="button"
+      label={selectedStatus ? t(`poem:statuses.${selectedStatus}`) : t('level')}
+      trailingIcon={CaretDownIcon}
+      isSelected={selectedStatus !== null}
+      onPress={onPress}
+    />
   );
 });

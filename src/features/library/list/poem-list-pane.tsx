@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Season } from '../../../domain/poem';
@@ -15,6 +15,7 @@ import { ControlBar } from './control-bar';
 import { StatusFilter, SeasonFilter } from './filter-chips';
 import { PoemList } from './poem-list';
 import { SearchField, type SearchFieldHandle } from './search-field';
+import { StatusFilterSheet } from './status-filter-sheet';
 import { useSearchResults } from './use-search-results';
 
 /** At a text scale of 1. */
@@ -39,11 +40,17 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
   const [queryResults, updateQuery] = useSearchResults();
   const [season, setSeason] = useState<Season | null>(null);
   const [status, setStatus] = useState<StudyStatus | null>(null);
+  // The chip cannot hold this state, because a fold or a rotation moves it to another row.
+  const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
   const filters = useMemo(() => ({ season, status }), [season, status]);
   const showsFilters = !isCompact || season !== null || status !== null;
   // A chip responds in the next frame, and the list follows in an interruptible render.
   const deferredFilters = useDeferredValue(filters);
 
+  const openStatusSheet = useCallback(() => {
+    Keyboard.dismiss();
+    setIsStatusSheetOpen(true);
+  }, []);
   const clearFilters = useCallback(() => {
     setSeason(null);
     setStatus(null);
@@ -61,22 +68,32 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
           width={width}
           searchField={<SearchField ref={searchFieldRef} onChangeText={updateQuery} />}
           seasonFilter={
-            showsFilters && <SeasonFilter selectedValue={season} onSelect={setSeason} />
+            showsFilters && <SeasonFilter selectedSeason={season} onSelect={setSeason} />
           }
           statusFilter={
-            showsFilters && <StatusFilter selectedValue={status} onSelect={setStatus} />
+            showsFilters && <StatusFilter selectedStatus={status} onPress={openStatusSheet} />
           }
         />
         <PoemList
           queryResults={queryResults}
           filters={deferredFilters}
-          columnCount={hasTwoColumns ? 2 : 1}
+          hasTwoColumns={hasTwoColumns}
           selectedPoemNumber={selectedPoemNumber}
           onOpenPoem={onOpenPoem}
           onClearFilters={clearFilters}
           onShowAllPoems={showAllPoems}
         />
       </ContentColumn>
+      {isStatusSheetOpen && (
+        <StatusFilterSheet
+          selectedStatus={status}
+          onSelect={(selectedStatus) => {
+            setStatus(selectedStatus);
+            setIsStatusSheetOpen(false);
+          }}
+          onClose={() => setIsStatusSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }

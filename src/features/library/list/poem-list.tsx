@@ -20,6 +20,7 @@ import { matchesFilters, type PoemFilters } from '../../../domain/search/filters
 import type { SearchResult } from '../../../domain/search/rank-entries';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { CoveredEdgeContext } from '../../../ui/layout/covered-edge';
+import { COLUMN_GAP, useContentSize } from '../../../ui/layout/use-content-size';
 import { panelSurface } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
@@ -30,12 +31,14 @@ import { PoemRow } from './poem-row';
 /** About one row on each side, since every drawn row renders again when the results change. */
 const DRAW_DISTANCE = 150;
 const NO_SCROLL_ANCHORING = { disabled: true };
+/** FlashList has only equal columns, so two unequal ones each span a part of a finer grid. */
+const GRID_COLUMN_COUNT = 100;
 
 interface PoemListProps extends NoResultsActions {
   /** The results of the search, before `filters`. */
   queryResults: readonly SearchResult[];
   filters: PoemFilters;
-  columnCount: number;
+  hasTwoColumns: boolean;
   selectedPoemNumber: number | null;
   onOpenPoem: (poemNumber: number) => void;
 }
@@ -44,10 +47,22 @@ function getResultKey({ poemNumber }: SearchResult): string {
   return String(poemNumber);
 }
 
+/** Returns the props of a list whose two columns meet where `Columns` do, which is at the fold. */
+function useTwoColumnProps() {
+  const { width, columnWidth } = useContentSize();
+  const startSpan = Math.round((GRID_COLUMN_COUNT * (columnWidth + COLUMN_GAP / 2)) / width);
+  return {
+    numColumns: GRID_COLUMN_COUNT,
+    overrideItemLayout(layout: { span?: number }, _result: SearchResult, index: number) {
+      layout.span = index % 2 === 0 ? startSpan : GRID_COLUMN_COUNT - startSpan;
+    },
+  };
+}
+
 export const PoemList = memo(function PoemList({
   queryResults,
   filters,
-  columnCount,
+  hasTwoColumns,
   selectedPoemNumber,
   onOpenPoem,
   ...noResultsActions
@@ -56,6 +71,7 @@ export const PoemList = memo(function PoemList({
   const insets = useSafeAreaInsets();
   const paddingBottom = use(CoveredEdgeContext) === 'bottom' ? 0 : insets.bottom;
   const progressByPoem = useDatabaseQuery(readProgressByPoem);
+  const twoColumnProps = useTwoColumnProps();
   const listRef = useRef<FlashListRef<SearchResult>>(null);
 
   const results = useMemo(
@@ -105,13 +121,13 @@ export const PoemList = memo(function PoemList({
       )}
       <FlashList
         // The list would keep the row heights of its previous column count.
-        key={columnCount}
+        key={hasTwoColumns ? 2 : 1}
         ref={listRef}
         testID="poem-list"
         data={results}
         renderItem={renderRow}
         keyExtractor={getResultKey}
-        numColumns={columnCount}
+        {...(hasTwoColumns && twoColumnProps)}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
