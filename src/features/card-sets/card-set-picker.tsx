@@ -11,6 +11,7 @@ import { useTransaction } from '../../hooks/use-transaction';
 import { getCardSetName } from '../../i18n/card-set-name';
 import { Button } from '../../ui/controls/button';
 import { SegmentedControl } from '../../ui/controls/segmented-control';
+import { useLayout } from '../../ui/layout/use-layout';
 import { CloseButton, Header } from '../../ui/screen/header';
 import { Notice } from '../../ui/surfaces/notice';
 import { TextSpan } from '../../ui/text/text';
@@ -38,6 +39,7 @@ export function CardSetPicker({
   const { t: tPoem } = useTranslation('poem');
   const runTransaction = useTransaction();
   const { isUnlocked } = useEntitlement();
+  const { isNarrowForText } = useLayout();
   const cardSets = useCardSets();
   const [selectedId, setSelectedId] = useState(storedCardSet.id);
   const [showsCustomSets, setShowsCustomSets] = useState(storedCardSet.kind === 'custom');
@@ -70,6 +72,12 @@ export function CardSetPicker({
     runTransaction((database) => writeSettings(database, CARD_SET_SELECTION, changes), onSaved);
   }
 
+  const notice = (
+    <SelectionNotice cardSet={selectedCardSet} availableCount={selectedCount} isUsable={isUsable} />
+  );
+  // In large text a notice covers half of the list, which only a disabled button justifies.
+  const showsNoticeInBar = !isNarrowForText || !isUsable;
+
   return (
     <CardSetScreenLayout
       header={<Header title={tPoem('cardSets.label')} leading={<CloseButton />} />}
@@ -79,13 +87,7 @@ export function CardSetPicker({
         </TextSpan>
       }
       poemCount={selectedCount}
-      notice={
-        <SelectionNotice
-          cardSet={selectedCardSet}
-          availableCount={selectedCount}
-          isUsable={isUsable}
-        />
-      }
+      notice={showsNoticeInBar && notice}
       button={<Button label={t('picker.confirm')} isDisabled={!isUsable} onPress={saveSelection} />}
     >
       {isSelectionDeleted && <Notice message={tPoem('cardSets.deleted')} />}
@@ -103,6 +105,7 @@ export function CardSetPicker({
       ) : (
         <PresetOptions cardSets={cardSets} getOption={getOption} />
       )}
+      {!showsNoticeInBar && notice}
     </CardSetScreenLayout>
   );
 }

@@ -34,6 +34,12 @@ describe('picker', () => {
     expect(await screen.findByText('Unlock all 100 poems')).toBeOnTheScreen();
   });
 
+  test('a wide screen previews the first six cards of the selected custom set', async () => {
+    await renderApp({ url, scenarios: ['customCardSet'], window: { width: 840, height: 700 } });
+    expect(screen.getByLabelText(/^てんじてんのう/)).toBeOnTheScreen();
+    expect(screen.getByText('and 9 more')).toBeOnTheScreen();
+  });
+
   test('a partly locked set has a notice that opens Unlock', async () => {
     await renderApp({ url, scenarios: ['partlyLockedCardSet'] });
     expect(screen.getByRole('radio', { name: 'Test range, 5 of 15' })).toBeChecked();

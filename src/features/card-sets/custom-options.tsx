@@ -8,10 +8,12 @@ import { Button } from '../../ui/controls/button';
 import { LockBadge } from '../../ui/indicators/lock-badge';
 import { SelectionMark } from '../../ui/indicators/selection-mark';
 import { Columns } from '../../ui/layout/columns';
+import { useLayout } from '../../ui/layout/use-layout';
 import { EmptyState } from '../../ui/surfaces/empty-state';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { RabbitHint } from '../../ui/surfaces/rabbit-hint';
-import { Text } from '../../ui/text/text';
+import { PhraseText } from '../../ui/text/phrase-text';
+import { CardSetPreview } from './card-set-preview';
 import type { PickerListProps } from './picker-option';
 
 interface CustomOptionsProps extends PickerListProps {
@@ -20,6 +22,7 @@ interface CustomOptionsProps extends PickerListProps {
 
 export function CustomOptions({ activity, cardSets, getOption }: CustomOptionsProps) {
   const { t } = useTranslation('cardSets');
+  const { isWide, isNarrowForText } = useLayout();
   const customSets = filterCardSetsByKind(cardSets, 'custom');
   const createButton = (
     <Button
@@ -53,17 +56,24 @@ export function CustomOptions({ activity, cardSets, getOption }: CustomOptionsPr
       />
     );
   });
+  const poemNumbers =
+    customSets.find((cardSet) => getOption(cardSet).isSelected)?.poemNumbers ?? [];
+  const showsPreview = isWide && poemNumbers.length > 0;
+  const hint = (
+    <RabbitHint pose="reading" rabbitHeight={isNarrowForText ? 64 : 112}>
+      <PhraseText variant="label">{t('picker.customUses')}</PhraseText>
+    </RabbitHint>
+  );
   return (
     <Columns
-      start={<ListPanel>{rows}</ListPanel>}
-      end={
+      start={
         <>
+          <ListPanel>{rows}</ListPanel>
           {createButton}
-          <RabbitHint pose="reading" rabbitHeight={112}>
-            <Text variant="label">{t('picker.customUses')}</Text>
-          </RabbitHint>
+          {showsPreview && hint}
         </>
       }
+      end={showsPreview ? <CardSetPreview poemNumbers={poemNumbers} /> : hint}
     />
   );
 }

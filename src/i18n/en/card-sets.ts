@@ -13,6 +13,8 @@ export const cardSets = {
     confirm: 'Use this set',
     noCustomSets: 'No sets of your own yet',
     customHint: 'Gather a test range or your favorites to learn, play and hear.',
+    preview: 'In this set',
+    remainingCount: 'and {{remainingCount}} more',
     customUses: 'You can also learn your sets in Courses.',
     partlyLocked: 'The free version uses poems 1–{{freeCount}}.',
     tooFewFree: 'Karuta needs {{minCount}} poems, and only Nos. 1–{{freeCount}} are free.',

@@ -14,14 +14,16 @@ export const cardSets: Japanese<typeof english> = {
     availableCount: '{{availableCount}}/{{poemCount}}首',
     confirm: 'この札にする',
     noCustomSets: 'セットは まだありません',
-    customHint: 'テストの範囲や すきな歌をあつめて、\n学習・かるた・読み上げにつかえます。',
+    customHint: 'テストの範囲や すきな歌を あつめて、\n学習・かるた・読み上げに つかえます。',
+    preview: 'このセットの歌',
+    remainingCount: 'ほか {{remainingCount}}首',
     customUses: 'つくったセットは、\nコースでも 学べます。',
     partlyLocked: 'いまは 1〜{{freeCount}}番の札で あそべます。\nのこりは、購入でひらきます。',
     tooFewFree:
       'かるたには {{minCount}}首以上が必要です。\nいまつかえるのは 1〜{{freeCount}}番です。',
     tooFew: 'かるたには {{minCount}}首以上が必要です。',
-    empty: 'このセットには 歌がありません。編集するか、ほかのセットをえらんでください。',
-    noneMissed: 'にがてな歌は まだありません。\nほかのセットをえらんでください。',
+    empty: 'このセットには 歌がありません。編集するか、ほかのセットを えらんでください。',
+    noneMissed: 'にがてな歌は まだありません。\nほかのセットを えらんでください。',
   },
   editor: {
     newTitle: 'あたらしいセット',
@@ -39,10 +41,10 @@ export const cardSets: Japanese<typeof english> = {
     partlyLocked: '学習とかるたは {{freeCount}}番までです。\n読み上げは すべてつかえます。',
     errors: {
       nameTooLong: '{{maxLength}}文字以内で 入力してください。',
-      empty: '歌を 1首以上えらんでください。',
-      notNumber: '「{{part}}」が読みとれません。1〜15 のように入力してください。',
+      empty: '歌を 1首以上 えらんでください。',
+      notNumber: '「{{part}}」が読みとれません。1〜15 のように 入力してください。',
       outOfRange: '「{{part}}」は つかえません。番号は 1〜100 です。',
-      descending: '「{{part}}」は 小さい番号を先にしてください。',
+      descending: '「{{part}}」は 小さい番号を 先にしてください。',
     },
   },
   discard: {
