@@ -10,8 +10,10 @@ import { SectionHeader } from '../../ui/text/section-header';
 import { useTextScale } from '../../ui/text/text-scale';
 import { spacing } from '../../ui/theme';
 
-/** Fits the longest label and its check mark at a text scale of 1. */
-const MIN_CHIP_WIDTHS = { ja: 114, en: 166 };
+/** At a text scale of 1. */
+const LONGEST_LABEL_WIDTHS = { ja: 72, en: 108 };
+/** The padding, the border and the check mark of a chip, which do not scale. */
+const CHIP_INSET = 40;
 
 interface TopicPickerProps {
   topics: FeedbackTopic[];
@@ -20,7 +22,7 @@ interface TopicPickerProps {
 
 export const TopicPicker = memo(function TopicPicker({ topics, onChange }: TopicPickerProps) {
   const { t } = useTranslation('feedback');
-  const flexBasis = MIN_CHIP_WIDTHS[useLanguage()] * useTextScale();
+  const flexBasis = LONGEST_LABEL_WIDTHS[useLanguage()] * useTextScale() + CHIP_INSET;
 
   function toggleTopic(topic: FeedbackTopic) {
     const otherTopics = topics.filter((selectedTopic) => selectedTopic !== topic);

@@ -6,11 +6,12 @@ import { PhraseText } from '../../ui/text/phrase-text';
 
 export function WritingHint({ kind }: { kind: 'bug' | 'request' }) {
   const { t } = useTranslation('feedback');
-  const { isShort, isNarrowForText } = useLayout();
+  const { isWide, isShort, isNarrowForText } = useLayout();
+  const fullHeight = isWide ? 200 : 120;
   return (
     <RabbitHint
       pose={kind === 'bug' ? 'thinking' : 'greeting'}
-      rabbitHeight={isShort || isNarrowForText ? 64 : 120}
+      rabbitHeight={isShort || isNarrowForText ? 64 : fullHeight}
     >
       <PhraseText size={15}>{t(`hints.${kind}`)}</PhraseText>
     </RabbitHint>

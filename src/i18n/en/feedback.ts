@@ -8,8 +8,8 @@ export const feedback = {
     poemText: 'Poem text',
     reading: 'Reading',
     recitation: 'Recitation',
-    decidingSyllables: 'Deciding syllables',
-    commentary: 'Translation, notes',
+    decidingSyllables: 'Syllables',
+    commentary: 'Meaning, notes',
     author: 'Author, picture',
   },
   hints: {

@@ -28,7 +28,7 @@ export const feedback: Japanese<typeof english> = {
   },
   errors: {
     blank: '内容を ひとこと書いてください。',
-    tooLong: '長すぎて送れません。{{maxCount}}文字までにしてください。',
+    tooLong: '長すぎて 送れません。{{maxCount}}文字までに してください。',
   },
   attachments: {
     card: '歌の番号と アプリの バージョンを そえます。\n学習のきろくは 送りません。',
