@@ -11,7 +11,7 @@ export const library = {
   resultCount_other: '{{count}} poems found',
   noResult: {
     title: 'No poems found',
-    queryHint: 'Try fewer words, an author or a number from 1 to 100.',
+    queryHint: 'Try fewer words, an author\nor a number from 1 to 100.',
     filterHint_one: 'The filters hide {{count}} poem.',
     filterHint_other: 'The filters hide {{count}} poems.',
     showAll: 'Show all poems',

@@ -6,8 +6,8 @@ export const reminder: Japanese<typeof english> = {
   subtitle: '目標を達成した日は とどきません',
   time: 'お知らせの時刻',
   failures: {
-    permissionDenied: '通知が許可されていないため、\nお知らせはオフです。',
-    schedulingFailed: 'お知らせを設定できませんでした。オンにしなおしてください。',
+    permissionDenied: '通知が 許可されていないため、\nお知らせはオフです。',
+    schedulingFailed: 'お知らせを 設定できませんでした。オンに しなおしてください。',
   },
   openSystemSettings: '端末の設定をひらく',
   notification: {

@@ -9,7 +9,7 @@ export const settings: Japanese<typeof english> = {
     option: '{{answerCount}}問',
   },
   seasonalDecor: { title: 'お正月かざり', subtitle: '12月15日〜1月15日の ホーム' },
-  noVoicingMarks: { title: '取り札を濁点なしにする', subtitle: 'かぐやま → かくやま' },
+  noVoicingMarks: { title: '取り札を 濁点なしにする', subtitle: 'かぐやま → かくやま' },
   textSize: {
     title: '文字の大きさ',
     standard: '標準',
@@ -26,13 +26,13 @@ export const settings: Japanese<typeof english> = {
     thanks: 'ご購入ありがとうございます',
     restore: '購入を復元する',
   },
-  privacyPolicy: 'プライバシーポリシー',
-  legalNotice: '特定商取引法に基づく表記',
-  linkFailure: 'ページをひらけませんでした。アドレスは {{url}} です。',
+  privacyPolicy: 'プライバシー ポリシー',
+  legalNotice: '特定商取引法に 基づく表記',
+  linkFailure: 'ページを ひらけませんでした。アドレスは {{url}} です。',
   privacyNote: '学習のきろくは、この端末にだけ\n保存されます。広告はありません。',
   about: {
-    title: 'このアプリについて',
-    link: 'このアプリと出典について',
+    title: 'アプリについて',
+    link: 'このアプリと 出典について',
     version: 'バージョン {{version}}',
     records: {
       title: '学習のきろく',

@@ -10,7 +10,7 @@ export const startup: Japanese<typeof english> = {
   },
   newerSchema: {
     title: 'アプリを 更新してください',
-    message: 'あたらしいバージョンで保存された きろくです。更新すると、そのまま ひらけます。',
+    message: 'あたらしいバージョンで 保存された きろくです。更新すると、そのまま ひらけます。',
     action: 'もういちど ためす',
   },
   unavailable: {

@@ -25,7 +25,7 @@ export const unlock: Japanese<typeof english> = {
     },
     nothingToRestore: {
       title: '復元できる購入が ありません',
-      message: '購入したときと同じアカウントか、\nストアで たしかめてください。',
+      message: '購入したときと 同じアカウントか、\nストアで たしかめてください。',
     },
     unreachable: {
       title: 'ストアにつながりません',
@@ -40,7 +40,7 @@ export const unlock: Japanese<typeof english> = {
       message: 'お支払い方法を たしかめてください。\nお支払いずみなら、購入を復元できます。',
     },
     saveFailed: {
-      title: '購入を保存できませんでした',
+      title: '購入を 保存できませんでした',
       message: '端末の空き容量を ふやしてください。\n二重に請求されることは ありません。',
     },
   },

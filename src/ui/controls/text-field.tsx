@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { useTextScale } from '../text/text-scale';
 import { useAnnouncement } from '../text/use-announcement';
 import { colors, radii, spacing } from '../theme';
@@ -58,9 +58,9 @@ export function TextField({
         {trailing}
       </View>
       {errorMessage !== null && (
-        <Text role="alert" variant="label" color="secondary">
+        <PhraseText role="alert" variant="label" color="secondary">
           {errorMessage}
-        </Text>
+        </PhraseText>
       )}
     </View>
   );
