@@ -5,6 +5,7 @@ import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { HouseLineIcon } from 'phosphor-react-native/src/icons/HouseLine';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,7 +29,8 @@ interface TabContentProps {
   isSelected?: boolean;
 }
 
-function TabContent({ label, icon, isSelected = false }: TabContentProps) {
+/** The bar renders again on every navigation, also while a screen covers it. */
+const TabContent = memo(function TabContent({ label, icon, isSelected = false }: TabContentProps) {
   const { isWide } = useLayout();
   const color = isSelected ? 'primary' : 'textSecondary';
   return (
@@ -46,7 +48,7 @@ function TabContent({ label, icon, isSelected = false }: TabContentProps) {
       </Text>
     </>
   );
-}
+});
 
 /** Bottom tabs on a phone, and a side rail on a wide screen. */
 export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps) {

@@ -5,6 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { resolveLanguage } from '../../domain/language';
 import type { Settings } from '../../domain/settings';
 import { createI18n } from '../../i18n/create-i18n';
+import { LanguageContext } from '../../i18n/use-language';
 
 interface LanguageProviderProps {
   setting: Settings['language'];
@@ -15,5 +16,9 @@ export function LanguageProvider({ setting, children }: LanguageProviderProps) {
   const [deviceLocale] = useLocales();
   const language = resolveLanguage(setting, deviceLocale.languageCode);
   const i18n = useMemo(() => createI18n(language), [language]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <LanguageContext value={language}>{children}</LanguageContext>
+    </I18nextProvider>
+  );
 }

@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +6,7 @@ import { Texture } from '../art/texture';
 import { ContentColumn, type ContentWidth } from '../layout/content-column';
 import { CoveredEdgeContext } from '../layout/covered-edge';
 import { colors, spacing } from '../theme';
+import { useLightStatusBar } from './use-light-status-bar';
 
 /** `washi` is for study, `indigo` is washi under an indigo header, and `night` is all indigo. */
 type ScreenTone = 'washi' | 'indigo' | 'night';
@@ -39,11 +39,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const coveredEdge = use(CoveredEdgeContext);
-  const navigation = useNavigation();
-
-  // iOS takes the style from the top screen of the native stack, and ignores `StatusBar`.
-  const statusBarStyle = tone === 'washi' ? 'dark' : 'light';
-  useEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
+  useLightStatusBar(tone !== 'washi');
 
   const safeAreaPadding = {
     paddingLeft: coveredEdge === 'left' ? 0 : insets.left,
