@@ -26,6 +26,7 @@ const RABBIT_FOOT_RATIO = 0.028;
 const EMPHASIS_DELIMITER = '*';
 const NO_BREAK_SPACE = '\u00A0';
 const MAX_RABBIT_REDUCTION = 1.6;
+const LANDSCAPE_RABBIT_RATIO = 0.85;
 const MIN_FONT_MULTIPLIER = 0.94;
 const MAX_FONT_MULTIPLIER = 1.7;
 
@@ -54,12 +55,13 @@ function formatSuggestion(suggestion: Suggestion, t: TFunction<'home'>): string 
 }
 
 function useGuideLayout() {
-  const { isWide } = useLayout();
+  const { isWide, isLandscapePhone } = useLayout();
   const textScale = useTextScale();
-  const { sceneFormat, sceneScale } = useHomeLayout();
+  const { sceneFormat, sceneScale, rightInset } = useHomeLayout();
   // On a phone, the rabbit shrinks to widen the bubble for large text.
   const rabbitScale = isWide ? sceneScale : sceneScale / clamp(textScale, 1, MAX_RABBIT_REDUCTION);
-  const rabbitHeight = sceneFormat.rabbitHeight * rabbitScale;
+  const rabbitHeight =
+    sceneFormat.rabbitHeight * rabbitScale * (isLandscapePhone ? LANDSCAPE_RABBIT_RATIO : 1);
 
   return {
     rabbitHeight,
@@ -71,7 +73,10 @@ function useGuideLayout() {
       isWide && styles.wideBubble,
       {
         marginLeft: sceneFormat.bubbleLeft * rabbitScale,
-        marginRight: (sceneFormat.width - sceneFormat.bubbleRight) * sceneScale,
+        marginRight: Math.max(
+          rightInset,
+          (sceneFormat.width - sceneFormat.bubbleRight) * sceneScale,
+        ),
         marginBottom: BUBBLE_GROUND_CLEARANCE * sceneScale,
       },
     ],

@@ -19,16 +19,20 @@ const APP_NAME_STYLES = {
   en: { size: 24, letterSpacing: 0 },
 };
 const MAX_APP_NAME_SCALE = 1.3;
+/** The longest date in either language. */
+const MAX_DATE_WIDTH_EM = 12;
 
 export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarDate }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { sceneFormat, sceneScale } = useHomeLayout();
+  const { sceneFormat, sceneScale, rightInset } = useHomeLayout();
   const language = useLanguage();
   const { size, letterSpacing } = APP_NAME_STYLES[language];
+  const dateFontSize = isWide ? 15 : 13;
+  const maxDateWidth = sceneFormat.branchLeft * sceneScale - spacing.lg;
 
   return (
-    <View style={[styles.header, isWide && styles.wideHeader]}>
+    <View style={[styles.header, isWide && styles.wideHeader, { marginRight: rightInset }]}>
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -41,9 +45,9 @@ export const HomeHeader = memo(function HomeHeader({ today }: { today: CalendarD
         </Text>
         <Text
           variant="label"
-          size={isWide ? 15 : 13}
+          size={dateFontSize}
+          maxScale={maxDateWidth / (MAX_DATE_WIDTH_EM * dateFontSize)}
           color="textSecondary"
-          style={{ maxWidth: sceneFormat.branchLeft * sceneScale - spacing.lg }}
         >
           {formatLongDate(today, language)}
         </Text>

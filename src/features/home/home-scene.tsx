@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCENES } from '../../content/images';
 import type { SceneName } from '../../domain/home/scene';
 import { Illustration } from '../../ui/art/illustration';
+import { useLayout } from '../../ui/layout/use-layout';
 import { SCENE_GROUND_Y, SCENE_HEIGHT, useHomeLayout } from './use-home-layout';
 
 /** The top color of each scene, which extends the sky when large text needs more height. */
@@ -27,8 +28,10 @@ export function HomeScene({ sceneName, children }: HomeSceneProps) {
   const { t } = useTranslation('home');
   const insets = useSafeAreaInsets();
   const { sceneFormat, sceneScale } = useHomeLayout();
+  const { isLandscapePhone } = useLayout();
   const sky = {
-    minHeight: SCENE_GROUND_Y * sceneScale,
+    // A phone in landscape crops the sky, so that the main button shows without scrolling.
+    minHeight: isLandscapePhone ? 0 : SCENE_GROUND_Y * sceneScale,
     paddingTop: insets.top,
     backgroundColor: SKY_COLORS[sceneName],
   };

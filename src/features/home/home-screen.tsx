@@ -12,6 +12,7 @@ import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useToday } from '../../hooks/use-today';
 import { useServices } from '../../services/services';
 import { useContentSize } from '../../ui/layout/use-content-size';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { FOLD_GUTTER, spacing } from '../../ui/theme';
 import { Guide } from './guide';
@@ -30,8 +31,9 @@ export function HomeScreen() {
   const summary = useDatabaseQuery(
     useCallback((database: Database) => readHomeSummary(database, today), [today]),
   );
-  const { hasTwoPanes } = useHomeLayout();
-  const { foldOffset } = useContentSize();
+  const { hasTwoPanes, rightInset } = useHomeLayout();
+  const { foldOffset, safeWidth } = useContentSize();
+  const gutterOffset = useLayout().isLandscapePhone ? safeWidth / 2 : foldOffset;
 
   const sceneName = getSceneName(today, summary.seasonalDecor);
   const { progressByPoem, isUnlocked, unfinishedLesson } = summary;
@@ -42,7 +44,11 @@ export function HomeScreen() {
 
   return (
     <Screen contentWidth="full">
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        bounces={false}
+        style={{ marginRight: -rightInset }}
+        contentContainerStyle={styles.scrollContent}
+      >
         <HomeScene sceneName={sceneName}>
           <HomeHeader today={today} />
           <Guide
@@ -52,11 +58,11 @@ export function HomeScreen() {
             isGoalMet={isGoalMet}
           />
         </HomeScene>
-        <View style={[styles.panels, hasTwoPanes && styles.twoPanes]}>
+        <View style={[styles.panels, hasTwoPanes && styles.twoPanes, { marginRight: rightInset }]}>
           <TodayPanel
             summary={summary}
             buttons={<SuggestionButtons suggestion={suggestion} />}
-            style={hasTwoPanes && { width: foldOffset - TWO_PANE_MARGIN - FOLD_GUTTER / 2 }}
+            style={hasTwoPanes && { width: gutterOffset - TWO_PANE_MARGIN - FOLD_GUTTER / 2 }}
           />
           <HomeTiles nextCourseId={nextCourse?.id} />
         </View>

@@ -26,6 +26,7 @@ function getSuggestionRoute(suggestion: Suggestion): string {
 export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
   const { t } = useTranslation('home');
   const { isNarrowForText } = useLayout();
+  const offersPractice = suggestion.kind === 'playOrPractice';
   const label =
     suggestion.kind === 'startCourse'
       ? t('actions.startCourse', { courseNumber: suggestion.course.courseNumber })
@@ -33,7 +34,7 @@ export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
 
   return (
     <ButtonRow>
-      {suggestion.kind === 'playOrPractice' && (
+      {offersPractice && (
         <Button
           variant="secondary"
           label={t('actions.practice')}
@@ -42,7 +43,7 @@ export function SuggestionButtons({ suggestion }: { suggestion: Suggestion }) {
       )}
       <Button
         label={label}
-        trailingIcon={isNarrowForText ? undefined : CaretRightIcon}
+        trailingIcon={isNarrowForText || offersPractice ? undefined : CaretRightIcon}
         onPress={() => router.navigate(getSuggestionRoute(suggestion))}
       />
     </ButtonRow>

@@ -1,3 +1,5 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useContentSize } from '../../ui/layout/use-content-size';
 import { useLayout } from '../../ui/layout/use-layout';
 
@@ -32,16 +34,19 @@ const MIN_TWO_PANE_WIDTH = 760;
 
 export function useHomeLayout() {
   const { width, height, isWide } = useLayout();
-  const { safeWidth } = useContentSize();
+  const rightInset = useSafeAreaInsets().right;
+  const sceneWidth = useContentSize().safeWidth + rightInset;
 
-  const regularSceneHeight = (SCENE_GROUND_Y * safeWidth) / SCENE_FORMATS.regular.width;
+  const regularSceneHeight = (SCENE_GROUND_Y * sceneWidth) / SCENE_FORMATS.regular.width;
   const sceneFormat =
     isWide && regularSceneHeight > height / 2 ? SCENE_FORMATS.wide : SCENE_FORMATS.regular;
 
   return {
     sceneFormat,
     /** The dp per SVG unit of the scene. */
-    sceneScale: safeWidth / sceneFormat.width,
+    sceneScale: sceneWidth / sceneFormat.width,
+    /** The scene covers this safe-area inset, and its content stays out of it. */
+    rightInset,
     hasTwoPanes: width >= MIN_TWO_PANE_WIDTH && width > height,
   };
 }
