@@ -9,6 +9,7 @@ import {
   selectChoice,
 } from '../../../test/lesson';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
+import { setWindow } from '../../../test/window';
 import { readDailyLog } from '../../db/daily-logs';
 import { readLatestLesson } from '../../db/lessons';
 
@@ -60,6 +61,19 @@ describe('Learn', () => {
     await pressStudyControl(/^あきのたの/);
     await pressControl(/^わがころもでは/);
     expect(screen.getByRole('button', { name: /^わがころもでは/ })).toBeOnTheScreen();
+  });
+
+  test('rotating the phone keeps the card and its face', async () => {
+    await renderApp({ url: '/learn/course-1' });
+    await pressStudyControl('Flip card');
+    await setWindow({ width: 844, height: 390 });
+    expect(screen.getByRole('button', { name: /^わがころもでは/ })).toBeOnTheScreen();
+  });
+
+  test('a phone in landscape steps from the cards to the lesson', async () => {
+    await renderApp({ url: '/learn/course-1', window: { width: 844, height: 390 } });
+    await completeLearnCards(5);
+    expect(getStepBar()).toHaveAccessibleName('Question 1 of 10');
   });
 
   test('Previous returns to the front of the preceding card', async () => {

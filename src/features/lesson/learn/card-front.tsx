@@ -20,6 +20,9 @@ const PORTRAIT_WIDTH = 0.68;
 const VERSE = { fontSizeRatio: 0.1, width: 0.58, height: 0.72 };
 const NAME = { fontSizeRatio: 0.056, width: 0.23, height: 0.56 };
 
+/** On a narrower card, a long name at its minimum font size reaches a centered portrait. */
+const MIN_CENTERED_PORTRAIT_CARD_WIDTH = 250;
+
 interface CardFrontProps {
   poem: Poem;
   width: number;
@@ -34,10 +37,15 @@ export const CardFront = memo(function CardFront({ poem, width, playback }: Card
   const activePhraseIndex = useActivePhraseIndex(playback, [
     { kind: 'upper', poemNumber: poem.number },
   ]);
+  const alignSelf = width < MIN_CENTERED_PORTRAIT_CARD_WIDTH ? 'flex-end' : 'center';
   return (
     <View aria-hidden>
       <CardFrame width={width} tint={getCardTint(poem)}>
-        <PoetPortrait poem={poem} width={PORTRAIT_WIDTH * width} style={styles.portrait} />
+        <PoetPortrait
+          poem={poem}
+          width={PORTRAIT_WIDTH * width}
+          style={[styles.portrait, { alignSelf }]}
+        />
         <View style={[styles.texts, { height: VERSE.height * width, margin: MARGIN * width }]}>
           <View style={styles.signature}>
             <Text variant="poem" size={13} color="textSecondary">
@@ -66,7 +74,7 @@ export const CardFront = memo(function CardFront({ poem, width, playback }: Card
 });
 
 const styles = StyleSheet.create({
-  portrait: { position: 'absolute', bottom: 0, alignSelf: 'center' },
+  portrait: { position: 'absolute', bottom: 0 },
   texts: { flexDirection: 'row', justifyContent: 'space-between' },
-  signature: { justifyContent: 'space-between' },
+  signature: { justifyContent: 'space-between', gap: 2 },
 });

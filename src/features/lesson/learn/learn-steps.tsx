@@ -20,9 +20,9 @@ import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { spacing } from '../../../ui/theme';
 import { StepHeader, type StepStatus } from '../step-header';
 import { useVerseAudio } from '../use-verse-audio';
-import { LearnPage } from './learn-page';
+import { LandscapeLearnPage, LearnPage } from './learn-page';
 
-/** At text scale 1, a narrower window has no room for the icons and labels of both buttons. */
+/** At text scale 1, a narrower footer has no room for the icons and labels of both buttons. */
 const FULL_FOOTER_MIN_WIDTH = 375;
 
 function getStepStatus(index: number, cardIndex: number): StepStatus {
@@ -38,7 +38,9 @@ interface LearnStepsProps {
 export function LearnSteps({ poemNumbers, onStartLesson }: LearnStepsProps) {
   const { t } = useTranslation('learn');
   const { haptics } = useServices();
-  const hasFullFooter = useLayout().width / useTextScale() >= FULL_FOOTER_MIN_WIDTH;
+  const { width, isLandscapePhone } = useLayout();
+  const footerWidth = isLandscapePhone ? width / 2 : width;
+  const hasFullFooter = footerWidth / useTextScale() >= FULL_FOOTER_MIN_WIDTH;
   const [{ cardIndex, isFlipped }, setFace] = useState({ cardIndex: 0, isFlipped: false });
   const poem = getPoem(getItemAt(poemNumbers, cardIndex));
   const verse = isFlipped ? 'lower' : 'upper';
@@ -74,6 +76,34 @@ export function LearnSteps({ poemNumbers, onStartLesson }: LearnStepsProps) {
     };
   }
 
+  const pageProps = {
+    poem,
+    isFlipped,
+    playback: audio.playback,
+    onFlip: flipCard,
+    onPrevious: cardIndex > 0 ? () => showCard(cardIndex - 1) : undefined,
+  };
+  const footer = (
+    <>
+      {audio.errorMessage !== null && <Notice isAlert message={audio.errorMessage} />}
+      <View style={styles.actions}>
+        {hasFullFooter ? (
+          <Button
+            {...audio.buttonProps}
+            variant="secondary"
+            isIconFilled
+            style={styles.listenButton}
+          />
+        ) : (
+          <IconButton {...audio.buttonProps} variant="outlined" size={54} isIconFilled />
+        )}
+        <DoubleTapGuard resetKey={`${cardIndex}-${verse}`} style={styles.mainAction}>
+          <Button {...getMainAction()} />
+        </DoubleTapGuard>
+      </View>
+    </>
+  );
+
   return (
     <Screen
       contentWidth="full"
@@ -90,35 +120,13 @@ export function LearnSteps({ poemNumbers, onStartLesson }: LearnStepsProps) {
           label={t('step', { stepNumber: cardIndex + 1, stepCount: poemNumbers.length })}
         />
       }
-      footer={
-        <>
-          {audio.errorMessage !== null && <Notice isAlert message={audio.errorMessage} />}
-          <View style={styles.actions}>
-            {hasFullFooter ? (
-              <Button
-                {...audio.buttonProps}
-                variant="secondary"
-                isIconFilled
-                style={styles.listenButton}
-              />
-            ) : (
-              <IconButton {...audio.buttonProps} variant="outlined" size={54} isIconFilled />
-            )}
-            <DoubleTapGuard resetKey={`${cardIndex}-${verse}`} style={styles.mainAction}>
-              <Button {...getMainAction()} />
-            </DoubleTapGuard>
-          </View>
-        </>
-      }
+      footer={isLandscapePhone ? undefined : footer}
     >
-      <LearnPage
-        key={poem.number}
-        poem={poem}
-        isFlipped={isFlipped}
-        playback={audio.playback}
-        onFlip={flipCard}
-        onPrevious={cardIndex > 0 ? () => showCard(cardIndex - 1) : undefined}
-      />
+      {isLandscapePhone ? (
+        <LandscapeLearnPage {...pageProps} footer={footer} />
+      ) : (
+        <LearnPage key={poem.number} {...pageProps} />
+      )}
     </Screen>
   );
 }
