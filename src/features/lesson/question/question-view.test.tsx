@@ -36,6 +36,8 @@ function createSettings(changes: Partial<Settings>): Scenario {
   return ({ database }) => writeSettings(database, GENERAL_SETTINGS, changes);
 }
 
+const failAudioLoading: Scenario = ({ services }) => services.audio.setLoadFailure(true);
+
 function getMarkedChoice(text: string | RegExp) {
   return screen.getByRole('button', { value: { text } });
 }
@@ -114,31 +116,34 @@ test('muting is checked again for each question', async () => {
 });
 
 test('a clip that fails to load is replaced by its text', async () => {
-  await renderQuestion('listening', {
-    scenarios: [({ services }) => services.audio.setLoadFailure(true)],
-  });
+  await renderQuestion('listening', { scenarios: [failAudioLoading] });
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not be played/);
   expect(isInPrompt(/^あきのたの/)).toBe(true);
+});
+
+test('a question whose clip failed can be answered', async () => {
+  await renderQuestion('listening', { scenarios: [failAudioLoading] });
+  await screen.findByRole('alert');
   await pressStudyControl(CORRECT_CARD);
   expect(screen.getByText('Correct!')).toBeOnTheScreen();
 });
 
 test('the text of a failed clip stays while the clip plays again', async () => {
-  const { services } = await renderQuestion('listening', {
-    scenarios: [({ services }) => services.audio.setLoadFailure(true)],
-  });
+  const { services } = await renderQuestion('listening', { scenarios: [failAudioLoading] });
   await screen.findByRole('alert');
   services.audio.setLoadFailure(false);
   await pressStudyControl('Listen');
   expect(isInPrompt(/^あきのたの/)).toBe(true);
 });
 
-test('the error report shows the poem only once the question is answered', async () => {
+test('the error report hides the poem of an unanswered question', async () => {
   await renderQuestion('lowerVerse');
   await pressStudyControl('Report an error in this card');
   expect(screen.queryByText(/Emperor Tenji/)).toBeNull();
+});
 
-  await pressStudyControl('Close');
+test('the error report shows the poem of an answered question', async () => {
+  await renderQuestion('lowerVerse');
   await pressStudyControl(CORRECT_CARD);
   await pressStudyControl('Report an error in this card');
   expect(screen.getByText(/Emperor Tenji/)).toBeOnTheScreen();
