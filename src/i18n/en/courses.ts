@@ -20,6 +20,5 @@ export const courses = {
     theme: { title: 'By season and theme', note: 'To enjoy the poems' },
     color: { title: 'By color group', note: '20 poems each' },
   },
-  colorLimit:
-    'Nos. 1–{{freeCount}} of each color are free to learn. Unlock the rest with one purchase.',
+  colorLimit: 'Poems 1–{{freeCount}} are free to learn. Unlock the rest with one purchase.',
 } as const;

@@ -19,5 +19,5 @@ export const learn: Japanese<typeof english> = {
   },
   lockedPoems_other: 'のこりの{{count}}首は、購入でひらきます。',
   emptySet: 'まだ 歌がありません',
-  deletedSet: '削除されたセットです',
+  deletedSet: '削除された セットです',
 };

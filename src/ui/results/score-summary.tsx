@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Character, type RabbitPose } from '../art/character';
 import { useContentSize } from '../layout/use-content-size';
+import { useLayout } from '../layout/use-layout';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
 import { FlowerCircle } from './flower-circle';
 
-const MAX_CIRCLE_SIZE = 200;
+const MAX_CIRCLE_SIZES = { regular: 200, landscapePhone: 132 };
 const MAX_SHORT_SCORE_LENGTH = 2;
 // These ratios are relative to the size of the circle.
 const RABBIT_HEIGHT_RATIO = 1.1;
@@ -24,7 +25,9 @@ interface ScoreSummaryProps {
 
 /** The rabbit beside a score in a flower circle, sized to the first of `Columns`. */
 export function ScoreSummary({ pose, label, caption, score, unit }: ScoreSummaryProps) {
-  const circleSize = Math.min(MAX_CIRCLE_SIZE, useContentSize().columnWidth / 2 - spacing.sm);
+  const maxCircleSize =
+    MAX_CIRCLE_SIZES[useLayout().isLandscapePhone ? 'landscapePhone' : 'regular'];
+  const circleSize = Math.min(maxCircleSize, useContentSize().columnWidth / 2 - spacing.sm);
   const isShortScore = score.length <= MAX_SHORT_SCORE_LENGTH;
   const fontRatios = isShortScore ? SHORT_SCORE_FONT_RATIOS : LONG_SCORE_FONT_RATIOS;
   const captionSize = circleSize * fontRatios.caption;

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
-import { findNameBreakIndex } from '../../../domain/poem-text/author-name';
 import { findFirstDifferingKanaIndex } from '../../../domain/poem-text/taking-card-text';
 import { useLanguage } from '../../../i18n/use-language';
 import { CardFrame } from '../../../ui/cards/card-frame';
@@ -12,13 +11,14 @@ import { PoemLines } from '../../../ui/poem/poem-lines';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
 import { Romanization } from '../../../ui/poem/romanization';
 import { VerticalPoem } from '../../../ui/poem/vertical-poem';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { colors, shadows, spacing, textScaleLimits } from '../../../ui/theme';
+import { breakLongName, formatAuthorReading } from '../poem-labels';
 import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
 /** Fractions of the card's width. */
 const UPPER_VERSE = { top: 0.07, width: 0.84, height: 1.21 };
-const MAX_SINGLE_LINE_NAME_LENGTH = 7;
 const AVATAR_SIZES = { short: 60, compact: 80, wide: 104 };
 
 interface CardProps {
@@ -73,24 +73,18 @@ export const UpperVerseCard = memo(function UpperVerseCard({
   );
 });
 
-function breakLongName(name: string): string {
-  if (name.length <= MAX_SINGLE_LINE_NAME_LENGTH) return name;
-  const breakIndex = findNameBreakIndex(name);
-  return `${name.slice(0, breakIndex)}\n${name.slice(breakIndex)}`;
-}
-
 export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
   const { isWide, isShort } = useLayout();
   const regularSize = isWide ? AVATAR_SIZES.wide : AVATAR_SIZES.compact;
   const isJapanese = useLanguage() === 'ja';
-  const japaneseName = breakLongName(poem.author);
+  const japaneseName = breakLongName(poem);
   return (
     <View style={[styles.tile, styles.authorTile, isWide && !isShort && styles.wideAuthorTile]}>
       <PoetAvatar poem={poem} size={isShort ? AVATAR_SIZES.short : regularSize} />
-      <View>
-        <Text variant="micro" color="textSecondary" align="center">
-          {isJapanese ? poem.authorKana : japaneseName}
-        </Text>
+      <View style={styles.names}>
+        <PhraseText variant="micro" color="textSecondary" align="center">
+          {isJapanese ? formatAuthorReading(poem) : japaneseName}
+        </PhraseText>
         <Text
           variant={isJapanese ? 'heading' : 'label'}
           maxScale={textScaleLimits.regular}
@@ -131,5 +125,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.xs,
   },
+  names: { alignSelf: 'stretch' },
   poemTile: { padding: spacing.sm },
 });

@@ -26,7 +26,7 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
   const { choiceContent } = QUESTION_FORMATS[question.type];
   const { pendingPoemNumber, selectChoice } = usePendingChoice(onSelect);
   const answer = getAnswer(question);
-  const { columnCount, columnWidth, cardWidth, gap } = useChoiceGrid(
+  const { columnCount, columnWidth, cardWidth, gap, rowGap } = useChoiceGrid(
     choiceContent,
     answer !== null,
   );
@@ -35,9 +35,9 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
   );
 
   return (
-    <TatamiFloor style={styles.mat}>
+    <TatamiFloor style={styles.floor}>
       <TatamiEdge />
-      <DoubleTapGuard role="group" aria-label={t('choices')} style={[styles.grid, { gap }]}>
+      <DoubleTapGuard role="group" aria-label={t('choices')} style={[styles.grid, { rowGap }]}>
         {rows.map((poemNumbers, rowIndex) => (
           <View key={rowIndex} style={[styles.row, { gap }]}>
             {poemNumbers.map((poemNumber) => (
@@ -71,7 +71,7 @@ export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFiel
 }
 
 const styles = StyleSheet.create({
-  mat: { flexGrow: 1, justifyContent: 'space-between' },
+  floor: { flexGrow: 1, justifyContent: 'space-between' },
   hidden: { opacity: 0 },
   grid: { paddingVertical: FIELD_PADDING },
   row: { flexDirection: 'row', justifyContent: 'center' },

@@ -24,6 +24,8 @@ const COMPACT_GRIDS = {
   author: { columnCount: 2, gap: spacing.md },
   both: { columnCount: 1, gap: spacing.md },
 };
+/** Keeps the label of an answer mark off the romanization in the row above. */
+const ROMANIZED_ROW_GAP = 26;
 const MIN_CARD_WIDTH = 96;
 /** Its ruby makes an upper verse hard to read on a smaller card. */
 const MIN_UPPER_CARD_WIDTH = 124;
@@ -72,12 +74,13 @@ export function useChoiceGrid(content: ChoiceContent, isAnswered: boolean) {
   const isRomanized = useLanguage() === 'en';
   const romanizationHeight = isRomanized ? ESTIMATED_HEIGHTS.romanization * textScale : 0;
   const rowCount = CHOICE_COUNT / columnCount;
+  const rowGap = isRomanized && isSingleVerse(content) ? ROMANIZED_ROW_GAP : gap;
 
   const maxWidth = Math.floor((useContentSize().width + gap) / columnCount - gap);
-  const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + gap) / rowCount - gap;
+  const rowHeight = (useChoicesHeight(isAnswered, romanizationHeight) + rowGap) / rowCount - rowGap;
   const fittedWidth = Math.floor(getCardWidth(rowHeight - romanizationHeight));
   const minWidth = content === 'upper' ? MIN_UPPER_CARD_WIDTH : MIN_CARD_WIDTH;
   const cardWidth = clamp(fittedWidth, minWidth, maxWidth);
   const columnWidth = isSingleVerse(content) && !isRomanized ? cardWidth : maxWidth;
-  return { columnCount, columnWidth, cardWidth, gap };
+  return { columnCount, columnWidth, cardWidth, gap, rowGap };
 }

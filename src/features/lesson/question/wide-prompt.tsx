@@ -13,6 +13,7 @@ import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { Panel } from '../../../ui/surfaces/panel';
 import { SpeechBubble } from '../../../ui/surfaces/speech-bubble';
 import { PhraseText } from '../../../ui/text/phrase-text';
+import { useTextScale } from '../../../ui/text/text-scale';
 import { FOLD_GUTTER, spacing } from '../../../ui/theme';
 import { PoemMeaning } from '../poem-meaning';
 import { getRabbitName } from './answer-feedback';
@@ -23,11 +24,19 @@ import { useWidePromptHeight } from './use-question-layout';
 /** Fractions of the width of one half of the screen. */
 const RABBIT_HEIGHT_FRACTION = 0.42;
 const AVATAR_SIZE_FRACTION = 0.3;
+/** The font size of the deciding syllables is at most this fraction of their panel's height. */
+const SYLLABLES_HEIGHT_FRACTION = 0.27;
+const SYLLABLES_MARGIN_EM = 2.5;
 
 function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
   const { poem, type, isCorrect, audio } = props;
   const minHeight = useWidePromptHeight();
   const verse = getPrintedVerse(props);
+  const syllablesFontSize =
+    Math.min(
+      minHeight * SYLLABLES_HEIGHT_FRACTION,
+      width / (poem.decidingUpper.length + SYLLABLES_MARGIN_EM),
+    ) / useTextScale();
 
   if (type === 'meaning') {
     return (
@@ -40,7 +49,7 @@ function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
     return (
       <PoemPanel style={[styles.poemPanel, { width, minHeight }]}>
         {type === 'deciding' ? (
-          <DecidingSyllables poem={poem} fontSize={44} />
+          <DecidingSyllables poem={poem} fontSize={syllablesFontSize} />
         ) : (
           <>
             <CardBack width={minHeight / 2} />

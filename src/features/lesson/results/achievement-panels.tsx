@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/controls/icon';
 import { ProgressRing } from '../../../ui/indicators/progress-ring';
 import { TitleSeal } from '../../../ui/results/seal';
 import { Panel } from '../../../ui/surfaces/panel';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Quantity } from '../../../ui/text/quantity';
 import { Text } from '../../../ui/text/text';
 import { colors, spacing, textScaleLimits } from '../../../ui/theme';
@@ -43,11 +44,11 @@ export function GoalPanel() {
         {goalMet && <Icon glyph={CheckIcon} color="success" size={18} />}
       </ProgressRing>
       <View style={styles.goalTexts}>
-        <Text variant="bodyBold" style={styles.goalLabel}>
+        <PhraseText variant="bodyBold" style={styles.goalLabel}>
           {goalMet
             ? t('results.goalMet')
             : t('results.goalRemaining', { count: dailyGoal - answerCount })}
-        </Text>
+        </PhraseText>
         {streakDayCount > 0 && (
           <Quantity
             value={streakDayCount}
