@@ -12,13 +12,18 @@ function setInterruptionMode(interruptionMode: InterruptionMode): Promise<void> 
   });
 }
 
+/** Also resolves when the system refuses: the next playback sets the whole mode again. */
+function requestMixingMode(): Promise<void> {
+  return setInterruptionMode('mixWithOthers').catch(() => {});
+}
+
 /**
  * react-native-volume-manager activates the iOS session at launch and on each return to the
  * foreground. In an exclusive mode that stops other apps' audio, so an idle session mixes.
  */
 export async function createAudioSession() {
   let exclusiveModeRequest: Promise<void> | undefined;
-  await setInterruptionMode('mixWithOthers');
+  await requestMixingMode();
 
   return {
     /** Also resolves when the system refuses, as in a call. The next request then tries again. */
@@ -32,7 +37,7 @@ export async function createAudioSession() {
     releaseExclusiveMode(): void {
       if (!exclusiveModeRequest) return;
       exclusiveModeRequest = undefined;
-      void setInterruptionMode('mixWithOthers');
+      void requestMixingMode();
     },
   };
 }

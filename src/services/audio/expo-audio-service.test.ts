@@ -53,6 +53,14 @@ test('mixes with the audio of other apps at launch', async () => {
   });
 });
 
+test('plays although the system refused the audio mode at launch', async () => {
+  jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('Insufficient priority'));
+  const { service } = await createService();
+  const playback = service.play(UPPER);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(playback.getStatus()).toBe('playing');
+});
+
 test('a new playback stops and releases the previous one', async () => {
   const { service, playlists } = await createService();
   const previous = service.play(UPPER);

@@ -85,7 +85,7 @@ function finishState(state: PlaybackState, clipIndex: number, nowMs: number): Pl
   };
 }
 
-/** Returns the state of a playback that has not ended, given the `nativeStatus` status at `nowMs`. */
+/** Returns the state of a playback that has not ended, given `nativeStatus` as read at `nowMs`. */
 export function applyNativeStatus(
   state: PlaybackState,
   nativeStatus: AudioPlaylistStatus,
