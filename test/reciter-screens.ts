@@ -7,6 +7,10 @@ export async function advanceToClip(audio: FakeAudioService, clipName: string): 
   await act(() => playUntilClip(audio, clipName));
 }
 
+export function expectHeading(name: string): void {
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+}
+
 /** Returns the poem numbers that the Read List shows, in its order. */
 export function getListedPoemNumbers(): number[] {
   return screen

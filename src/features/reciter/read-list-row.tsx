@@ -74,7 +74,9 @@ export const ReadListRow = memo(function ReadListRow({
         <PoemLines poem={poem} accessible={false} />
       </Touchable>
       <Romanization poem={poem} verse="both" />
-      {hasFailed && <Notice isAlert title={t('play.failedTitle')} />}
+      {hasFailed && (
+        <Notice isAlert title={t('play.failedTitle')} message={t('readList.failedMessage')} />
+      )}
     </Panel>
   );
 });

@@ -76,6 +76,7 @@ export const reciter = {
     current: 'Current',
     listen: 'Listen: {{name}}',
     stop: 'Stop: {{name}}',
+    failedMessage: 'Tap the speaker to try again.',
     resume: 'Resume the reading',
     emptyTitle: 'No card has been read yet',
     emptyMessage: 'Each card appears here once it is read.',

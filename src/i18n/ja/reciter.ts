@@ -76,6 +76,7 @@ export const reciter: Japanese<typeof english> = {
     current: 'いまの札',
     listen: '{{name}}を聞く',
     stop: '{{name}}を止める',
+    failedMessage: 'スピーカーを おすと、もういちど ためせます。',
     resume: '読み上げを再開する',
     emptyTitle: 'まだ 札がありません',
     emptyMessage: '読んだ札が、ここに 順番に ならびます。',
