@@ -40,69 +40,59 @@ function CardEffect({ cardKind }: { cardKind: (typeof BASIC_CARD_KINDS)[number] 
   );
 }
 
-export function MonkFlipRules() {
+function OptionalRules() {
   const { t } = useTranslation(['rules', 'monkFlip']);
   return (
     <>
-      <Columns
-        start={
-          <ListPanel style={styles.panel}>
-            <RuleStep
-              stepNumber={1}
-              title={t('monkFlip.flip.title')}
-              body={t('monkFlip.flip.body')}
-            >
-              <RuleDiagram name="monk-flip-table" label={t('monkFlip.flip.diagram')} />
-            </RuleStep>
-          </ListPanel>
-        }
-        end={
-          <ListPanel style={styles.panel}>
-            <RuleStep
-              stepNumber={2}
-              title={t('monkFlip.move.title')}
-              body={t('monkFlip.move.body')}
-            >
-              {BASIC_CARD_KINDS.map((cardKind) => (
-                <CardEffect key={cardKind} cardKind={cardKind} />
-              ))}
-            </RuleStep>
-          </ListPanel>
-        }
-      />
-      <Columns
-        start={
-          <ListPanel>
-            <RuleStep
-              stepNumber={3}
-              title={t('monkFlip.win.title')}
-              body={t('monkFlip.win.body')}
-            />
-          </ListPanel>
-        }
-        end={
-          <>
-            <SectionHeader title={t('monkFlip:setup.optionalRules')} />
-            <ListPanel>
-              {OPTIONAL_RULES.map(({ ruleName, poemNumber }) => (
-                <ListRow
-                  key={ruleName}
-                  title={t(`monkFlip:${ruleName}.title`)}
-                  subtitle={t(`monkFlip:${ruleName}.description`)}
-                  leading={<PoetAvatar poem={getPoem(poemNumber)} size={48} />}
-                />
-              ))}
-            </ListPanel>
-            <Notice message={t('monkFlip.empressNote')} />
-          </>
-        }
-      />
+      <SectionHeader title={t('monkFlip:setup.optionalRules')} />
+      <ListPanel>
+        {OPTIONAL_RULES.map(({ ruleName, poemNumber }) => (
+          <ListRow
+            key={ruleName}
+            title={t(`monkFlip:${ruleName}.title`)}
+            subtitle={t(`monkFlip:${ruleName}.description`)}
+            leading={<PoetAvatar poem={getPoem(poemNumber)} size={48} />}
+          />
+        ))}
+      </ListPanel>
+      <Notice message={t('monkFlip.empressNote')} />
     </>
   );
 }
 
+export function MonkFlipRules() {
+  const { t } = useTranslation('rules', { keyPrefix: 'monkFlip' });
+  const { isWide } = useLayout();
+  return (
+    <Columns
+      start={
+        <>
+          <ListPanel>
+            <RuleStep stepNumber={1} title={t('flip.title')} body={t('flip.body')}>
+              <RuleDiagram name="monk-flip-table" label={t('flip.diagram')} />
+            </RuleStep>
+          </ListPanel>
+          {isWide && <OptionalRules />}
+        </>
+      }
+      end={
+        <>
+          <ListPanel>
+            <RuleStep stepNumber={2} title={t('move.title')} body={t('move.body')}>
+              {BASIC_CARD_KINDS.map((cardKind) => (
+                <CardEffect key={cardKind} cardKind={cardKind} />
+              ))}
+            </RuleStep>
+            <RuleStep stepNumber={3} title={t('win.title')} body={t('win.body')} />
+          </ListPanel>
+          {!isWide && <OptionalRules />}
+        </>
+      }
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1 },
   effect: { gap: spacing.sm },
   effectRow: { flexDirection: 'row-reverse', alignItems: 'center' },
   effectTexts: { gap: 2 },

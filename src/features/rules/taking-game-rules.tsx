@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RuleDiagram } from '../../ui/art/rule-diagram';
@@ -6,13 +7,20 @@ import { ListPanel } from '../../ui/surfaces/panel';
 import { CardTypesPanel } from './card-types-panel';
 import { RuleStep } from './rule-step';
 
-export function ScatteredRules() {
-  const { t } = useTranslation('rules', { keyPrefix: 'scattered' });
+interface TakingGameRulesProps {
+  messageKey: 'scattered' | 'twoTeam';
+  diagramName: 'scattered-play' | 'two-team-play';
+  /** Step 3, which is the only one whose subject differs between the games. */
+  faultStep: ReactNode;
+}
+
+function TakingGameRules({ messageKey, diagramName, faultStep }: TakingGameRulesProps) {
+  const { t } = useTranslation('rules', { keyPrefix: messageKey });
   return (
     <Columns
       start={
         <>
-          <RuleDiagram name="scattered-play" label={t('arrange.diagram')} />
+          <RuleDiagram name={diagramName} label={t('arrange.diagram')} />
           <CardTypesPanel />
         </>
       }
@@ -20,7 +28,7 @@ export function ScatteredRules() {
         <ListPanel>
           <RuleStep stepNumber={1} title={t('arrange.title')} body={t('arrange.body')} />
           <RuleStep stepNumber={2} title={t('take.title')} body={t('take.body')} />
-          <RuleStep stepNumber={3} title={t('fault.title')} body={t('fault.body')} />
+          {faultStep}
           <RuleStep stepNumber={4} title={t('win.title')} body={t('win.body')} />
         </ListPanel>
       }
@@ -28,25 +36,27 @@ export function ScatteredRules() {
   );
 }
 
-export function TwoTeamRules() {
-  const { t } = useTranslation('rules', { keyPrefix: 'twoTeam' });
+export function ScatteredRules() {
+  const { t } = useTranslation('rules', { keyPrefix: 'scattered.fault' });
   return (
-    <Columns
-      start={
-        <>
-          <RuleDiagram name="two-team-play" label={t('arrange.diagram')} />
-          <CardTypesPanel />
-        </>
-      }
-      end={
-        <ListPanel>
-          <RuleStep stepNumber={1} title={t('arrange.title')} body={t('arrange.body')} />
-          <RuleStep stepNumber={2} title={t('take.title')} body={t('take.body')} />
-          <RuleStep stepNumber={3} title={t('send.title')} body={t('send.body')}>
-            <RuleDiagram name="send-card" label={t('send.diagram')} />
-          </RuleStep>
-          <RuleStep stepNumber={4} title={t('win.title')} body={t('win.body')} />
-        </ListPanel>
+    <TakingGameRules
+      messageKey="scattered"
+      diagramName="scattered-play"
+      faultStep={<RuleStep stepNumber={3} title={t('title')} body={t('body')} />}
+    />
+  );
+}
+
+export function TwoTeamRules() {
+  const { t } = useTranslation('rules', { keyPrefix: 'twoTeam.send' });
+  return (
+    <TakingGameRules
+      messageKey="twoTeam"
+      diagramName="two-team-play"
+      faultStep={
+        <RuleStep stepNumber={3} title={t('title')} body={t('body')}>
+          <RuleDiagram name="send-card" label={t('diagram')} />
+        </RuleStep>
       }
     />
   );

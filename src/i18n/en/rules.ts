@@ -11,8 +11,9 @@ export const rules = {
   cards: {
     title: 'Each poem has two cards',
     body: 'The app recites the reading cards, so you need only the taking cards.',
+    // U+2060 keeps each Japanese word on one line.
     spelling:
-      'Taking cards use the old spelling, without voicing marks: きょう (kyo) is printed けふ.',
+      'Taking cards use the old spelling, without voicing marks: き\u2060ょ\u2060う (kyo) is printed け\u2060ふ.',
     readingCard: { title: 'Reading card', body: 'The poet and the whole poem' },
     takingCard: { title: 'Taking card', body: 'Only the second half, the lower verse' },
   },
