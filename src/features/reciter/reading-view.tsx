@@ -40,7 +40,11 @@ function WideLayout({ actor }: { actor: ReciterActor }) {
   return (
     <View style={[styles.halves, margins, padding, { paddingBottom }]}>
       <Waves />
-      <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.grow}>
+      <ScrollView
+        bounces={false}
+        style={styles.half}
+        contentContainerStyle={[styles.grow, !isShort && styles.widePoem]}
+      >
         <RecitedPoem actor={actor} />
       </ScrollView>
       <ScrollView bounces={false} style={styles.half} contentContainerStyle={styles.wideControls}>
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
   },
   halves: { flex: 1, flexDirection: 'row' },
   half: { flex: 1 },
+  widePoem: { paddingLeft: spacing.sm, paddingBottom: spacing.xs },
   wideControls: {
     flexGrow: 1,
     alignItems: 'center',

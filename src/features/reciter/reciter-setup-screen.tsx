@@ -49,6 +49,7 @@ export function ReciterSetupScreen() {
   const canResume = session !== null && isSessionUnfinished(session);
   const isSetEmpty = selection.availablePoemNumbers.length === 0;
   const isBannerInHeader = !isWide && !isShort && !isNarrowForText;
+  const hasDiagram = isWide && !isShort;
   const closeSheet = () => setOpenSheet(null);
 
   function startSession() {
@@ -110,13 +111,13 @@ export function ReciterSetupScreen() {
         start={
           <>
             {!isBannerInHeader && banner}
-            {isWide && !isShort && <RuleDiagram name="scattered-play" />}
-            {isWide ? limitNotice : cardSetPanel}
+            {hasDiagram ? <RuleDiagram name="scattered-play" /> : cardSetPanel}
+            {isWide && limitNotice}
           </>
         }
         end={
           <>
-            {isWide && cardSetPanel}
+            {hasDiagram && cardSetPanel}
             <ListPanel>
               <OptionRows options={options} onChange={updateOptions} />
             </ListPanel>

@@ -2,12 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PoemText } from '../../domain/poem';
 import { getPhrases, PHRASE_INDEXES, type VerseSelection } from '../../domain/poem-text/phrases';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Text, TextSpan } from '../../ui/text/text';
 import { useTextScale } from '../../ui/text/text-scale';
 import { spacing } from '../../ui/theme';
 
-/** Two lines of verse and the author, reserved so that the poem above keeps its size. */
-const RESERVED_HEIGHT = 60;
+/** `minHeight` holds two lines of verse and the author, so that the poem above keeps its size. */
+const SIZES = {
+  regular: { verseSize: 14, authorSize: 12, minHeight: 60 },
+  large: { verseSize: 20, authorSize: 16, minHeight: 84 },
+};
 
 interface RomanizedVerseProps {
   poem: PoemText | null;
@@ -16,12 +20,14 @@ interface RomanizedVerseProps {
 }
 
 export function RomanizedVerse({ poem, verse, activePhraseIndex }: RomanizedVerseProps) {
-  const minHeight = RESERVED_HEIGHT * useTextScale();
+  const { isWide, isShort } = useLayout();
+  const textScale = useTextScale();
+  const { verseSize, authorSize, minHeight } = isWide && !isShort ? SIZES.large : SIZES.regular;
   return (
-    <View style={[styles.container, { minHeight }]}>
+    <View style={[styles.container, { minHeight: minHeight * textScale }]}>
       {poem && (
         <>
-          <Text variant="label" align="center">
+          <Text variant="label" size={verseSize} align="center">
             {getPhrases(poem, 'romanized', verse).map((phrase, index) => (
               <TextSpan
                 key={index}
@@ -36,7 +42,7 @@ export function RomanizedVerse({ poem, verse, activePhraseIndex }: RomanizedVers
               </TextSpan>
             ))}
           </Text>
-          <Text variant="micro" color="onInverseAccent" align="center">
+          <Text variant="micro" size={authorSize} color="onInverseAccent" align="center">
             {poem.authorEnglish}
           </Text>
         </>

@@ -8,6 +8,7 @@ import { getCardNumber, type ReciterSession } from '../../domain/reciter/session
 import { Decoration } from '../../ui/art/decoration';
 import { Button } from '../../ui/controls/button';
 import { ProgressRing } from '../../ui/indicators/progress-ring';
+import { useLayout } from '../../ui/layout/use-layout';
 import { Panel } from '../../ui/surfaces/panel';
 import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
@@ -16,10 +17,11 @@ import { openReadList, playReading } from './navigation';
 
 function Introduction() {
   const { t } = useTranslation('reciter');
+  const { isNarrowForText } = useLayout();
   return (
     <Panel style={styles.panel}>
       <View style={styles.summary}>
-        <Decoration name="tile-reciter" width={72} height={56} />
+        {!isNarrowForText && <Decoration name="tile-reciter" width={72} height={56} />}
         <View style={styles.texts}>
           <PhraseText variant="bodyBold">{t('setup.introTitle')}</PhraseText>
           <PhraseText variant="caption" color="textSecondary">

@@ -14,12 +14,12 @@ const MAX_TILE_WIDTH = 220;
 const TILE_GAP = spacing.xxs;
 const GRID_MARGIN = spacing.xs;
 
-function layOutTiles(gridWidth: number, playerCount: number) {
-  const divideRow = (columnCount: number) =>
+function calculateTileLayout(gridWidth: number, playerCount: number) {
+  const getTileWidth = (columnCount: number) =>
     Math.floor((gridWidth + TILE_GAP) / columnCount - TILE_GAP);
-  const hasTwoRows = divideRow(playerCount) < MIN_TILE_WIDTH;
+  const hasTwoRows = getTileWidth(playerCount) < MIN_TILE_WIDTH;
   const columnCount = hasTwoRows ? Math.ceil(playerCount / 2) : playerCount;
-  return { hasTwoRows, tileWidth: Math.min(divideRow(columnCount), MAX_TILE_WIDTH) };
+  return { hasTwoRows, tileWidth: Math.min(getTileWidth(columnCount), MAX_TILE_WIDTH) };
 }
 
 export const HandGrid = memo(function HandGrid({
@@ -29,9 +29,13 @@ export const HandGrid = memo(function HandGrid({
   game: MonkFlipGame;
   profiles: PlayerProfile[];
 }) {
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
   const { safeWidth } = useContentSize();
-  const { tileWidth, hasTwoRows } = layOutTiles(safeWidth - 2 * GRID_MARGIN, profiles.length);
+  const { tileWidth, hasTwoRows } = calculateTileLayout(
+    safeWidth - 2 * GRID_MARGIN,
+    profiles.length,
+  );
+  const fullTileSize = isWide ? 'large' : 'regular';
   const largestHandCount = Math.max(...game.players.map(({ handCount }) => handCount));
 
   return (
@@ -41,7 +45,7 @@ export const HandGrid = memo(function HandGrid({
           key={playerIndex}
           profile={getItemAt(profiles, playerIndex)}
           width={tileWidth}
-          isCompact={isShort || hasTwoRows}
+          size={isShort || hasTwoRows ? 'compact' : fullTileSize}
           handCount={handCount}
           handCountChange={game.lastFlip?.handCountChanges[playerIndex] ?? 0}
           isNext={game.state === 'playing' && playerIndex === game.currentPlayerIndex}

@@ -15,7 +15,11 @@ import { CardAnchor } from './card-anchors';
 import { HandCards } from './hand-cards';
 
 const MIN_NAME_SIZE = 11;
-const NAME_SIZE = 14;
+const SIZES = {
+  compact: { maxNameSize: 14, countSize: 21, cardHeight: 8 },
+  regular: { maxNameSize: 14, countSize: 30, cardHeight: 14 },
+  large: { maxNameSize: 18, countSize: 36, cardHeight: 16 },
+};
 
 function ChangeBadge({ change }: { change: number }) {
   return (
@@ -39,7 +43,7 @@ interface HandTileProps {
   handCountChange: number;
   isNext: boolean;
   isLeading: boolean;
-  isCompact: boolean;
+  size: keyof typeof SIZES;
 }
 
 export const HandTile = memo(function HandTile({
@@ -49,14 +53,14 @@ export const HandTile = memo(function HandTile({
   handCountChange,
   isNext,
   isLeading,
-  isCompact,
+  size,
 }: HandTileProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
+  const { maxNameSize, countSize, cardHeight } = SIZES[size];
   const nameSize = fitNameSize(profile.name, width - spacing.xs, {
     minSize: MIN_NAME_SIZE,
-    maxSize: NAME_SIZE * useTextScale(),
+    maxSize: maxNameSize * useTextScale(),
   });
-  const countSize = isCompact ? 21 : 30;
   const color = isNext ? 'onSecondary' : 'text';
   const label = `${profile.name}: ${t('poem:cardCount', { count: handCount })}`;
 
@@ -66,7 +70,12 @@ export const HandTile = memo(function HandTile({
       accessible
       role="img"
       aria-label={isLeading ? `${label}, ${t('play.leader')}` : label}
-      style={[styles.tile, isCompact && styles.compactTile, isNext && styles.nextTile, { width }]}
+      style={[
+        styles.tile,
+        size === 'compact' && styles.compactTile,
+        isNext && styles.nextTile,
+        { width },
+      ]}
     >
       <View style={styles.name}>
         <Text isUserText variant="button" size={nameSize} maxScale={1} color={color} align="center">
@@ -79,7 +88,7 @@ export const HandTile = memo(function HandTile({
           {handCount}
         </Text>
       </View>
-      <HandCards cardCount={handCount} width={width - spacing.lg} height={isCompact ? 8 : 14} />
+      <HandCards cardCount={handCount} width={width - spacing.lg} height={cardHeight} />
       {isLeading && (
         <View style={styles.crown}>
           <Icon glyph={CrownIcon} color="accentStrong" size={22} isFilled />

@@ -81,14 +81,13 @@ export function RankingRow({ profile, handCount, rank, isTied, isTall }: Ranking
         </Text>
         {isTied && <Tag label={t('ranking.tie')} />}
       </View>
-      <View aria-hidden>
-        <Quantity
-          value={handCount}
-          unit={isNarrowForText ? undefined : t('cardUnit', { count: handCount })}
-          size={28}
-          color={rank === 1 ? 'primary' : 'text'}
-        />
-      </View>
+      <Quantity
+        accessible={false}
+        value={handCount}
+        unit={isNarrowForText ? undefined : t('cardUnit', { count: handCount })}
+        size={28}
+        color={rank === 1 ? 'primary' : 'text'}
+      />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { Decoration } from '../../../ui/art/decoration';
 import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
@@ -19,12 +20,13 @@ export function UnfinishedGamePanel({
   onResume: () => void;
 }) {
   const { t } = useTranslation('monkFlip');
+  const { isNarrowForText } = useLayout();
   const names = game.players.map(
     (player, playerIndex) => createPlayerProfile(player, playerIndex, t).name,
   );
   const summary = (
     <View style={styles.summary}>
-      <Decoration name="tile-monk-flip" width={68} height={52} />
+      {!isNarrowForText && <Decoration name="tile-monk-flip" width={68} height={52} />}
       <View accessible style={styles.texts}>
         <Text variant="bodyBold">{t('setup.unfinished')}</Text>
         <View style={styles.details}>
