@@ -65,6 +65,9 @@ export const ReadListRow = memo(function ReadListRow({
           onPress={onStop ?? (() => onPlay(poemNumber))}
         />
       </View>
+      {hasFailed && (
+        <Notice isAlert title={t('play.failedTitle')} message={t('readList.failedMessage')} />
+      )}
       <Touchable
         label={poem.modernReading}
         accessibilityLanguage="ja-JP"
@@ -74,9 +77,6 @@ export const ReadListRow = memo(function ReadListRow({
         <PoemLines poem={poem} accessible={false} />
       </Touchable>
       <Romanization poem={poem} verse="both" />
-      {hasFailed && (
-        <Notice isAlert title={t('play.failedTitle')} message={t('readList.failedMessage')} />
-      )}
     </Panel>
   );
 });
