@@ -102,6 +102,12 @@ export const monkFlipScenarios = {
     handCounts: [4, 2, 3],
     topCards: [SAMPLE_CARDS.monk, SAMPLE_CARDS.princess],
   }),
+  monkFlipBeforeComputerTurn: createGameScenario({
+    hasComputers: true,
+    handCounts: [4, 7, 3],
+    pileCount: 3,
+    topCards: [SAMPLE_CARDS.nobleman],
+  }),
   monkFlipPrincess: createFlipScenario(SAMPLE_CARDS.princess),
   monkFlipMonk: createFlipScenario(SAMPLE_CARDS.monk, { names: SHORT_NAMES, handCounts: [4, 21] }),
   monkFlipComputers: createFlipScenario(SAMPLE_CARDS.empressJito, {

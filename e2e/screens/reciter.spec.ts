@@ -9,6 +9,16 @@ async function openSheet(page: Page, buttonName: string): Promise<void> {
   await page.getByRole('dialog').waitFor();
 }
 
+/** Presses `buttonName` while no clip can start, and skips past the playback's progress timeout. */
+async function failPlayback(page: Page, buttonName: string): Promise<void> {
+  await page.clock.install();
+  await page.evaluate(() => {
+    HTMLMediaElement.prototype.play = async () => {};
+  });
+  await getButton(page, buttonName).click();
+  await page.clock.fastForward('00:06');
+}
+
 testScreenStates([
   { name: 'reciter-setup-first-use', path: '/reciter' },
   { name: 'reciter-setup', path: '/reciter', scenarios: ['reciterAtCard23'] },
@@ -61,12 +71,7 @@ testScreenStates([
     path: '/reciter/play',
     scenarios: ['reciterAtCard23'],
     async prepare(page, { reciter }) {
-      await page.clock.install();
-      await page.evaluate(() => {
-        HTMLMediaElement.prototype.play = async () => {};
-      });
-      await getButton(page, reciter.play.resume).click();
-      await page.clock.fastForward('00:06');
+      await failPlayback(page, reciter.play.resume);
       await getVisibleText(page, reciter.play.failedTitle).waitFor();
     },
   },
@@ -78,5 +83,14 @@ testScreenStates([
   },
   { name: 'reciter-finished', path: '/reciter/play', scenarios: ['reciterFinished'] },
   { name: 'read-list', path: '/reciter/read-list', scenarios: ['reciterAtCard4'] },
+  {
+    name: 'read-list-audio-failure',
+    path: '/reciter/read-list',
+    scenarios: ['reciterAtCard4'],
+    async prepare(page, { reciter }) {
+      await failPlayback(page, reciter.readList.listen.replace('{{name}}', reciter.preface));
+      await getVisibleText(page, reciter.readList.failedMessage).waitFor();
+    },
+  },
   { name: 'read-list-empty', path: '/reciter/read-list' },
 ]);

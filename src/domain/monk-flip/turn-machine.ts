@@ -3,7 +3,7 @@ import { assertEvent, assign, setup, type ActorRefFrom } from 'xstate';
 import { flipCard, type PoemLookup } from './flip';
 import { isComputerTurn, type MonkFlipGame } from './game';
 
-const COMPUTER_DELAY_MS = 1000;
+export const COMPUTER_DELAY_MS = 1000;
 /** Input is ignored for this long after a flip, so that a double tap flips one card. */
 export const FLIP_COOLDOWN_MS = 500;
 
