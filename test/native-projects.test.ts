@@ -96,6 +96,11 @@ test('Android makes no cloud backup', () => {
   expect(getMainApplicationOrThrow(appManifest).$['android:allowBackup']).toBe('false');
 });
 
+test('a right-to-left system language does not mirror the columns of a card', () => {
+  expect(getMainApplicationOrThrow(appManifest).$['android:supportsRtl']).toBe('false');
+  expect(readPropertyList('ios/*/Info.plist').ExpoLocalization_supportsRTL).toBe(false);
+});
+
 test('the Android activity does not restart on a fold', () => {
   expect(getMainActivityOrThrow(appManifest).$['android:configChanges']?.split('|')).toEqual(
     expect.arrayContaining([
