@@ -29,6 +29,7 @@ async function selectTestRange(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'My sets' }).click();
   await page.getByRole('radio', { name: 'Term test, 15 poems' }).click();
   await getButton(page, 'Use this set').click();
+  await page.waitForURL((url) => !url.pathname.startsWith('/card-sets'));
 }
 
 test('a 15-poem test range is saved, learned, played in a match and recited', async ({ page }) => {
@@ -39,6 +40,7 @@ test('a 15-poem test range is saved, learned, played in a match and recited', as
     await dragThroughCells(page, [31, 32, 58, 45]);
     await expect(page.getByRole('textbox', { name: 'Numbers' })).toHaveValue('31-45');
     await getButton(page, 'Save').click();
+    await page.waitForURL(/\/courses$/);
   });
 
   await test.step('learn', async () => {
@@ -61,7 +63,7 @@ test('a 15-poem test range is saved, learned, played in a match and recited', as
     await selectTestRange(page);
     const getPlayedClipNames = await accelerateAudio(page);
     await startReading(page);
-    await page.getByRole('heading', { name: 'Card 2 of 15' }).waitFor();
+    await page.getByRole('heading', { name: /^Card ([2-9]|1\d) of 15$/ }).waitFor();
     const upperClipNames = (await getPlayedClipNames()).filter((name) => name.endsWith('upper'));
     expect(upperClipNames[0]).toMatch(/^0(3[1-9]|4[0-5])-upper$/);
   });

@@ -1,5 +1,6 @@
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { DEVICES } from '../support/devices';
+import { waitUntilRendered } from '../support/rendering';
 import { expect, test } from '../support/test';
 
 const KEYBOARD_HEIGHT = 336;
@@ -9,6 +10,7 @@ test('a purchase from Settings is kept after a restart', async ({ page }) => {
   await getButton(page, 'Unlock all 100 poems').click();
   await getButton(page, 'Buy for ¥600').click();
   await getButton(page, 'Continue').click();
+  await page.waitForURL(/\/settings$/);
   await openApp(page, { path: '/settings' });
   await expect(getVisibleText(page, 'All 100 poems are unlocked')).toBeVisible();
 });
@@ -42,5 +44,6 @@ test('unfolding the phone keeps the feedback text', async ({ page }) => {
   await page.getByRole('textbox').fill('The sound stops.');
   const { width, height } = DEVICES.unfolded;
   await page.setViewportSize({ width, height });
+  await waitUntilRendered(page);
   await expect(page.getByRole('textbox')).toHaveValue('The sound stops.');
 });

@@ -15,9 +15,10 @@ export async function waitUntilTappable(control: Locator): Promise<void> {
   });
 }
 
+/** Uses the mouse, because Playwright's tap does not check that Chromium turns it into a click. */
 export async function tapStudyControl(control: Locator): Promise<void> {
   await waitUntilTappable(control);
-  await control.tap();
+  await control.click();
 }
 
 /** Taps whichever of the two buttons is shown, and returns true for the last one. */

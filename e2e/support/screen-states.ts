@@ -6,6 +6,7 @@ import { jaMessages } from '../../src/i18n/ja';
 import { openApp, type OpenAppOptions } from './app';
 import { DEVICES, emulateDevice, type DeviceName } from './devices';
 import { findClippedText, findSeriousAxeViolations } from './layout-checks';
+import { waitUntilRendered } from './rendering';
 import { expect, test } from './test';
 
 interface ScreenState extends Omit<OpenAppOptions, 'device'> {
@@ -22,8 +23,8 @@ const TEXT_VARIANTS = LANGUAGES.flatMap((language) => [
 ]);
 
 /**
- * Names such as `phone-ja`, separated by commas, or `all`. `npm test` checks the variant with the
- * least room.
+ * Names such as `phone-ja`, separated by commas, or `all`. `npm test` checks the smallest
+ * viewport with the largest text.
  */
 const selectedVariantNames = (process.env.SCREEN_VARIANTS ?? 'small-en-largest').split(',');
 
@@ -31,29 +32,6 @@ function selectDevices(textVariantName: string): DeviceName[] {
   const devices = Object.keys(DEVICES) as DeviceName[];
   if (selectedVariantNames.includes('all')) return devices;
   return devices.filter((device) => selectedVariantNames.includes(`${device}-${textVariantName}`));
-}
-
-async function waitUntilRendered(page: Page): Promise<void> {
-  // A resize takes one frame to reach React, and `onLayout` takes up to two more.
-  await page.evaluate(async () => {
-    for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
-      await new Promise(requestAnimationFrame);
-  });
-  await page.waitForFunction(() => {
-    // A lazy image far below the viewport would never complete.
-    for (const image of document.images) image.loading = 'eager';
-    const isAnimating = document
-      .getAnimations()
-      .some(
-        (animation) =>
-          animation.playState === 'running' &&
-          animation.effect?.getTiming().iterations !== Infinity,
-      );
-    const isLoadingImage = [...document.images].some(
-      (image) => !image.complete && image.checkVisibility(),
-    );
-    return !isAnimating && !isLoadingImage;
-  });
 }
 
 /** Declares a test that saves a screenshot of each state, and checks its layout and accessibility. */
