@@ -160,7 +160,7 @@ describe.each([
     expect(await service.restore()).toEqual({ status: 'owned', ownership: OWNERSHIP });
   });
 
-  test('restore with an empty store account keeps an existing unlock', async () => {
+  test('restore with an empty store account reports nothingToRestore and saves nothing', async () => {
     const service = await launchApp({ isOwned: true });
     expect(await service.restore()).toEqual({ status: 'nothingToRestore' });
     expectNothingCompleted();

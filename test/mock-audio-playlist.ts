@@ -11,7 +11,7 @@ const END_EVENT_DELAY_MS = 60;
 
 /** Imitates expo-audio's AudioPlaylist.swift, AudioPlaylist.kt and AudioPlaylist.web.ts. */
 export class MockAudioPlaylist {
-  wantsToPlay = false;
+  playWhenReady = false;
   isReleased = false;
   deliversEvents = true;
   /** How long the player buffers between two tracks. */
@@ -47,7 +47,7 @@ export class MockAudioPlaylist {
       trackCount: trackDurationsMs.length,
       currentTime: isQueueEmpty ? 0 : this.timeMs / 1000,
       duration: isLoaded ? this.trackDurationMs / 1000 : 0,
-      playing: this.wantsToPlay && (isLoaded || playsWhileLoading),
+      playing: this.playWhenReady && (isLoaded || playsWhileLoading),
       isLoaded: isLoaded && !hasMissedLoad,
       isBuffering: isLoading || isQueueEmpty || hasMissedLoad,
       didJustFinish: false,
@@ -64,12 +64,12 @@ export class MockAudioPlaylist {
   }
 
   play() {
-    this.setWantsToPlay(true);
+    this.setPlayWhenReady(true);
   }
 
   pause() {
     if (this.options.platform === 'android') this.resumesAfterCall = false;
-    this.setWantsToPlay(false);
+    this.setPlayWhenReady(false);
   }
 
   skipTo(trackIndex: number) {
@@ -86,8 +86,8 @@ export class MockAudioPlaylist {
   }
 
   beginCall() {
-    this.resumesAfterCall = this.wantsToPlay;
-    this.setWantsToPlay(false);
+    this.resumesAfterCall = this.playWhenReady;
+    this.setPlayWhenReady(false);
   }
 
   endCall() {
@@ -96,14 +96,14 @@ export class MockAudioPlaylist {
 
   failToLoad() {
     this.hasError = true;
-    this.setWantsToPlay(false);
+    this.setPlayWhenReady(false);
   }
 
   /** Advances the native player alone, without running any JavaScript timer. */
   advanceBy(durationMs: number) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs++) {
       if (this.remainingLoadMs > 0) this.remainingLoadMs -= 1;
-      else if (this.wantsToPlay) this.playOneMillisecond();
+      else if (this.playWhenReady) this.playOneMillisecond();
     }
   }
 
@@ -122,7 +122,7 @@ export class MockAudioPlaylist {
     if (this.timeMs < this.trackDurationMs) return;
     if (this.trackIndex === this.options.trackDurationsMs.length - 1) {
       this.hasEnded = true;
-      this.wantsToPlay = false;
+      this.playWhenReady = false;
     } else {
       this.trackIndex += 1;
       this.timeMs = 0;
@@ -131,10 +131,10 @@ export class MockAudioPlaylist {
     this.emitStatus();
   }
 
-  private setWantsToPlay(wantsToPlay: boolean) {
+  private setPlayWhenReady(playWhenReady: boolean) {
     this.assertNotReleased();
-    if (this.wantsToPlay === wantsToPlay) return;
-    this.wantsToPlay = wantsToPlay;
+    if (this.playWhenReady === playWhenReady) return;
+    this.playWhenReady = playWhenReady;
     this.emitStatus();
   }
 

@@ -1,6 +1,6 @@
 import { createActor } from 'xstate';
 
-import { createFakeAudioService } from '../dev/fakes/fake-audio-service';
+import { createFakeAudioService, type FakeAudioService } from '../dev/fakes/fake-audio-service';
 import { getClipName } from '../src/domain/clip';
 import type { RandomSource } from '../src/domain/random';
 import type { ReciterOptions } from '../src/domain/reciter/options';

@@ -79,14 +79,14 @@ export function buildPresetCardSets(poems: readonly Poem[]): CardSet[] {
   ];
 }
 
-function calculateWrongShare({ correctCount, wrongCount }: PoemProgress): number {
+function calculateErrorRate({ correctCount, wrongCount }: PoemProgress): number {
   return wrongCount / (correctCount + wrongCount);
 }
 
 export function buildMissedCardSet(progressByPoem: ProgressByPoem): CardSet {
   const poemNumbers = [...progressByPoem.values()]
     .filter((progress) => progress.wrongCount > 0)
-    .sort((first, second) => calculateWrongShare(second) - calculateWrongShare(first))
+    .sort((first, second) => calculateErrorRate(second) - calculateErrorRate(first))
     .slice(0, MAX_MISSED_POEM_COUNT)
     .map((progress) => progress.poemNumber);
   return { id: 'missed', kind: 'missed', poemNumbers };

@@ -8,8 +8,8 @@ import type { Clip } from '../../src/domain/clip';
 import { ALL_POEM_NUMBERS, PREFACE_POEM_NUMBER } from '../../src/domain/poem';
 import { encodeSamples } from './encode';
 import { cutSamples } from './envelope';
-import { checkFigures } from './figures';
-import type { Measurements } from './figures';
+import { checkMetrics } from './metrics';
+import type { Measurements } from './metrics';
 import { renderSamples } from './filter';
 import { blendHeldVowels, computeMeanVowels, stretchFrames } from './frames';
 import type { VerseFrames } from './frames';
@@ -110,10 +110,10 @@ async function generateRecitation(voicePath: string | undefined): Promise<void> 
   }));
   await writeAssets(listClips(verses));
 
-  const figures = checkFigures(await measureAssets(verses));
-  console.table(figures);
-  const missedNames = figures.filter((figure) => !figure.isMet).map((figure) => figure.name);
-  if (missedNames.length > 0) throw new Error(`Figures not met: ${missedNames.join(', ')}`);
+  const metrics = checkMetrics(await measureAssets(verses));
+  console.table(metrics);
+  const missedNames = metrics.filter((metric) => !metric.isMet).map((metric) => metric.name);
+  if (missedNames.length > 0) throw new Error(`Metrics not met: ${missedNames.join(', ')}`);
 }
 
 void generateRecitation(process.argv[2]);

@@ -1,3 +1,4 @@
+import { clamp } from '../../src/domain/numbers';
 import { getItemAt } from '../../src/domain/arrays';
 
 export const SAMPLE_RATE_HZ = 48_000;
@@ -12,7 +13,7 @@ export const ALL_PASS_CONSTANT = 0.58;
 export type Frame = readonly number[];
 
 export function clampToUnit(value: number): number {
-  return Math.max(0, Math.min(1, value));
+  return clamp(value, 0, 1);
 }
 
 /** Rises along a half cosine from 0 at `progress` 0 to 1 at `progress` 1. */

@@ -74,7 +74,7 @@ test('only one sound plays when a listener of the stopped playback plays again',
   service.play(UPPER).subscribe(() => service.play(UPPER));
   service.play(LOWER);
   await jest.advanceTimersByTimeAsync(0);
-  expect(playlists.map((playlist) => playlist.wantsToPlay)).toEqual([false, false, true]);
+  expect(playlists.map((playlist) => playlist.playWhenReady)).toEqual([false, false, true]);
 });
 
 test('a preloaded list starts without load time, also after another list played', async () => {
@@ -167,7 +167,7 @@ describe('the exclusive audio mode', () => {
     delayNextModeChange(500);
     const playback = service.play(UPPER, { lockScreenTitle: 'Reciter' });
     await jest.advanceTimersByTimeAsync(499);
-    expect([playback.getStatus(), playlists[0]?.wantsToPlay]).toEqual(['loading', false]);
+    expect([playback.getStatus(), playlists[0]?.playWhenReady]).toEqual(['loading', false]);
     expect(playlists[0]?.setActiveForLockScreen).not.toHaveBeenCalled();
   });
 
@@ -175,7 +175,7 @@ describe('the exclusive audio mode', () => {
     const { service, playlists } = await createService();
     service.play(UPPER)[command]();
     await jest.advanceTimersByTimeAsync(0);
-    expect(playlists[0]?.wantsToPlay).toBe(false);
+    expect(playlists[0]?.playWhenReady).toBe(false);
   });
 
   test('does not block the playback when the system refuses it', async () => {

@@ -103,7 +103,7 @@ describe.each(['ios', 'android', 'web'] as const)('on %s', (platform) => {
     jest.advanceTimersByTime(1000);
     playlist.endCall();
     jest.advanceTimersByTime(1000);
-    expect([playback.getStatus(), playlist.wantsToPlay]).toEqual([status, isAudible]);
+    expect([playback.getStatus(), playlist.playWhenReady]).toEqual([status, isAudible]);
   });
 
   test.each([

@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /**
- * Returns the styles for a ground that spans the display. `margins` extends a view over the side
- * insets that `Screen` reserves, and `padding` keeps its content out of them.
+ * Returns the styles for a background that spans the display. `margins` extends a view over the
+ * side insets that `Screen` reserves, and `padding` keeps its content out of them.
  */
 export function useSideInsetStyles() {
   const { left, right } = useSafeAreaInsets();

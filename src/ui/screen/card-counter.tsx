@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../text/text';
 import { spacing } from '../theme';
 
-/** The `center` of a `Header` on an indigo ground. */
+/** The `center` of a `Header` on an indigo background. */
 export function CardCounter({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
   const { t } = useTranslation('poem');
   return (

@@ -42,7 +42,7 @@ interface HeaderProps {
   center?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Content below the bar, on the header's ground. */
+  /** Content below the bar, on the header's background. */
   children?: ReactNode;
 }
 

@@ -1,16 +1,16 @@
-import { checkFigures } from './figures';
-import type { Measurements } from './figures';
+import { checkMetrics } from './metrics';
+import type { Measurements } from './metrics';
 
 const VERSE = { loudnessLufs: -19, truePeakDbfs: -7, byteCount: 50_000, onsetErrorsMs: [0] };
 
-function listMissedFigures(changes: Partial<Measurements>): string[] {
-  const figures = checkFigures({
+function listMissedMetrics(changes: Partial<Measurements>): string[] {
+  const metrics = checkMetrics({
     decidingClips: [{ decidingLength: 6, durationMs: 1320 }],
     prefixComparisons: Array(271).fill(true),
     verses: [VERSE],
     ...changes,
   });
-  return figures.filter((figure) => !figure.isMet).map((figure) => figure.name);
+  return metrics.filter((metric) => !metric.isMet).map((metric) => metric.name);
 }
 
 test.each<[string, Partial<Measurements>]>([
@@ -21,5 +21,5 @@ test.each<[string, Partial<Measurements>]>([
   ['True peak', { verses: [{ ...VERSE, truePeakDbfs: -6.3 }] }],
   ['Size of the verses', { verses: [{ ...VERSE, byteCount: 10_500_000 }] }],
 ])('reports a miss of "%s" alone', (name, changes) => {
-  expect(listMissedFigures(changes)).toEqual([name]);
+  expect(listMissedMetrics(changes)).toEqual([name]);
 });

@@ -15,14 +15,14 @@ export interface Measurements {
   verses: VerseMeasurement[];
 }
 
-interface Figure {
+interface Metric {
   name: string;
   expected: string;
   measured: string;
   isMet: boolean;
 }
 
-function checkDecidingTimes({ decidingClips }: Measurements): Figure {
+function checkDecidingTimes({ decidingClips }: Measurements): Metric {
   const durationsMs = new Set(decidingClips.map((clip) => clip.durationMs));
   return {
     name: 'Deciding times',
@@ -34,13 +34,13 @@ function checkDecidingTimes({ decidingClips }: Measurements): Figure {
   };
 }
 
-function checkSharedPrefixes({ prefixComparisons }: Measurements): Figure {
+function checkSharedPrefixes({ prefixComparisons }: Measurements): Metric {
   const expected = `${EXPECTED_PREFIX_PAIR_COUNT} of ${EXPECTED_PREFIX_PAIR_COUNT}`;
   const measured = `${prefixComparisons.filter(Boolean).length} of ${prefixComparisons.length}`;
   return { name: 'Identical shared prefixes', expected, measured, isMet: measured === expected };
 }
 
-function checkOnsets({ verses }: Measurements): Figure {
+function checkOnsets({ verses }: Measurements): Metric {
   const { min, max } = ONSET_ERROR_RANGE_MS;
   const errorsMs = verses.flatMap((verse) => verse.onsetErrorsMs);
   const accurateCount = errorsMs.filter((errorMs) => min <= errorMs && errorMs <= max).length;
@@ -53,7 +53,7 @@ function checkOnsets({ verses }: Measurements): Figure {
   };
 }
 
-function checkLoudness({ verses }: Measurements): Figure {
+function checkLoudness({ verses }: Measurements): Metric {
   const valuesLufs = verses.map((verse) => verse.loudnessLufs);
   const minLufs = Math.min(...valuesLufs);
   const maxLufs = Math.max(...valuesLufs);
@@ -65,7 +65,7 @@ function checkLoudness({ verses }: Measurements): Figure {
   };
 }
 
-function checkTruePeak({ verses }: Measurements): Figure {
+function checkTruePeak({ verses }: Measurements): Metric {
   const peakDbfs = Math.max(...verses.map((verse) => verse.truePeakDbfs));
   return {
     name: 'True peak',
@@ -75,7 +75,7 @@ function checkTruePeak({ verses }: Measurements): Figure {
   };
 }
 
-function checkSize({ verses }: Measurements): Figure {
+function checkSize({ verses }: Measurements): Metric {
   const byteCount = verses.reduce((sum, verse) => sum + verse.byteCount, 0);
   const megabytes = Number((byteCount / BYTES_PER_MEGABYTE).toFixed(1));
   return {
@@ -86,7 +86,7 @@ function checkSize({ verses }: Measurements): Figure {
   };
 }
 
-export function checkFigures(measurements: Measurements): Figure[] {
+export function checkMetrics(measurements: Measurements): Metric[] {
   return [
     checkDecidingTimes,
     checkSharedPrefixes,
@@ -94,5 +94,5 @@ export function checkFigures(measurements: Measurements): Figure[] {
     checkLoudness,
     checkTruePeak,
     checkSize,
-  ].map((checkFigure) => checkFigure(measurements));
+  ].map((checkMetric) => checkMetric(measurements));
 }
