@@ -11,3 +11,10 @@ export function getItemAt<Item>(items: readonly Item[], index: number): Item {
 export function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
+
+/** Splits `items` into arrays of `chunkSize`. The last one holds the remainder. */
+export function chunkItems<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return createRange(Math.ceil(items.length / chunkSize)).map((chunkIndex) =>
+    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

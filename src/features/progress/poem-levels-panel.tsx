@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { createRange } from '../../domain/arrays';
+import { chunkItems, createRange, getItemAt } from '../../domain/arrays';
 import { ALL_POEM_NUMBERS, POEM_COUNT } from '../../domain/poem';
 import { filterByStudyStatus, MAX_LEVEL, type ProgressByPoem } from '../../domain/study/progress';
 import { Touchable } from '../../ui/controls/touchable';
@@ -17,10 +17,9 @@ import { useGridMetrics, type GridMetrics } from './use-grid-metrics';
 
 const COLUMN_COUNT = 10;
 const CELL_MARGIN = 1.5;
-const LEGEND_LEVELS = [undefined, ...createRange(MAX_LEVEL + 1)];
-const POEM_NUMBER_ROWS = createRange(POEM_COUNT / COLUMN_COUNT).map((rowIndex) =>
-  ALL_POEM_NUMBERS.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-);
+const LEVELS = createRange(MAX_LEVEL + 1);
+const LEGEND_LEVELS = [undefined, ...LEVELS];
+const POEM_NUMBER_ROWS = chunkItems(ALL_POEM_NUMBERS, COLUMN_COUNT);
 
 interface PoemCellProps {
   poemNumber: number;
@@ -87,10 +86,12 @@ export const PoemLevelsPanel = memo(function PoemLevelsPanel({
   const { t } = useTranslation(['progress', 'poem']);
   const metrics = useGridMetrics();
   const memorizedCount = filterByStudyStatus(ALL_POEM_NUMBERS, progressByPoem, 'memorized').length;
+  const newLabel = t('poem:statuses.new');
+  const levelLabels = LEVELS.map((level) => t('poem:level', { level }));
 
   function renderCell(poemNumber: number) {
     const level = progressByPoem.get(poemNumber)?.level;
-    const status = level === undefined ? t('poem:statuses.new') : t('poem:level', { level });
+    const status = level === undefined ? newLabel : getItemAt(levelLabels, level);
     const label = `${t('poem:number', { poemNumber })}, ${status}`;
     return (
       <PoemCell

@@ -31,17 +31,11 @@ export const SoundBars = memo(function SoundBars({
     <View style={styles.row}>
       {createRange(barCount).map((index) => {
         const patternIndex = index % BAR_HEIGHTS.length;
+        const style = [styles.bar, { height: getItemAt(BAR_HEIGHTS, patternIndex) }];
+        // An animated view is slower to mount, even without an animation.
+        if (!isAnimated) return <View key={index} style={style} />;
         const pulse = { ...PULSE, animationDelay: patternIndex * BAR_DELAY_MS };
-        return (
-          <AnimatedView
-            key={index}
-            style={[
-              styles.bar,
-              { height: getItemAt(BAR_HEIGHTS, patternIndex) },
-              isAnimated && pulse,
-            ]}
-          />
-        );
+        return <AnimatedView key={index} style={[style, pulse]} />;
       })}
     </View>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
-import { createRange } from '../../../domain/arrays';
-import { CHOICE_COUNT, type Question } from '../../../domain/lesson/lesson';
+import { chunkItems } from '../../../domain/arrays';
+import type { Question } from '../../../domain/lesson/lesson';
 import { useSettings } from '../../../hooks/use-settings';
 import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { DoubleTapGuard } from '../../../ui/controls/double-tap-guard';
@@ -20,50 +20,62 @@ interface ChoiceFieldProps {
   onSelect: (poemNumber: number) => void;
 }
 
-export function ChoiceField({ question, correctChoiceRef, onSelect }: ChoiceFieldProps) {
-  const { t } = useTranslation('lesson');
-  const [{ noVoicingMarks }] = useSettings();
-  const { choiceContent } = QUESTION_FORMATS[question.type];
+interface ChoiceRowsProps extends ChoiceFieldProps {
+  grid: ReturnType<typeof useChoiceGrid>;
+  noVoicingMarks: boolean;
+}
+
+/** Holds the pending choice, so that its mark does not wait for a render of the whole field. */
+function ChoiceRows({
+  question,
+  grid,
+  noVoicingMarks,
+  correctChoiceRef,
+  onSelect,
+}: ChoiceRowsProps) {
   const { pendingPoemNumber, selectChoice } = usePendingChoice(onSelect);
   const answer = getAnswer(question);
-  const { columnCount, columnWidth, cardWidth, gap, rowGap } = useChoiceGrid(
-    choiceContent,
-    answer !== null,
-  );
-  const rows = createRange(CHOICE_COUNT / columnCount).map((rowIndex) =>
-    question.choices.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
+
+  return chunkItems(question.choices, grid.columnCount).map((poemNumbers, rowIndex) => (
+    <View key={rowIndex} style={[styles.row, { gap: grid.gap }]}>
+      {poemNumbers.map((poemNumber) => (
+        <Choice
+          key={poemNumber}
+          ref={poemNumber === question.poemNumber ? correctChoiceRef : null}
+          poem={getPoem(poemNumber)}
+          content={QUESTION_FORMATS[question.type].choiceContent}
+          answer={answer}
+          width={grid.columnWidth}
+          cardWidth={grid.cardWidth}
+          noVoicingMarks={noVoicingMarks}
+          isSelected={poemNumber === (question.selectedPoemNumber ?? pendingPoemNumber)}
+          isCorrect={poemNumber === question.poemNumber}
+          onSelect={selectChoice}
+        />
+      ))}
+    </View>
+  ));
+}
+
+export function ChoiceField(props: ChoiceFieldProps) {
+  const { t } = useTranslation('lesson');
+  const [{ noVoicingMarks }] = useSettings();
+  const { type, selectedPoemNumber } = props.question;
+  const isAnswered = selectedPoemNumber !== null;
+  const grid = useChoiceGrid(QUESTION_FORMATS[type].choiceContent, isAnswered);
 
   return (
     <TatamiFloor style={styles.floor}>
       <TatamiEdge />
-      <DoubleTapGuard role="group" aria-label={t('choices')} style={[styles.grid, { rowGap }]}>
-        {rows.map((poemNumbers, rowIndex) => (
-          <View key={rowIndex} style={[styles.row, { gap }]}>
-            {poemNumbers.map((poemNumber) => (
-              <View
-                key={poemNumber}
-                ref={poemNumber === question.poemNumber ? correctChoiceRef : null}
-                collapsable={false}
-                style={{ width: columnWidth }}
-              >
-                <Choice
-                  poem={getPoem(poemNumber)}
-                  content={choiceContent}
-                  answer={answer}
-                  cardWidth={cardWidth}
-                  noVoicingMarks={noVoicingMarks}
-                  isSelected={poemNumber === (question.selectedPoemNumber ?? pendingPoemNumber)}
-                  isCorrect={poemNumber === question.poemNumber}
-                  onSelect={selectChoice}
-                />
-              </View>
-            ))}
-          </View>
-        ))}
+      <DoubleTapGuard
+        role="group"
+        aria-label={t('choices')}
+        style={[styles.grid, { rowGap: grid.rowGap }]}
+      >
+        <ChoiceRows {...props} grid={grid} noVoicingMarks={noVoicingMarks} />
       </DoubleTapGuard>
       {/* The feedback covers this edge, except at its rounded corners. */}
-      <View style={answer && styles.hidden}>
+      <View style={isAnswered && styles.hidden}>
         <TatamiEdge />
       </View>
     </TatamiFloor>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ComponentRef, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -29,23 +29,27 @@ function ShakingView({ isShaking, style, children }: ViewProps & { isShaking: bo
 }
 
 interface ChoiceProps {
+  ref: Ref<ComponentRef<typeof View>>;
   poem: Poem;
   content: ChoiceContent;
   /** Null until the answer is saved, which is two frames after `isSelected` turns true. */
   answer: Answer | null;
   isSelected: boolean;
   isCorrect: boolean;
+  width: number;
   cardWidth: number;
   noVoicingMarks: boolean;
   onSelect: (poemNumber: number) => void;
 }
 
 export const Choice = memo(function Choice({
+  ref,
   poem,
   content,
   answer,
   isSelected,
   isCorrect,
+  width,
   cardWidth,
   noVoicingMarks,
   onSelect,
@@ -57,43 +61,45 @@ export const Choice = memo(function Choice({
     isRevealed || isSelected ? t(isCorrect ? 'marks.correct' : 'marks.selected') : undefined;
 
   return (
-    <Touchable
-      {...getSpokenLabel(poem, content, language)}
-      accessibilityValue={{ text: markLabel }}
-      disabled={answer !== null}
-      onPress={() => onSelect(poem.number)}
-      style={[styles.choice, answer && !markLabel && styles.dimmed]}
-    >
-      <ShakingView
-        isShaking={answer !== null && isSelected && !isCorrect}
-        style={isSingleVerse(content) ? styles.card : styles.tile}
+    <View ref={ref} collapsable={false} style={{ width }}>
+      <Touchable
+        {...getSpokenLabel(poem, content, language)}
+        accessibilityValue={{ text: markLabel }}
+        disabled={answer !== null}
+        onPress={() => onSelect(poem.number)}
+        style={[styles.choice, answer && !markLabel && styles.dimmed]}
       >
-        {content === 'lower' && (
-          <LowerVerseCard
+        <ShakingView
+          isShaking={answer !== null && isSelected && !isCorrect}
+          style={isSingleVerse(content) ? styles.card : styles.tile}
+        >
+          {content === 'lower' && (
+            <LowerVerseCard
+              poem={poem}
+              width={cardWidth}
+              noVoicingMarks={noVoicingMarks}
+              answer={markLabel ? answer : null}
+            />
+          )}
+          {content === 'upper' && (
+            <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isRevealed} />
+          )}
+          {content === 'author' && <AuthorTile poem={poem} />}
+          {content === 'both' && <PoemTile poem={poem} />}
+          {markLabel !== undefined && <AnswerMark isCorrect={isCorrect} label={markLabel} />}
+        </ShakingView>
+        {isSingleVerse(content) && (
+          <Romanization
             poem={poem}
-            width={cardWidth}
-            noVoicingMarks={noVoicingMarks}
-            answer={markLabel ? answer : null}
+            verse={content}
+            separator={'\n'}
+            variant="micro"
+            color="text"
+            align="center"
           />
         )}
-        {content === 'upper' && (
-          <UpperVerseCard poem={poem} width={cardWidth} isHighlighted={isRevealed} />
-        )}
-        {content === 'author' && <AuthorTile poem={poem} />}
-        {content === 'both' && <PoemTile poem={poem} />}
-        {markLabel !== undefined && <AnswerMark isCorrect={isCorrect} label={markLabel} />}
-      </ShakingView>
-      {isSingleVerse(content) && (
-        <Romanization
-          poem={poem}
-          verse={content}
-          separator={'\n'}
-          variant="micro"
-          color="text"
-          align="center"
-        />
-      )}
-    </Touchable>
+      </Touchable>
+    </View>
   );
 });
 
