@@ -22,9 +22,14 @@ async function flipCard(page: Page, { learn }: Messages) {
   await getButton(page, learn.next).waitFor();
 }
 
-async function listenWhileMuted(page: Page, { lesson }: Messages) {
+async function listenUntilAlert(page: Page, { lesson }: Messages) {
   await getButton(page, lesson.audio.listen).tap();
   await page.getByRole('alert').waitFor();
+}
+
+async function listenToInvalidClip(page: Page, messages: Messages) {
+  await page.route('**/*.m4a', (route) => route.fulfill({ body: 'not audio' }));
+  await listenUntilAlert(page, messages);
 }
 
 async function dismissWriteFailure(page: Page, { common, lesson }: Messages) {
@@ -40,8 +45,9 @@ testScreenStates([
     name: 'learn-muted',
     path: '/learn/color-blue',
     scenarios: ['muted'],
-    prepare: listenWhileMuted,
+    prepare: listenUntilAlert,
   },
+  { name: 'learn-audio-failed', path: '/learn/course-1', prepare: listenToInvalidClip },
   { name: 'learn-all-seen', path: '/learn/color-blue', scenarios: ['firstCourseSeen'] },
   { name: 'learn-empty-set', path: '/learn/custom-1', scenarios: ['emptyCardSet'] },
   { name: 'learn-deleted-set', path: '/learn/custom-1', scenarios: ['deletedCardSet'] },
@@ -84,7 +90,7 @@ testScreenStates([
     name: 'lesson-muted',
     path: '/lesson',
     scenarios: ['listeningQuestion', 'muted'],
-    prepare: listenWhileMuted,
+    prepare: listenUntilAlert,
   },
   { name: 'lesson-results', path: '/lesson', scenarios: ['nothingDue', 'finishedLesson'] },
   { name: 'lesson-results-low', path: '/lesson', scenarios: ['lowScoreLesson'] },

@@ -9,11 +9,27 @@ import type { StudyContext } from '../../domain/lesson/questions';
 import { filterByStudyStatus, getLevel } from '../../domain/study/progress';
 import { CardSetIcon } from '../../ui/card-sets/card-set-icon';
 import { Button } from '../../ui/controls/button';
-import { useLayout } from '../../ui/layout/use-layout';
+import { useContentSize } from '../../ui/layout/use-content-size';
 import { Panel } from '../../ui/surfaces/panel';
-import { Text, TextSpan } from '../../ui/text/text';
+import { Text } from '../../ui/text/text';
+import { useTextScale } from '../../ui/text/text-scale';
 import { levelColors, spacing } from '../../ui/theme';
 import { getCourseStatus, useCourseLink } from './use-course-link';
+
+/** At text scale 1. A narrower column gets a smaller book and title. */
+const MIN_REGULAR_WIDTH = 278;
+
+/** Wraps before `value`, not inside it. */
+function StatusCount({ label, value }: { label: string; value: string }) {
+  return (
+    <View style={styles.count}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="label" size={13}>
+        {value}
+      </Text>
+    </View>
+  );
+}
 
 interface CurrentCoursePanelProps {
   course: NumberedCourse;
@@ -22,7 +38,7 @@ interface CurrentCoursePanelProps {
 
 export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps) {
   const { t } = useTranslation(['courses', 'poem']);
-  const { isNarrowForText } = useLayout();
+  const isNarrowForText = useContentSize().columnWidth / useTextScale() < MIN_REGULAR_WIDTH;
   const { counts, label, openCourse } = useCourseLink(getCourseStatus(course, context));
   const { progressByPoem } = context;
   const newCount = selectNewPoemNumbers(course, context).length;
@@ -51,12 +67,8 @@ export function CurrentCoursePanel({ course, context }: CurrentCoursePanelProps)
             })}
           </View>
           <View style={styles.line}>
-            <Text variant="caption" style={styles.count}>
-              {t('poem:statuses.memorized')} <TextSpan>{t('fraction', counts)}</TextSpan>
-            </Text>
-            <Text variant="caption" style={styles.count}>
-              {t('poem:statuses.learning')} <TextSpan>{learningText}</TextSpan>
-            </Text>
+            <StatusCount label={t('poem:statuses.memorized')} value={t('fraction', counts)} />
+            <StatusCount label={t('poem:statuses.learning')} value={learningText} />
           </View>
         </View>
       </View>
@@ -73,7 +85,13 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   details: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  count: { flexShrink: 1 },
+  count: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xxs,
+  },
   levels: { flexDirection: 'row', gap: 2 },
   level: { flex: 1, height: 14, borderRadius: 3 },
 });

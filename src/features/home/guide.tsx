@@ -29,6 +29,10 @@ const MAX_RABBIT_REDUCTION = 1.6;
 const LANDSCAPE_RABBIT_RATIO = 0.85;
 const MIN_FONT_MULTIPLIER = 0.94;
 const MAX_FONT_MULTIPLIER = 1.7;
+const SUGGESTION_FONT_SIZE = 16;
+/** The longest Japanese phrase of a suggestion, such as はじめましょう。, with room for rounding. */
+const MAX_PHRASE_WIDTH_EM = 8.2;
+const BUBBLE_PADDINGS = { compact: 14, wide: spacing.xl };
 
 interface GuideProps {
   suggestion: Suggestion;
@@ -62,6 +66,19 @@ function useGuideLayout() {
   const rabbitScale = isWide ? sceneScale : sceneScale / clamp(textScale, 1, MAX_RABBIT_REDUCTION);
   const rabbitHeight =
     sceneFormat.rabbitHeight * rabbitScale * (isLandscapePhone ? LANDSCAPE_RABBIT_RATIO : 1);
+  const marginLeft = sceneFormat.bubbleLeft * rabbitScale;
+  const marginRight = Math.max(
+    rightInset,
+    (sceneFormat.width - sceneFormat.bubbleRight) * sceneScale,
+  );
+  const paddingHorizontal = isWide ? BUBBLE_PADDINGS.wide : BUBBLE_PADDINGS.compact;
+  const textWidth =
+    sceneFormat.width * sceneScale - marginLeft - marginRight - 2 * paddingHorizontal;
+  const fontMultiplier = clamp(
+    sceneFormat.fontMultiplier * sceneScale,
+    MIN_FONT_MULTIPLIER,
+    MAX_FONT_MULTIPLIER,
+  );
 
   return {
     rabbitHeight,
@@ -72,19 +89,14 @@ function useGuideLayout() {
     bubbleStyle: [
       isWide && styles.wideBubble,
       {
-        marginLeft: sceneFormat.bubbleLeft * rabbitScale,
-        marginRight: Math.max(
-          rightInset,
-          (sceneFormat.width - sceneFormat.bubbleRight) * sceneScale,
-        ),
+        marginLeft,
+        marginRight,
+        paddingHorizontal,
         marginBottom: BUBBLE_GROUND_CLEARANCE * sceneScale,
       },
     ],
-    fontMultiplier: clamp(
-      sceneFormat.fontMultiplier * sceneScale,
-      MIN_FONT_MULTIPLIER,
-      MAX_FONT_MULTIPLIER,
-    ),
+    fontMultiplier,
+    maxJapaneseScale: textWidth / (MAX_PHRASE_WIDTH_EM * SUGGESTION_FONT_SIZE * fontMultiplier),
   };
 }
 
@@ -93,7 +105,9 @@ export function Guide({ suggestion, sceneName, hasStudied, isGoalMet }: GuidePro
   const { t } = useTranslation('home');
   const language = useLanguage();
   const { clock } = useServices();
-  const { rabbitHeight, rabbitPosition, bubbleStyle, fontMultiplier } = useGuideLayout();
+  const { rabbitHeight, rabbitPosition, bubbleStyle, fontMultiplier, maxJapaneseScale } =
+    useGuideLayout();
+  const maxScale = language === 'ja' ? maxJapaneseScale : undefined;
   const greeting = useSyncExternalStore(subscribeToAppState, () =>
     getGreeting(clock.getCurrentTime(), sceneName, hasStudied),
   );
@@ -106,10 +120,10 @@ export function Guide({ suggestion, sceneName, hasStudied, isGoalMet }: GuidePro
         style={[styles.rabbit, rabbitPosition]}
       />
       <SpeechBubble accessible style={bubbleStyle}>
-        <Text variant="label" size={13 * fontMultiplier} color="accentText">
+        <Text variant="label" size={13 * fontMultiplier} maxScale={maxScale} color="accentText">
           {preventMidPhraseBreaks(t(`greetings.${greeting}`), language)}
         </Text>
-        <Text variant="bodyBold" size={16 * fontMultiplier}>
+        <Text variant="bodyBold" size={SUGGESTION_FONT_SIZE * fontMultiplier} maxScale={maxScale}>
           {preventMidPhraseBreaks(formatSuggestion(suggestion, t), language)
             .split(EMPHASIS_DELIMITER)
             .map((part, index) =>
@@ -130,5 +144,5 @@ export function Guide({ suggestion, sceneName, hasStudied, isGoalMet }: GuidePro
 const styles = StyleSheet.create({
   guide: { justifyContent: 'flex-end', paddingTop: spacing.xs },
   rabbit: { position: 'absolute' },
-  wideBubble: { gap: spacing.xxs, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  wideBubble: { gap: spacing.xxs, paddingVertical: spacing.md },
 });

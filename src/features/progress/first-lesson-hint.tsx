@@ -14,7 +14,7 @@ export function FirstLessonHint() {
   return (
     <Columns
       start={
-        <RabbitHint pose="greeting" rabbitHeight={isNarrowForText ? 72 : 96}>
+        <RabbitHint pose="greeting" rabbitHeight={isNarrowForText ? 60 : 96}>
           <PhraseText variant="label" size={15}>
             {t('empty.message')}
           </PhraseText>

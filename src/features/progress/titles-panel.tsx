@@ -14,6 +14,7 @@ import {
 import { Touchable } from '../../ui/controls/touchable';
 import { TitleSeal } from '../../ui/results/seal';
 import { Panel } from '../../ui/surfaces/panel';
+import { PhraseText } from '../../ui/text/phrase-text';
 import { Text } from '../../ui/text/text';
 import { spacing } from '../../ui/theme';
 import { PanelHeader } from './panel-header';
@@ -44,9 +45,9 @@ export const TitlesPanel = memo(function TitlesPanel({ summary }: { summary: Mas
           </Text>
         }
         trailing={
-          <Text variant="caption" color="textSecondary">
+          <PhraseText variant="caption" color="textSecondary">
             {nextTitleMessage}
-          </Text>
+          </PhraseText>
         }
       />
       <Touchable

@@ -19,10 +19,10 @@ export const home: Japanese<typeof english> = {
     playOrPractice: '*かるた*や *練習*で 力を ためしましょう。',
   },
   actions: {
-    review: '復習をはじめる',
-    continueLesson: 'レッスンをつづける',
-    startCourse: 'コース{{courseNumber}}をはじめる',
-    continueCourse: 'つぎの歌をおぼえる',
+    review: '復習を はじめる',
+    continueLesson: 'レッスンを つづける',
+    startCourse: 'コース{{courseNumber}}を はじめる',
+    continueCourse: 'つぎの歌を おぼえる',
     play: 'かるたをする',
     playOrPractice: 'かるたをする',
     practice: '練習する',
@@ -44,7 +44,7 @@ export const home: Japanese<typeof english> = {
   },
   tiles: {
     learn: { title: 'おぼえる', subtitle: '5首ずつ すこしずつ' },
-    karuta: { title: 'かるた', subtitle: 'ひとりで・対戦・特訓' },
+    karuta: { title: 'かるた', subtitle: 'ひとり・対戦・特訓' },
     group: { title: 'みんなで', subtitle: '坊主めくり・読み上げ' },
     library: { title: '歌の一覧', subtitle: '意味と作者を しらべる' },
   },

@@ -8,10 +8,10 @@ export const learn: Japanese<typeof english> = {
   decidingTip: '「{{syllables}}」で 取れますよ。',
   meaning: '歌の意味',
   flipHint: '札をめくります',
-  flip: 'めくって下の句へ',
+  flip: 'めくって 下の句へ',
   previous: 'まえの歌',
   next: 'つぎの歌へ',
-  startLesson: 'レッスンをはじめる',
+  startLesson: 'レッスンを はじめる',
   openCourses: 'コースをえらぶ',
   allSeen: {
     title: 'ひととおり 学びました',

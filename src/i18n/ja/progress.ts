@@ -2,7 +2,7 @@ import type { progress as english } from '../en/progress';
 import type { Japanese } from '../japanese';
 
 export const progress: Japanese<typeof english> = {
-  empty: { message: 'レッスンをすると、\nここに きろくが のこります。', action: 'コースをえらぶ' },
+  empty: { message: 'レッスンを すると、\nここに きろくが のこります。', action: 'コースをえらぶ' },
   titles: {
     label: '称号',
     heading: '称号',

@@ -104,7 +104,9 @@ function LearnDetails({ poem, isFlipped, onPrevious }: LearnPageProps) {
             onPress={onPrevious}
           />
         )}
-        <ReportCardButton poemNumber={poem.number} />
+        <View style={styles.link}>
+          <ReportCardButton poemNumber={poem.number} />
+        </View>
       </View>
     </>
   );
@@ -163,4 +165,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.md,
   },
+  link: { maxWidth: '100%' },
 });

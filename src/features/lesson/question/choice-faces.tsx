@@ -82,12 +82,17 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
     <View style={[styles.tile, styles.authorTile, isWide && !isShort && styles.wideAuthorTile]}>
       <PoetAvatar poem={poem} size={isShort ? AVATAR_SIZES.short : regularSize} />
       <View style={styles.names}>
-        <PhraseText variant="micro" color="textSecondary" align="center">
+        <PhraseText
+          variant="micro"
+          maxScale={textScaleLimits.regular}
+          color="textSecondary"
+          align="center"
+        >
           {isJapanese ? formatAuthorReading(poem) : japaneseName}
         </PhraseText>
         <Text
           variant={isJapanese ? 'heading' : 'label'}
-          maxScale={textScaleLimits.regular}
+          maxScale={isJapanese ? textScaleLimits.tight : textScaleLimits.regular}
           align="center"
         >
           {isJapanese ? japaneseName : poem.authorEnglish}

@@ -21,6 +21,7 @@ import { getPrintedVerse, type PromptProps } from './question-formats';
 const LISTEN_BUTTON_SIZE = 52;
 const VERSE_FONT_SIZES = { regular: 24, small: 20 };
 const POEM_HEIGHT_FRACTION = 0.27;
+const AUDIO_PANEL_PADDING = { paddingLeft: spacing.lg, paddingRight: spacing.sm };
 
 function ListenButton({ audio }: Pick<PromptProps, 'audio'>) {
   return (
@@ -65,6 +66,17 @@ function AudioPanel({ audio, children }: Pick<PromptProps, 'audio'> & { children
       {children}
       <ListenButton audio={audio} />
     </Panel>
+  );
+}
+
+function DecidingSubject({ poem, audio }: Pick<PromptProps, 'poem' | 'audio'>) {
+  const { paddingLeft, paddingRight } = AUDIO_PANEL_PADDING;
+  const maxWidth =
+    useContentSize().width - paddingLeft - paddingRight - spacing.sm - LISTEN_BUTTON_SIZE;
+  return (
+    <AudioPanel audio={audio}>
+      <DecidingSyllables poem={poem} fontSize={32} maxWidth={maxWidth} />
+    </AudioPanel>
   );
 }
 
@@ -121,13 +133,7 @@ function Subject(props: PromptProps) {
       </Panel>
     );
   }
-  if (type === 'deciding') {
-    return (
-      <AudioPanel audio={audio}>
-        <DecidingSyllables poem={poem} fontSize={32} />
-      </AudioPanel>
-    );
-  }
+  if (type === 'deciding') return <DecidingSubject poem={poem} audio={audio} />;
   return <ListeningSubject audio={audio} />;
 }
 
@@ -147,7 +153,7 @@ const styles = StyleSheet.create({
   instruction: { paddingHorizontal: spacing.xxs },
   verse: { gap: spacing.xxs, paddingHorizontal: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  audioPanel: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  audioPanel: { ...AUDIO_PANEL_PADDING, gap: spacing.sm },
   listenLabel: { flex: 1 },
   poemPanel: { flexDirection: 'row', alignItems: 'flex-end' },
   poem: { flex: 1, alignItems: 'center' },

@@ -20,6 +20,7 @@ import { getAnswer, getFeedbackText, getRabbitName, type Answer } from './answer
 
 const RABBIT_HEIGHT = 104;
 const RABBIT_OVERHANG = 30;
+const MAX_FEEDBACK_TEXT_SCALE = 1.5;
 
 function FeedbackMessage({ answer }: { answer: Answer }) {
   const { t } = useTranslation('lesson');
@@ -28,8 +29,8 @@ function FeedbackMessage({ answer }: { answer: Answer }) {
   useAnnouncement(`${title} ${message}`);
 
   const isCorrect = answer.selectedPoem === answer.poem;
-  // The footer does not scroll, so on a short screen its text must leave room for the choices.
-  const maxScale = isShort ? textScaleLimits.regular : undefined;
+  // The footer does not scroll, so its text must leave room for the choices.
+  const maxScale = isShort ? textScaleLimits.regular : MAX_FEEDBACK_TEXT_SCALE;
   return (
     <View style={[styles.feedback, isWide && styles.wideFeedback]}>
       {!isWide && !isShort && !isNarrowForText && (

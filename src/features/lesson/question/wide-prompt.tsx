@@ -26,17 +26,12 @@ const RABBIT_HEIGHT_FRACTION = 0.42;
 const AVATAR_SIZE_FRACTION = 0.3;
 /** The font size of the deciding syllables is at most this fraction of their panel's height. */
 const SYLLABLES_HEIGHT_FRACTION = 0.27;
-const SYLLABLES_MARGIN_EM = 2.5;
 
 function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
   const { poem, type, isCorrect, audio } = props;
   const minHeight = useWidePromptHeight();
   const verse = getPrintedVerse(props);
-  const syllablesFontSize =
-    Math.min(
-      minHeight * SYLLABLES_HEIGHT_FRACTION,
-      width / (poem.decidingUpper.length + SYLLABLES_MARGIN_EM),
-    ) / useTextScale();
+  const syllablesFontSize = (minHeight * SYLLABLES_HEIGHT_FRACTION) / useTextScale();
 
   if (type === 'meaning') {
     return (
@@ -49,7 +44,11 @@ function SubjectPanel({ width, ...props }: PromptProps & { width: number }) {
     return (
       <PoemPanel style={[styles.poemPanel, { width, minHeight }]}>
         {type === 'deciding' ? (
-          <DecidingSyllables poem={poem} fontSize={syllablesFontSize} />
+          <DecidingSyllables
+            poem={poem}
+            fontSize={syllablesFontSize}
+            maxWidth={width - 2 * (POEM_PANEL_INSET + spacing.md)}
+          />
         ) : (
           <>
             <CardBack width={minHeight / 2} />
@@ -79,7 +78,11 @@ export function WidePrompt(props: PromptProps) {
   const { poem, type, isCorrect, audio } = props;
   const { t } = useTranslation('lesson');
   const halfWidth = (useContentSize().width - FOLD_GUTTER) / 2;
-  const rabbitHeight = Math.min(useWidePromptHeight(), halfWidth * RABBIT_HEIGHT_FRACTION);
+  // The rabbit shrinks to widen the bubble for large text.
+  const rabbitHeight = Math.min(
+    useWidePromptHeight(),
+    (halfWidth * RABBIT_HEIGHT_FRACTION) / useTextScale(),
+  );
   const verse = getPrintedVerse(props);
   return (
     <View style={styles.row}>

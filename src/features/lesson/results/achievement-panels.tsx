@@ -21,9 +21,9 @@ export function TitlePanel({ titleId }: { titleId: TitleId }) {
     <Panel accessible style={[styles.panel, styles.titlePanel]}>
       <TitleSeal titleId={titleId} isEarned size={52} />
       <View style={styles.titleTexts}>
-        <Text variant="label" color="accentText">
+        <PhraseText variant="label" color="accentText">
           {t('results.newTitle')}
-        </Text>
+        </PhraseText>
         <Text variant="heading" size={21} maxScale={textScaleLimits.tight}>
           {t(`poem:titles.${titleId}`)}
         </Text>
