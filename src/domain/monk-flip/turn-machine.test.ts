@@ -7,15 +7,15 @@ import {
 } from '../../../dev/scenarios/monk-flip';
 import { getPoem } from '../../content/poems';
 import type { MonkFlipGame } from './game';
-import { turnMachine } from './turn-machine';
+import { FLIP_SAVE_DELAY_MS, getFaceUpPoemNumber, turnMachine } from './turn-machine';
 
-/** Starts a game and flips its first card. */
-function startWithFlip(options: SampleGameOptions = {}) {
+/** Starts a game and taps its deck. */
+function startWithTap(options: SampleGameOptions = {}) {
   const clock = new SimulatedClock();
   const saveGame = jest.fn((_: MonkFlipGame, onCommit: () => void) => onCommit());
   const actor = createActor(turnMachine, {
     clock,
-    input: { game: createSampleGame(options), getPoem, saveGame },
+    input: { game: createSampleGame(options), flipDurationMs: 320, getPoem, saveGame },
   }).start();
   actor.send({ type: 'flip' });
   return {
@@ -26,17 +26,49 @@ function startWithFlip(options: SampleGameOptions = {}) {
   };
 }
 
+/** Starts a game and saves its first flip. */
+function startWithFlip(options: SampleGameOptions = {}) {
+  const session = startWithTap(options);
+  session.clock.increment(FLIP_SAVE_DELAY_MS);
+  return session;
+}
+
+test('a tapped card is face up before its flip is saved', () => {
+  const { actor, getGame } = startWithTap({ topCards: [SAMPLE_CARDS.semimaru] });
+  expect(getFaceUpPoemNumber(actor.getSnapshot())).toBe(10);
+  expect(getGame().deck).toHaveLength(100);
+});
+
+test('a failed write turns the tapped card face down again', () => {
+  const { actor, clock, failNextSave } = startWithTap();
+  failNextSave();
+  clock.increment(32);
+  expect(getFaceUpPoemNumber(actor.getSnapshot())).toBeNull();
+});
+
+test('the effect of a flip is revealed once its card has turned over', () => {
+  const { actor, clock } = startWithFlip();
+  clock.increment(319);
+  expect(actor.getSnapshot().context.revealedGame.deck).toHaveLength(100);
+  clock.increment(1);
+  expect(actor.getSnapshot().context.revealedGame.deck).toHaveLength(99);
+});
+
 test('ignores a second tap within 500 ms', () => {
-  const { actor, clock, getGame } = startWithFlip();
-  clock.increment(499);
+  const { actor, clock, getGame } = startWithTap();
+  clock.increment(32);
+  clock.increment(467);
   actor.send({ type: 'flip' });
+  clock.increment(32);
   expect(getGame().deck).toHaveLength(99);
 });
 
 test('accepts the next tap after 500 ms', () => {
-  const { actor, clock, getGame } = startWithFlip();
-  clock.increment(500);
+  const { actor, clock, getGame } = startWithTap();
+  clock.increment(32);
+  clock.increment(468);
   actor.send({ type: 'flip' });
+  clock.increment(32);
   expect(getGame().deck).toHaveLength(98);
 });
 
@@ -52,6 +84,7 @@ test("ignores a tap during a computer's turn", () => {
   const { actor, clock, getGame } = startWithFlip({ hasComputers: true });
   clock.increment(700);
   actor.send({ type: 'flip' });
+  clock.increment(32);
   expect(getGame().deck).toHaveLength(99);
 });
 

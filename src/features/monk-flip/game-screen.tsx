@@ -1,12 +1,12 @@
-import { useMachine } from '@xstate/react';
+import { useActorRef, useSelector } from '@xstate/react';
 import { Redirect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { getPoem } from '../../content/poems';
 import { readMonkFlipGame, updateMonkFlipGame } from '../../db/monk-flip-games';
 import { getPileCountChange } from '../../domain/monk-flip/flip';
-import { isComputerTurn, type MonkFlipGame } from '../../domain/monk-flip/game';
-import { turnMachine } from '../../domain/monk-flip/turn-machine';
+import type { MonkFlipGame } from '../../domain/monk-flip/game';
+import { isDeckEnabled, turnMachine } from '../../domain/monk-flip/turn-machine';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIsScreenActive } from '../../hooks/use-is-screen-active';
 import { ScreenAwake } from '../../hooks/use-screen-awake';
@@ -15,7 +15,6 @@ import { useServices } from '../../services/services';
 import { durationsMs } from '../../ui/theme';
 import { PauseSheet } from './play/pause-sheet';
 import { PlayScreen } from './play/play-screen';
-import { useDelayedValue } from './play/use-delayed-value';
 import { RankingScreen } from './ranking/ranking-screen';
 
 function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
@@ -33,30 +32,34 @@ function GameSession({ storedGame }: { storedGame: MonkFlipGame }) {
     );
   }
 
-  const [snapshot, send, actor] = useMachine(turnMachine, {
-    input: { game: storedGame, getPoem, saveGame },
+  const actor = useActorRef(turnMachine, {
+    input: { game: storedGame, flipDurationMs: durationsMs.flip, getPoem, saveGame },
   });
   const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const isRunning = useIsScreenActive() && !isPauseSheetOpen;
 
   useEffect(() => {
-    send(isRunning ? { type: 'resume', game: storedGame } : { type: 'pause' });
-  }, [isRunning, send, storedGame]);
+    actor.send(isRunning ? { type: 'resume', game: storedGame } : { type: 'pause' });
+  }, [actor, isRunning, storedGame]);
 
-  const { game } = snapshot.context;
   // A tap renders only the turning card. The rest of the screen changes once that is face up.
-  const revealedGame = useDelayedValue(game, durationsMs.flip);
-  const deckEventType = revealedGame.state === 'finished' ? 'showRanking' : 'flip';
-  const sendDeckEvent = useCallback(() => send({ type: deckEventType }), [deckEventType, send]);
+  const game = useSelector(actor, ({ context }) => context.revealedGame);
+  const canPressDeck = useSelector(actor, isDeckEnabled);
+  const isRanking = useSelector(actor, (snapshot) => snapshot.matches('ranking'));
+  const deckEventType = game.state === 'finished' ? 'showRanking' : 'flip';
+  const sendDeckEvent = useCallback(
+    () => actor.send({ type: deckEventType }),
+    [actor, deckEventType],
+  );
   const openPauseSheet = useCallback(() => setIsPauseSheetOpen(true), []);
 
-  if (snapshot.matches('ranking')) return <RankingScreen game={game} />;
+  if (isRanking) return <RankingScreen game={game} />;
   return (
     <>
       <PlayScreen
         actor={actor}
-        game={revealedGame}
-        isDeckEnabled={!isComputerTurn(revealedGame) || snapshot.matches({ playing: 'saving' })}
+        game={game}
+        isDeckEnabled={canPressDeck}
         onDeckPress={sendDeckEvent}
         onPause={openPauseSheet}
       />

@@ -12,7 +12,7 @@ import { isScreenKeptAwake } from '../../../test/keep-awake-mock';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
 import { setWindow, UNFOLDED_WINDOW } from '../../../test/window';
 import { dumpDatabase } from '../../../test/write-failures';
-import { FLIP_COOLDOWN_MS } from '../../domain/monk-flip/turn-machine';
+import { FLIP_COOLDOWN_MS, FLIP_SAVE_DELAY_MS } from '../../domain/monk-flip/turn-machine';
 
 jest.mock('expo-keep-awake', () => jest.requireActual('../../../test/keep-awake-mock'));
 
@@ -58,12 +58,19 @@ test('the screen stays awake until the game is paused', async () => {
 test('a restart resumes at the same card', async () => {
   const { restartApp } = await renderGame({ pileCount: 7, topCards: [SAMPLE_CARDS.princess] });
   await pressControl('Flip');
+  await advanceTime(FLIP_SAVE_DELAY_MS);
   await restartApp('/group');
   await pressControl('Monk-Flip, Game in progress');
   await pressControl('Resume game');
   expect(screen.getByText('A princess! Take 7 cards from the pile.')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Next: Ben' })).toBeOnTheScreen();
   expect(screen.getByText('92 left')).toBeOnTheScreen();
+});
+
+test('the number of cards in an effect never wraps before its unit', async () => {
+  await renderGame({ pileCount: 7, topCards: [SAMPLE_CARDS.princess] });
+  await flipTopCard();
+  expect(screen.getByText('7\u00A0cards', { normalizer: (text) => text })).toBeOnTheScreen();
 });
 
 test('unfolding keeps the game', async () => {

@@ -8,6 +8,8 @@ import type { Flip, MonkFlipGame } from '../../../domain/monk-flip/game';
 import { getSpokenAuthorName } from '../../../domain/poem-text/author-name';
 import type { PlayerProfile } from '../player-profiles';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Translate = TFunction<['monkFlip', 'poem']>;
 
 /** Returns the text before, inside and after the `<em>` tag, or one part for a message without it. */
@@ -15,7 +17,10 @@ export function describeEffect(flip: Flip, t: Translate): string[] {
   const pileCountChange = getPileCountChange(flip);
   const effect =
     flip.cardKind === 'princess' && pileCountChange === 0 ? 'princessWithoutPile' : flip.cardKind;
-  const cards = t('poem:cardCount', { count: Math.abs(pileCountChange) });
+  const cards = t('poem:cardCount', { count: Math.abs(pileCountChange) }).replace(
+    ' ',
+    NO_BREAK_SPACE,
+  );
   const sentence = t(`play.effects.${effect}`, { cards });
   const message = flip.hasExtraFlip ? t('play.extraFlip', { sentence }) : sentence;
   return message.split(/<\/?em>/);

@@ -3,7 +3,7 @@ import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
-import type { TurnActor } from '../../../domain/monk-flip/turn-machine';
+import { getFaceUpPoemNumber, type TurnActor } from '../../../domain/monk-flip/turn-machine';
 import { Character } from '../../../ui/art/character';
 import { getCardHeight } from '../../../ui/cards/card-geometry';
 import { ReadingCard } from '../../../ui/cards/reading-card';
@@ -60,10 +60,7 @@ export function FlippedCards({
   revealedPoemNumber,
   nextPoemNumber,
 }: FlippedCardsProps) {
-  const latestPoemNumber = useSelector(
-    actor,
-    ({ context }) => context.game.lastFlip?.poemNumber ?? null,
-  );
+  const latestPoemNumber = useSelector(actor, getFaceUpPoemNumber);
   const preloadedPoemNumber = useDeferredValue(nextPoemNumber, null);
   const faceUpNumbers = [revealedPoemNumber, latestPoemNumber];
   const mountedNumbers = [...new Set([...faceUpNumbers, preloadedPoemNumber])].filter(
