@@ -49,6 +49,13 @@ export function PlaybackControls({ actor }: { actor: ReciterActor }) {
   const canGoForward = useSelector(actor, (snapshot) => snapshot.can({ type: 'next' }));
   const isLast = useSelector(actor, ({ context }) => isLastCard(context));
   const readCount = useSelector(actor, ({ context }) => context.session.readCount);
+
+  // A pause on losing focus would store the session after the list has mounted, and render it twice.
+  function pauseAndOpenReadList() {
+    actor.send({ type: 'pause' });
+    openReadList();
+  }
+
   return (
     <View style={isShort ? styles.shortControls : styles.controls}>
       <PlaybackStatusRow actor={actor} />
@@ -77,7 +84,7 @@ export function PlaybackControls({ actor }: { actor: ReciterActor }) {
           icon={ListNumbersIcon}
           label={t('readList.title')}
           detail={t('poem:cardCount', { count: readCount })}
-          onPress={openReadList}
+          onPress={pauseAndOpenReadList}
         />
       </View>
     </View>

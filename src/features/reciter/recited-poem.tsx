@@ -9,6 +9,7 @@ import { getCurrentCue, getVisiblePoemNumber } from '../../domain/reciter/readin
 import type { ReciterActor } from '../../domain/reciter/reciter-machine';
 import { useActivePhraseIndex } from '../../hooks/use-active-phrase-index';
 import { useLanguage } from '../../i18n/use-language';
+import { DeferredContent } from '../../ui/layout/deferred-content';
 import { useLayout } from '../../ui/layout/use-layout';
 import { AnimatedView } from '../../ui/motion/animated-view';
 import { FADE_IN } from '../../ui/motion/use-animation';
@@ -41,29 +42,32 @@ function PoemArea({ poem, activePhraseIndex, showsAuthor }: PoemAreaProps) {
   return (
     <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       {moonSize > 0 && <Moon size={moonSize} style={styles.moon} />}
-      {poem && (
-        <AnimatedView key={poem.number} style={[styles.poemLayer, FADE_IN]}>
-          <View style={styles.poem}>
-            {showsAuthor && (
-              <VerticalAuthorName
+      {/* The poem fades in, so the first frame does not need it. */}
+      <DeferredContent>
+        {poem && (
+          <AnimatedView key={poem.number} style={[styles.poemLayer, FADE_IN]}>
+            <View style={styles.poem}>
+              {showsAuthor && (
+                <VerticalAuthorName
+                  poem={poem}
+                  maxWidth={AUTHOR_WIDTH - spacing.xs}
+                  maxHeight={area.height - moonSize - spacing.lg}
+                  isInverse
+                />
+              )}
+              <VerticalPoem
                 poem={poem}
-                maxWidth={AUTHOR_WIDTH - spacing.xs}
-                maxHeight={area.height - moonSize - spacing.lg}
+                fontSize={isWide ? WIDE_POEM_FONT_SIZE : POEM_FONT_SIZE}
+                maxWidth={area.width - (showsAuthor ? AUTHOR_WIDTH : 0)}
+                maxHeight={area.height}
+                stepping={isStepped ? 'continuous' : 'none'}
+                activePhraseIndex={activePhraseIndex ?? undefined}
                 isInverse
               />
-            )}
-            <VerticalPoem
-              poem={poem}
-              fontSize={isWide ? WIDE_POEM_FONT_SIZE : POEM_FONT_SIZE}
-              maxWidth={area.width - (showsAuthor ? AUTHOR_WIDTH : 0)}
-              maxHeight={area.height}
-              stepping={isStepped ? 'continuous' : 'none'}
-              activePhraseIndex={activePhraseIndex ?? undefined}
-              isInverse
-            />
-          </View>
-        </AnimatedView>
-      )}
+            </View>
+          </AnimatedView>
+        )}
+      </DeferredContent>
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { BASIC_CARD_KINDS, OPTIONAL_RULES } from '../../domain/monk-flip/example
 import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { ListRow } from '../../ui/controls/list-row';
 import { Columns } from '../../ui/layout/columns';
+import { DeferredContent } from '../../ui/layout/deferred-content';
 import { useLayout } from '../../ui/layout/use-layout';
 import { PoetAvatar } from '../../ui/poem/poet-avatar';
 import { Notice } from '../../ui/surfaces/notice';
@@ -85,7 +86,11 @@ export function MonkFlipRules() {
             </RuleStep>
             <RuleStep stepNumber={3} title={t('win.title')} body={t('win.body')} />
           </ListPanel>
-          {!isWide && <OptionalRules />}
+          {!isWide && (
+            <DeferredContent>
+              <OptionalRules />
+            </DeferredContent>
+          )}
         </>
       }
     />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RuleDiagram } from '../../ui/art/rule-diagram';
 import { Columns } from '../../ui/layout/columns';
+import { DeferredContent } from '../../ui/layout/deferred-content';
+import { useLayout } from '../../ui/layout/use-layout';
 import { ListPanel } from '../../ui/surfaces/panel';
 import { CardTypesPanel } from './card-types-panel';
 import { RuleStep } from './rule-step';
@@ -16,6 +18,7 @@ interface TakingGameRulesProps {
 
 function TakingGameRules({ messageKey, diagramName, faultStep }: TakingGameRulesProps) {
   const { t } = useTranslation('rules', { keyPrefix: messageKey });
+  const { isWide } = useLayout();
   return (
     <Columns
       start={
@@ -25,12 +28,14 @@ function TakingGameRules({ messageKey, diagramName, faultStep }: TakingGameRules
         </>
       }
       end={
-        <ListPanel>
-          <RuleStep stepNumber={1} title={t('arrange.title')} body={t('arrange.body')} />
-          <RuleStep stepNumber={2} title={t('take.title')} body={t('take.body')} />
-          {faultStep}
-          <RuleStep stepNumber={4} title={t('win.title')} body={t('win.body')} />
-        </ListPanel>
+        <DeferredContent isDeferred={!isWide}>
+          <ListPanel>
+            <RuleStep stepNumber={1} title={t('arrange.title')} body={t('arrange.body')} />
+            <RuleStep stepNumber={2} title={t('take.title')} body={t('take.body')} />
+            {faultStep}
+            <RuleStep stepNumber={4} title={t('win.title')} body={t('win.body')} />
+          </ListPanel>
+        </DeferredContent>
       }
     />
   );

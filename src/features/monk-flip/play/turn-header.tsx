@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { TatamiEdge } from '../../../ui/art/tatami';
+import { DeferredContent } from '../../../ui/layout/deferred-content';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { AnimatedView } from '../../../ui/motion/animated-view';
@@ -71,7 +72,11 @@ const NextPlayer = memo(function NextPlayer({ profile, isVisible }: NextPlayerPr
   return (
     <BannerLayer isVisible={isVisible}>
       {isLandscapePhone && <Caption text={t('play.next')} />}
-      <PlayerAvatar {...profile} size={sizes.avatarSize} />
+      <View style={{ width: sizes.avatarSize, height: sizes.avatarSize }}>
+        <DeferredContent isDeferred={!isVisible}>
+          <PlayerAvatar {...profile} size={sizes.avatarSize} />
+        </DeferredContent>
+      </View>
       <Text
         isUserText
         variant="button"
