@@ -57,11 +57,27 @@ test('cards move to the pile for a monk and to the hand for a princess', async (
   await expect.poll(() => countCardsAt(page.getByLabel('Ben: 8 cards'))).toBe(6);
 });
 
-test('six 12-character names fit a 320 by 568 window without scrolling', async ({ page }) => {
-  await openApp(page, { path: PLAY_PATH, scenarios: ['monkFlipLongNames'], device: 'small' });
-  const hands = page.getByLabel(/: 0 cards$/);
-  await expect(hands).toHaveCount(6);
-  for (const hand of await hands.all()) await expect(hand).toBeInViewport({ ratio: 1 });
+for (const [textSize, scenarios] of [
+  ['default', ['monkFlipLongNames']],
+  ['largest', ['monkFlipLongNames', 'largestText']],
+] as const) {
+  test(`six 12-character names fit a 320 by 568 window with the ${textSize} text`, async ({
+    page,
+  }) => {
+    await openApp(page, { path: PLAY_PATH, scenarios: [...scenarios], device: 'small' });
+    const hands = page.getByLabel(/: 0 cards$/);
+    await expect(hands).toHaveCount(6);
+    for (const hand of await hands.all()) await expect(hand).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('the hands fit an unfolded window with the largest text', async ({ page }) => {
+  await openApp(page, {
+    path: PLAY_PATH,
+    scenarios: ['monkFlipLongNames', 'largestText'],
+    device: 'unfolded',
+  });
+  await expect(page.getByLabel(/: 0 cards$/).last()).toBeInViewport({ ratio: 1 });
 });
 
 test('an IME composition over the limit converts to a name within it', async ({ page }) => {

@@ -8,6 +8,7 @@ import { getPoemText } from '../../content/poems';
 import { PREFACE_POEM_NUMBER } from '../../domain/poem';
 import { getAuthorName } from '../../domain/poem-text/author-name';
 import type { ReciterCard } from '../../domain/reciter/session';
+import { preventMidPhraseBreaks } from '../../i18n/phrase-wrapping';
 import { useLanguage } from '../../i18n/use-language';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Touchable } from '../../ui/controls/touchable';
@@ -49,7 +50,9 @@ export const ReadListRow = memo(function ReadListRow({
         <View style={styles.labels}>
           <Tag label={name} tone={isCurrent ? 'accent' : 'neutral'} />
           <Text variant="label" color="textSecondary">
-            {isPreface ? t('readList.notCounted') : t('poem:number', { poemNumber })}
+            {isPreface
+              ? preventMidPhraseBreaks(t('readList.notCounted'), language)
+              : t('poem:number', { poemNumber })}
           </Text>
           {!isPreface && (
             <Text variant="label" color="textSecondary" style={styles.author}>

@@ -7,24 +7,34 @@ import { getReportablePoemNumber } from '../../domain/reciter/reading';
 import type { ReciterActor } from '../../domain/reciter/reciter-machine';
 import { getCardNumber } from '../../domain/reciter/session';
 import { ProgressBar } from '../../ui/indicators/progress-bar';
+import { useLayout } from '../../ui/layout/use-layout';
 import { CardCounter } from '../../ui/screen/card-counter';
 import { FeedbackHeaderButton } from '../../ui/screen/feedback-links';
 import { CloseButton, Header, HeaderButton } from '../../ui/screen/header';
 import { Text } from '../../ui/text/text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme';
 
+const NARROW_WIDTH_THRESHOLD = 360;
+
 function ReadingTitle({ cardNumber, cardCount }: { cardNumber: number; cardCount: number }) {
   const { t } = useTranslation('reciter');
-  if (cardNumber === 0) {
-    return (
-      <Text role="heading" variant="heading" maxScale={1} color="onInverse" align="center">
-        {t('preface')}
-      </Text>
-    );
-  }
+  const { width } = useLayout();
   return (
-    <View style={styles.counter}>
-      <CardCounter cardNumber={cardNumber} cardCount={cardCount} />
+    <View style={styles.title}>
+      {cardNumber === 0 ? (
+        <Text
+          role="heading"
+          variant="heading"
+          size={width < NARROW_WIDTH_THRESHOLD ? 16 : 18}
+          maxScale={1}
+          color="onInverse"
+          align="center"
+        >
+          {t('preface')}
+        </Text>
+      ) : (
+        <CardCounter cardNumber={cardNumber} cardCount={cardCount} />
+      )}
     </View>
   );
 }
@@ -66,5 +76,5 @@ export function ReadingHeader({ actor, onOpenOptions }: ReadingHeaderProps) {
 const styles = StyleSheet.create({
   // As wide as the two trailing buttons, which centers the counter.
   leading: { width: 2 * MIN_TOUCH_SIZE },
-  counter: { marginHorizontal: -spacing.xs },
+  title: { marginHorizontal: -spacing.xs },
 });

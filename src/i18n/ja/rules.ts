@@ -8,7 +8,7 @@ export const rules: Japanese<typeof english> = {
     scattered: { title: 'ちらし取り', summary: '個人戦' },
     'two-team': { title: '源平合戦', summary: 'チーム戦' },
   },
-  playMonkFlip: '坊主めくりであそぶ',
+  playMonkFlip: '坊主めくりで あそぶ',
   returnToGame: 'ゲームにもどる',
   openReciter: '読み上げの準備へ',
   cards: {
@@ -61,7 +61,7 @@ export const rules: Japanese<typeof english> = {
       title: 'お手つきは 1回休み',
       body: 'ちがう札に さわったら お手つきです。\nつぎの歌は 休みます。',
     },
-    win: { title: '札の多い人が 勝ち', body: '100首を読みおえたら、かぞえます。' },
+    win: { title: '札の多い人が 勝ち', body: '100首を 読みおえたら、かぞえます。' },
   },
   twoTeam: {
     arrange: {

@@ -17,7 +17,7 @@ import { describeEffect } from './flip-text';
 
 /** `minHeight` holds three lines, so that the deck stays in position from flip to flip. */
 const SIZES = {
-  short: { badgeSize: 44, textSize: 14, minHeight: 72 },
+  short: { badgeSize: 44, textSize: 14, minHeight: 69 },
   regular: { badgeSize: 56, textSize: 16, minHeight: 100 },
   large: { badgeSize: 84, textSize: 21, minHeight: 132 },
 };

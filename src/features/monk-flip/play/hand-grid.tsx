@@ -5,6 +5,7 @@ import { getItemAt } from '../../../domain/arrays';
 import type { MonkFlipGame } from '../../../domain/monk-flip/game';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
+import { useTextScale } from '../../../ui/text/text-scale';
 import { spacing } from '../../../ui/theme';
 import type { PlayerProfile } from '../player-profiles';
 import { HandTile } from './hand-tile';
@@ -13,6 +14,8 @@ const MIN_TILE_WIDTH = 70;
 const MAX_TILE_WIDTH = 220;
 const TILE_GAP = spacing.xxs;
 const GRID_MARGIN = spacing.xs;
+/** The window height per unit of text scale that two rows of compact tiles need. */
+const MIN_TWO_ROW_HEIGHT = 480;
 
 function calculateTileLayout(gridWidth: number, playerCount: number) {
   const getTileWidth = (columnCount: number) =>
@@ -29,12 +32,15 @@ export const HandGrid = memo(function HandGrid({
   game: MonkFlipGame;
   profiles: PlayerProfile[];
 }) {
-  const { isShort, isWide } = useLayout();
+  const { height, isShort, isWide } = useLayout();
+  const textScale = useTextScale();
   const { safeWidth } = useContentSize();
   const { tileWidth, hasTwoRows } = calculateTileLayout(
     safeWidth - 2 * GRID_MARGIN,
     profiles.length,
   );
+  const smallTileSize =
+    hasTwoRows && height / textScale < MIN_TWO_ROW_HEIGHT ? 'minimal' : 'compact';
   const fullTileSize = isWide ? 'large' : 'regular';
   const largestHandCount = Math.max(...game.players.map(({ handCount }) => handCount));
 
@@ -45,7 +51,7 @@ export const HandGrid = memo(function HandGrid({
           key={playerIndex}
           profile={getItemAt(profiles, playerIndex)}
           width={tileWidth}
-          size={isShort || hasTwoRows ? 'compact' : fullTileSize}
+          size={isShort || hasTwoRows ? smallTileSize : fullTileSize}
           handCount={handCount}
           handCountChange={game.lastFlip?.handCountChanges[playerIndex] ?? 0}
           isNext={game.state === 'playing' && playerIndex === game.currentPlayerIndex}

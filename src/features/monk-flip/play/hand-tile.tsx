@@ -16,6 +16,7 @@ import { HandCards } from './hand-cards';
 
 const MIN_NAME_SIZE = 11;
 const SIZES = {
+  minimal: { maxNameSize: 11, countSize: 18, cardHeight: 0 },
   compact: { maxNameSize: 14, countSize: 21, cardHeight: 8 },
   regular: { maxNameSize: 14, countSize: 30, cardHeight: 14 },
   large: { maxNameSize: 18, countSize: 36, cardHeight: 16 },
@@ -72,7 +73,7 @@ export const HandTile = memo(function HandTile({
       aria-label={isLeading ? `${label}, ${t('play.leader')}` : label}
       style={[
         styles.tile,
-        size === 'compact' && styles.compactTile,
+        (size === 'minimal' || size === 'compact') && styles.compactTile,
         isNext && styles.nextTile,
         { width },
       ]}
@@ -88,7 +89,9 @@ export const HandTile = memo(function HandTile({
           {handCount}
         </Text>
       </View>
-      <HandCards cardCount={handCount} width={width - spacing.lg} height={cardHeight} />
+      {cardHeight > 0 && (
+        <HandCards cardCount={handCount} width={width - spacing.lg} height={cardHeight} />
+      )}
       {isLeading && (
         <View style={styles.crown}>
           <Icon glyph={CrownIcon} color="accentStrong" size={22} isFilled />

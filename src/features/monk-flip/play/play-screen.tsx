@@ -9,6 +9,7 @@ import { TatamiEdge, TatamiFloor } from '../../../ui/art/tatami';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../../ui/screen/screen';
+import { useTextScale } from '../../../ui/text/text-scale';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
 import { spacing } from '../../../ui/theme';
 import { createPlayerProfile } from '../player-profiles';
@@ -20,6 +21,9 @@ import { createFlipAnnouncement } from './flip-text';
 import { HandGrid } from './hand-grid';
 import { Pile } from './pile';
 import { TurnHeader } from './turn-header';
+
+/** The window height per unit of text scale that the large pile and effect panel need. */
+const MIN_LARGE_LAYOUT_HEIGHT = 620;
 
 interface PlayScreenProps {
   actor: TurnActor;
@@ -38,7 +42,8 @@ export const PlayScreen = memo(function PlayScreen({
   onPause,
 }: PlayScreenProps) {
   const { t } = useTranslation(['monkFlip', 'poem']);
-  const { isWide, isShort } = useLayout();
+  const { height, isWide, isShort } = useLayout();
+  const textScale = useTextScale();
   const { margins, padding } = useSideInsetStyles();
   const [initialPlayers] = useState(game.players);
   const profiles = useMemo(
@@ -47,7 +52,7 @@ export const PlayScreen = memo(function PlayScreen({
   );
   useAnnouncement(createFlipAnnouncement(game, profiles, useLanguage(), t), { isQueued: true });
 
-  const isLarge = isWide && !isShort;
+  const isLarge = isWide && !isShort && height / textScale >= MIN_LARGE_LAYOUT_HEIGHT;
   const isCompact = isShort && !isWide;
   const pile = useMemo(
     () => <Pile cardCount={game.pileCount} isLarge={isLarge} />,

@@ -8,6 +8,7 @@ import { Button } from '../../../ui/controls/button';
 import { Columns } from '../../../ui/layout/columns';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Panel } from '../../../ui/surfaces/panel';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { createPlayerProfile } from '../player-profiles';
@@ -28,7 +29,7 @@ export function UnfinishedGamePanel({
     <View style={styles.summary}>
       {!isNarrowForText && <Decoration name="tile-monk-flip" width={68} height={52} />}
       <View accessible style={styles.texts}>
-        <Text variant="bodyBold">{t('setup.unfinished')}</Text>
+        <PhraseText variant="bodyBold">{t('setup.unfinished')}</PhraseText>
         <View style={styles.details}>
           {[t('play.deckCount', { deckCount: game.deck.length }), ...names].map((detail, index) => (
             <Text
