@@ -1,5 +1,6 @@
 import { getPoem, POEMS } from '../../content/poems';
-import { findNameBreakIndex, getSpacedAuthorName } from './author-name';
+import { findNameBreakIndex, getSpacedAuthorName, splitAuthorName } from './author-name';
+import { joinSegmentTexts } from './ruby';
 
 test.each([
   ['法性寺入道前関白太政大臣', '法性寺入道'],
@@ -8,8 +9,16 @@ test.each([
   ['祐子内親王家紀伊', '祐子内親王家'],
   ['式子内親王', '式子'],
   ['柿本人麻呂', '柿本'],
+  ['凡河内躬恒', '凡河内'],
 ])('breaks %s after %s', (author, expected) => {
   expect(author.slice(0, findNameBreakIndex(author))).toBe(expected);
+});
+
+test('splits every name between the ruby segments at its break index', () => {
+  const firstParts = POEMS.map((poem) => splitAuthorName(poem).map(joinSegmentTexts)[0]);
+  expect(firstParts).toEqual(
+    POEMS.map(({ author }) => author.slice(0, findNameBreakIndex(author))),
+  );
 });
 
 test.each([

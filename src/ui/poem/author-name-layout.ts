@@ -1,5 +1,5 @@
 import type { PoemText } from '../../domain/poem';
-import { findNameBreakIndex } from '../../domain/poem-text/author-name';
+import { splitAuthorName } from '../../domain/poem-text/author-name';
 import { joinSegmentTexts, parseRuby } from '../../domain/poem-text/ruby';
 import type { RubySegment } from '../../domain/poem-text/ruby';
 import { getColumnBottom } from './column-layout';
@@ -22,16 +22,9 @@ export function layOutAuthorName(poem: PoemText, options: FitOptions): AuthorNam
   const segments = parseRuby(poem.authorRuby);
   return fitFontSize(options, (fontSize) => {
     const layout = layOutParts([segments], fontSize);
-    return layout.height <= options.maxHeight ? layout : layOutParts(splitName(segments), fontSize);
+    if (layout.height <= options.maxHeight) return layout;
+    return layOutParts(splitAuthorName(poem), fontSize);
   });
-}
-
-function splitName(segments: readonly RubySegment[]): RubySegment[][] {
-  const breakIndex = findNameBreakIndex(joinSegmentTexts(segments));
-  const firstPart = segments.filter(
-    (_, index) => joinSegmentTexts(segments.slice(0, index)).length < breakIndex,
-  );
-  return [firstPart, segments.slice(firstPart.length)].filter((part) => part.length > 0);
 }
 
 function layOutParts(parts: readonly RubySegment[][], fontSize: number): AuthorNameLayout {
