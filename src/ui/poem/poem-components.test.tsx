@@ -19,6 +19,7 @@ import { TextScaleProvider } from '../text/text-scale';
 import { DecidingText } from './deciding-text';
 import { ASCENT_EM, DESCENT_EM, getGlyphCenterY } from './glyph-metrics';
 import { PoemLines } from './poem-lines';
+import { Romanization } from './romanization';
 import { RubyVerse } from './ruby-verse';
 import { VerticalPoem } from './vertical-poem';
 
@@ -119,6 +120,16 @@ describe('horizontal text', () => {
   test('lists all five phrases of a poem', async () => {
     await render(<PoemLines poem={POEM} />);
     expect(screen.root).toHaveTextContent('ちはやぶる神代も聞かず竜田川からくれなゐに水くくるとは');
+  });
+});
+
+describe('Romanization', () => {
+  test.each([
+    [1.3, 'karakurenai\u00a0ni\u00a0/ mizu\u00a0kukuru\u00a0to\u00a0wa'],
+    [2, 'karakurenai ni\u00a0/ mizu kukuru to wa'],
+  ])('at text scale %d can wrap only at the plain spaces of %j', async (fontScale, expected) => {
+    await renderWithSystemFontScale(fontScale, <Romanization poem={POEM} verse="lower" />);
+    expect(screen.root).toHaveProp('children', expected);
   });
 });
 

@@ -14,9 +14,19 @@ import { Touchable } from '../../../ui/controls/touchable';
 import { LevelDots } from '../../../ui/indicators/level-dots';
 import { PoemLines } from '../../../ui/poem/poem-lines';
 import { PoetAvatar } from '../../../ui/poem/poet-avatar';
+import { Romanization } from '../../../ui/poem/romanization';
 import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { colors, spacing } from '../../../ui/theme';
+
+const NumberAffix = memo(function NumberAffix() {
+  const { t } = useTranslation('library');
+  return (
+    <Text variant="heading" size={12} color="secondary">
+      {t('numberAffix')}
+    </Text>
+  );
+});
 
 const MotifLabel = memo(function MotifLabel({ motif }: { motif: Season | Theme }) {
   const { t } = useTranslation('poem');
@@ -63,11 +73,6 @@ export const PoemRow = memo(function PoemRow({
   const language = useLanguage();
   const isEnglish = language === 'en';
   const motif = poem.seasons[0] ?? poem.themes[0];
-  const numberAffix = (
-    <Text variant="heading" size={12} color="secondary">
-      {t('numberAffix')}
-    </Text>
-  );
   const label = t('rowLabel', {
     poemNumber: poem.number,
     author: getSpokenAuthorName(poem, language),
@@ -89,9 +94,9 @@ export const PoemRow = memo(function PoemRow({
         <PoetAvatar poem={poem} size={40} />
         <View style={styles.headerTexts}>
           <Text variant="heading" size={19} color="secondary">
-            {isEnglish && numberAffix}
+            {isEnglish && <NumberAffix />}
             {poem.number}
-            {!isEnglish && numberAffix}
+            {!isEnglish && <NumberAffix />}
           </Text>
           <PhraseText variant="label" color="textSecondary">
             {isEnglish ? poem.authorEnglish : getSpacedAuthorName(poem, 'kanji')}
@@ -105,10 +110,12 @@ export const PoemRow = memo(function PoemRow({
         </View>
       </View>
       <PoemLines poem={poem} accessible={false} />
-      {isEnglish && (
+      {showsTranslation ? (
         <Text variant="caption" color="textSecondary">
-          {showsTranslation ? getPoemReference(poem.number, 'en').translation : poem.romanization}
+          {getPoemReference(poem.number, 'en').translation}
         </Text>
+      ) : (
+        <Romanization poem={poem} verse="both" />
       )}
     </Touchable>
   );
