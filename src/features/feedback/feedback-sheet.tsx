@@ -4,25 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/controls/button';
 import { TextButton } from '../../ui/controls/text-button';
-import { ConfirmationActions } from '../../ui/screen/confirmation-sheet';
+import { getConfirmationSheetProps } from '../../ui/screen/confirmation-sheet';
 import { Sheet } from '../../ui/screen/sheet';
 import { useAnnouncement } from '../../ui/text/use-announcement';
 import type { FeedbackFlow } from './use-feedback-flow';
 
-function SheetActions({ flow }: { flow: FeedbackFlow }) {
+function DeliveryActions({ flow }: { flow: FeedbackFlow }) {
   const { t } = useTranslation('feedback');
   const { step, isDelivering, deliverDraft, closeForm, resumeEditing } = flow;
 
-  if (step === 'confirmingDiscard') {
-    return (
-      <ConfirmationActions
-        confirmLabel={t('discard')}
-        cancelLabel={t('keepWriting')}
-        onConfirm={closeForm}
-        onCancel={resumeEditing}
-      />
-    );
-  }
   return (
     <>
       {step === 'opened' ? (
@@ -44,10 +34,24 @@ function SheetActions({ flow }: { flow: FeedbackFlow }) {
 export function FeedbackSheet({ flow }: { flow: FeedbackFlow }) {
   const { t } = useTranslation('feedback');
   const { supportEmail } = useServices().appInfo;
-  const { step, isDelivering, resumeEditing } = flow;
+  const { step, isDelivering, closeForm, resumeEditing } = flow;
   const isOpen = step !== 'editing' && step !== 'closing' && step !== 'sent';
   useAnnouncement(isOpen && !isDelivering ? t(`steps.${step}.title`) : null);
   if (!isOpen) return null;
+
+  const title = t(`steps.${step}.title`);
+  const message = t(`steps.${step}.message`, { supportEmail });
+  if (step === 'confirmingDiscard') {
+    const sheetProps = getConfirmationSheetProps({
+      title,
+      message,
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepWriting'),
+      onConfirm: closeForm,
+      onCancel: resumeEditing,
+    });
+    return <Sheet {...sheetProps} />;
+  }
 
   // Text typed during a send would be lost when the send succeeds.
   function closeSheet() {
@@ -57,11 +61,11 @@ export function FeedbackSheet({ flow }: { flow: FeedbackFlow }) {
   return (
     <Sheet
       pose={step === 'copied' || step === 'opened' ? 'reading' : 'thinking'}
-      title={t(`steps.${step}.title`)}
-      message={t(`steps.${step}.message`, { supportEmail })}
+      title={title}
+      message={message}
       onClose={closeSheet}
     >
-      <SheetActions flow={flow} />
+      <DeliveryActions flow={flow} />
     </Sheet>
   );
 }
