@@ -24,6 +24,13 @@ function loopClips(page: Page): Promise<void> {
   });
 }
 
+/** Where the sections have no tabs, `title` is a heading and the tap does nothing. */
+async function showSection(page: Page, title: string) {
+  await page.locator('[aria-busy=false]', { hasText: title }).waitFor();
+  await getVisibleText(page, title).tap();
+  await getVisibleText(page, title).evaluate((element) => element.scrollIntoView());
+}
+
 testScreenStates([
   { name: 'library', path: '/library', scenarios: ['reviewsDue'] },
   {
@@ -87,20 +94,12 @@ testScreenStates([
   {
     name: 'poem-detail-author',
     path: '/poems/76',
-    async prepare(page, { poemDetail }) {
-      const title = getVisibleText(page, poemDetail.sections.author);
-      await title.tap();
-      await title.evaluate((element) => element.scrollIntoView());
-    },
+    prepare: (page, { poemDetail }) => showSection(page, poemDetail.sections.author),
   },
   {
     name: 'poem-detail-glosses',
     path: '/poems/9',
-    async prepare(page, { poemDetail }) {
-      const title = getVisibleText(page, poemDetail.sections.glosses);
-      await title.tap();
-      await title.evaluate((element) => element.scrollIntoView());
-    },
+    prepare: (page, { poemDetail }) => showSection(page, poemDetail.sections.glosses),
   },
   {
     name: 'poem-detail-similar-cards',

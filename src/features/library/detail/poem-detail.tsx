@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, useLayoutEffect, useRef, type ComponentRef } from 'react';
+import { memo, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import type { ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Playback } from '../../../domain/playback';
@@ -11,6 +12,7 @@ import { spacing } from '../../../ui/theme';
 import { IllustratedPoem } from './illustrated-poem';
 import { PoemSummary } from './poem-summary';
 import { ReferenceSection, REFERENCE_SECTION_NAMES } from './reference-section';
+import type { ReferenceSectionName } from './reference-section';
 import { ReferenceTabs } from './reference-tabs';
 import { SameOpeningPanel } from './same-opening-panel';
 import { SimilarTakingCardsPanel } from './similar-taking-cards-panel';
@@ -38,6 +40,8 @@ export const PoemDetail = memo(function PoemDetail({
   useLayoutEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [poem]);
   // The panels below the first viewport follow the poem in a later frame.
   const deferredPoem = useDeferredValue<Poem | null>(poem, null);
+  // The tabs cannot hold this state, because a fold or a rotation unmounts them.
+  const [tabName, setTabName] = useState<ReferenceSectionName>('translation');
 
   const contentWidth = getContentWidth(width, isWide);
   const poemWidth = layout === 'poemBesideText' ? (contentWidth - COLUMN_GAP) / 2 : contentWidth;
@@ -71,7 +75,11 @@ export const PoemDetail = memo(function PoemDetail({
         {layout !== 'poemBesideText' && overview}
         {layout === 'singleColumn' && (
           <>
-            {isNarrowForText ? sections : <ReferenceTabs poem={poem} />}
+            {isNarrowForText ? (
+              sections
+            ) : (
+              <ReferenceTabs poem={poem} selectedName={tabName} onSelect={setTabName} />
+            )}
             {record}
             {sameOpening}
             {similarCards}

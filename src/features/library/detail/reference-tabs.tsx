@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,16 +8,25 @@ import { spacing } from '../../../ui/theme';
 import { REFERENCE_SECTION_NAMES, ReferenceText } from './reference-section';
 import type { ReferenceSectionName } from './reference-section';
 
-export const ReferenceTabs = memo(function ReferenceTabs({ poem }: { poem: Poem }) {
+interface ReferenceTabsProps {
+  poem: Poem;
+  selectedName: ReferenceSectionName;
+  onSelect: (name: ReferenceSectionName) => void;
+}
+
+export const ReferenceTabs = memo(function ReferenceTabs({
+  poem,
+  selectedName,
+  onSelect,
+}: ReferenceTabsProps) {
   const { t } = useTranslation('poemDetail');
-  const [selectedName, setSelectedName] = useState<ReferenceSectionName>('translation');
 
   return (
     <View style={styles.container}>
       <TabList
         tabs={REFERENCE_SECTION_NAMES.map((value) => ({ value, label: t(`sections.${value}`) }))}
         selectedValue={selectedName}
-        onSelect={setSelectedName}
+        onSelect={onSelect}
       />
       <View style={styles.tabPanel}>
         <ReferenceText name={selectedName} poem={poem} />
