@@ -88,6 +88,14 @@ describe('Library', () => {
     expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
   });
 
+  test.each([
+    [568, 16 * 1.3],
+    [844, 32],
+  ])('at font scale 2 and height %i, the search text has size %d', async (height, expected) => {
+    await renderApp({ url: '/library', window: { width: 320, height, fontScale: 2 } });
+    expect(screen.getByRole('searchbox')).toHaveStyle({ fontSize: expected });
+  });
+
   test('opens a poem beside the list from a width of 1000', async () => {
     await renderApp({ url: '/library', window: TABLET_WINDOW });
     await pressControl(/^No\. 4, Yamabe no Akahito/);
@@ -136,6 +144,14 @@ describe('Poem Detail', () => {
     await renderApp({ url: '/poems/17' });
     await pressControl(tabName, TAB_ROLE);
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('keeps the selected tab when the phone is unfolded and folded again', async () => {
+    await renderApp({ url: '/poems/17' });
+    await pressControl('Words', TAB_ROLE);
+    await setWindow({ width: 840, height: 700 });
+    await setWindow(PHONE_WINDOW);
+    expect(screen.getByRole(TAB_ROLE, { name: 'Words' })).toBeSelected();
   });
 
   test.each([

@@ -1,5 +1,5 @@
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { memo } from 'react';
+import { memo, startTransition, useCallback, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SEASONS, type Season } from '../../../domain/poem';
@@ -23,16 +23,27 @@ const SeasonChip = memo(function SeasonChip({ season, isSelected, onSelect }: Se
   return <Chip label={label} isSelected={isSelected} onPress={() => onSelect(season)} />;
 });
 
+/** The chips respond in the next frame, and the list follows in an interruptible render. */
 export const SeasonFilter = memo(function SeasonFilter({
   selectedSeason,
   onSelect,
 }: SeasonFilterProps) {
+  const [optimisticSeason, setOptimisticSeason] = useOptimistic(selectedSeason);
+  const selectSeason = useCallback(
+    (season: Season | null) =>
+      startTransition(() => {
+        setOptimisticSeason(season);
+        onSelect(season);
+      }),
+    [onSelect, setOptimisticSeason],
+  );
+
   return [null, ...SEASONS].map((season) => (
     <SeasonChip
       key={season}
       season={season}
-      isSelected={season === selectedSeason}
-      onSelect={onSelect}
+      isSelected={season === optimisticSeason}
+      onSelect={selectSeason}
     />
   ));
 });

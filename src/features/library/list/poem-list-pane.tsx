@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,8 @@ import { ContentColumn } from '../../../ui/layout/content-column';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { TabHeader } from '../../../ui/screen/tab-header';
 import { useTextScale } from '../../../ui/text/text-scale';
-import { spacing } from '../../../ui/theme';
+import { TextScaleLimit } from '../../../ui/text/text-scale-limit';
+import { spacing, textScaleLimits } from '../../../ui/theme';
 import { ControlBar } from './control-bar';
 import { StatusFilter, SeasonFilter } from './filter-chips';
 import { PoemList } from './poem-list';
@@ -44,16 +45,16 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
   const [isStatusSheetOpen, setIsStatusSheetOpen] = useState(false);
   const filters = useMemo(() => ({ season, status }), [season, status]);
   const showsFilters = !isCompact || season !== null || status !== null;
-  // A chip responds in the next frame, and the list follows in an interruptible render.
-  const deferredFilters = useDeferredValue(filters);
 
   const openStatusSheet = useCallback(() => {
     Keyboard.dismiss();
     setIsStatusSheetOpen(true);
   }, []);
   const clearFilters = useCallback(() => {
-    setSeason(null);
-    setStatus(null);
+    startTransition(() => {
+      setSeason(null);
+      setStatus(null);
+    });
   }, []);
   const showAllPoems = useCallback(() => {
     searchFieldRef.current?.clearText();
@@ -64,19 +65,21 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
     <View style={{ width, paddingTop: isCompact ? insets.top : 0 }}>
       {!isCompact && <TabHeader title={t('tabs.library')} />}
       <ContentColumn style={styles.content}>
-        <ControlBar
-          width={width}
-          searchField={<SearchField ref={searchFieldRef} onChangeText={updateQuery} />}
-          seasonFilter={
-            showsFilters && <SeasonFilter selectedSeason={season} onSelect={setSeason} />
-          }
-          statusFilter={
-            showsFilters && <StatusFilter selectedStatus={status} onPress={openStatusSheet} />
-          }
-        />
+        <TextScaleLimit maxScale={isShort ? textScaleLimits.regular : Infinity}>
+          <ControlBar
+            width={width}
+            searchField={<SearchField ref={searchFieldRef} onChangeText={updateQuery} />}
+            seasonFilter={
+              showsFilters && <SeasonFilter selectedSeason={season} onSelect={setSeason} />
+            }
+            statusFilter={
+              showsFilters && <StatusFilter selectedStatus={status} onPress={openStatusSheet} />
+            }
+          />
+        </TextScaleLimit>
         <PoemList
           queryResults={queryResults}
-          filters={deferredFilters}
+          filters={filters}
           hasTwoColumns={hasTwoColumns}
           selectedPoemNumber={selectedPoemNumber}
           onOpenPoem={onOpenPoem}
@@ -88,8 +91,8 @@ export function PoemListPane({ width, selectedPoemNumber, onOpenPoem }: PoemList
         <StatusFilterSheet
           selectedStatus={status}
           onSelect={(selectedStatus) => {
-            setStatus(selectedStatus);
             setIsStatusSheetOpen(false);
+            startTransition(() => setStatus(selectedStatus));
           }}
           onClose={() => setIsStatusSheetOpen(false)}
         />
