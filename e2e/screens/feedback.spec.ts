@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { jaMessages } from '../../src/i18n/ja';
 import { getButton, getVisibleText } from '../support/app';
+import { disableResponseTimeout } from '../support/response-timeout';
 import { testScreenStates } from '../support/screen-states';
+import { test } from '../support/test';
 
 type Messages = typeof jaMessages;
 type SendButton = 'sendByMail' | 'sendFromApp';
@@ -28,6 +30,8 @@ function createInvalidSubmission(text: string) {
     await page.getByRole('alert').waitFor();
   };
 }
+
+test.beforeEach(({ page }) => disableResponseTimeout(page));
 
 testScreenStates([
   {
@@ -69,7 +73,12 @@ testScreenStates([
     name: 'feedback-sending',
     path,
     scenarios: ['feedbackTimeout'],
-    prepare: createDelivery(BY_BACKEND, 'copied'),
+    async prepare(page, messages) {
+      await createDelivery(BY_BACKEND, 'copied')(page, messages);
+      await getButton(page, messages.feedback.sendFromApp)
+        .and(page.locator('[aria-busy=true]'))
+        .waitFor();
+    },
   },
   {
     name: 'feedback-unreachable',

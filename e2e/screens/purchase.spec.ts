@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { jaMessages } from '../../src/i18n/ja';
 import { getButton, getVisibleText } from '../support/app';
+import { disableResponseTimeout } from '../support/response-timeout';
 import { testScreenStates } from '../support/screen-states';
+import { test } from '../support/test';
 
 const path = '/unlock';
 
@@ -14,6 +16,11 @@ async function buyUntilAlert(page: Page) {
   await waitForAlert(page);
 }
 
+async function buyUntilBusy(page: Page) {
+  await clickBuy(page);
+  await page.locator('[role=button][aria-busy=true]', { hasText: '¥600' }).waitFor();
+}
+
 function clickRestore(page: Page, { unlock }: typeof jaMessages) {
   return getButton(page, unlock.restore).click();
 }
@@ -23,12 +30,19 @@ async function restoreUntilAlert(page: Page, messages: typeof jaMessages) {
   await waitForAlert(page);
 }
 
+test.beforeEach(({ page }) => disableResponseTimeout(page));
+
 testScreenStates([
   { name: 'unlock', path, prepare: (page) => getButton(page, /¥600/).waitFor() },
-  { name: 'unlock-loading', path, scenarios: ['storeTimeout'] },
+  {
+    name: 'unlock-loading',
+    path,
+    scenarios: ['storeTimeout'],
+    prepare: (page, { unlock }) => getButton(page, unlock.loadingPrice).waitFor(),
+  },
   { name: 'unlock-error', path, scenarios: ['storeUnreachable'], prepare: waitForAlert },
   { name: 'unlock-unavailable', path, scenarios: ['storeUnavailable'], prepare: waitForAlert },
-  { name: 'unlock-buying', path, scenarios: ['purchaseTimeout'], prepare: clickBuy },
+  { name: 'unlock-buying', path, scenarios: ['purchaseTimeout'], prepare: buyUntilBusy },
   { name: 'unlock-pending', path, scenarios: ['purchasePending'], prepare: buyUntilAlert },
   { name: 'unlock-rejected', path, scenarios: ['purchaseRejected'], prepare: buyUntilAlert },
   { name: 'unlock-save-failed', path, scenarios: ['failedWrite'], prepare: buyUntilAlert },
@@ -40,7 +54,15 @@ testScreenStates([
       await getVisibleText(page, unlock.owned.title).waitFor();
     },
   },
-  { name: 'unlock-restoring', path, scenarios: ['purchaseTimeout'], prepare: clickRestore },
+  {
+    name: 'unlock-restoring',
+    path,
+    scenarios: ['purchaseTimeout'],
+    async prepare(page, messages) {
+      await clickRestore(page, messages);
+      await page.getByLabel(messages.unlock.restoring).waitFor();
+    },
+  },
   { name: 'unlock-nothing-to-restore', path, prepare: restoreUntilAlert },
   {
     name: 'unlock-owner-restored',
