@@ -9,6 +9,7 @@ import { useSideInsetStyles } from '../../ui/layout/use-side-inset-styles';
 import { Screen } from '../../ui/screen/screen';
 import { Quantity } from '../../ui/text/quantity';
 import { Text } from '../../ui/text/text';
+import { TextScaleLimit } from '../../ui/text/text-scale-limit';
 import { colors, spacing, textScaleLimits } from '../../ui/theme';
 
 interface CardSetScreenLayoutProps {
@@ -48,30 +49,26 @@ export function CardSetScreenLayout({
       >
         <ContentColumn style={styles.content}>{children}</ContentColumn>
       </ScrollView>
-      <View style={[styles.bar, margins, padding]}>
-        <ContentColumn style={[styles.barContent, isWide && styles.wideBarContent]}>
-          {isWide ? <View style={styles.half}>{notice}</View> : notice}
-          <View style={[styles.summary, isWide && styles.half]}>
-            <View style={styles.count}>
-              <Text
-                variant="label"
-                size={13}
-                maxScale={textScaleLimits.regular}
-                color="textSecondary"
-                numberOfLines={2}
-              >
-                {countLabel}
-              </Text>
-              <Quantity
-                value={poemCount}
-                unit={isNarrowForText ? undefined : t('countUnit', { count: poemCount })}
-                size={30}
-              />
+      <TextScaleLimit maxScale={textScaleLimits.regular}>
+        <View style={[styles.bar, margins, padding]}>
+          <ContentColumn style={[styles.barContent, isWide && styles.wideBarContent]}>
+            {isWide ? <View style={styles.half}>{notice}</View> : notice}
+            <View style={[styles.summary, isWide && styles.half]}>
+              <View style={styles.count}>
+                <Text variant="label" size={13} color="textSecondary" numberOfLines={2}>
+                  {countLabel}
+                </Text>
+                <Quantity
+                  value={poemCount}
+                  unit={isNarrowForText ? undefined : t('countUnit', { count: poemCount })}
+                  size={30}
+                />
+              </View>
+              <View style={styles.button}>{button}</View>
             </View>
-            <View style={styles.button}>{button}</View>
-          </View>
-        </ContentColumn>
-      </View>
+          </ContentColumn>
+        </View>
+      </TextScaleLimit>
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export const cardSets: Japanese<typeof english> = {
   discard: {
     title: '保存せずに もどりますか？',
     message: '変更した内容は 消えます。',
-    confirm: '保存せずにもどる',
+    confirm: '保存せずに もどる',
     cancel: '編集をつづける',
   },
   delete: {

@@ -27,7 +27,7 @@ export const feedback: Japanese<typeof english> = {
     request: '例：もっとゆっくり読んでほしいです。',
   },
   errors: {
-    blank: '内容を ひとこと書いてください。',
+    blank: '内容を ひとこと 書いてください。',
     tooLong: '長すぎて 送れません。{{maxCount}}文字までに してください。',
   },
   attachments: {
@@ -35,14 +35,17 @@ export const feedback: Japanese<typeof english> = {
     general: 'アプリの バージョンを そえます。\n学習のきろくは 送りません。',
   },
   hideKeyboard: 'キーボードをとじる',
-  sendByMail: 'メールアプリで送る',
-  sendFromApp: 'アプリから送る',
+  sendByMail: 'メールアプリで 送る',
+  sendFromApp: 'アプリから 送る',
   backToMessage: '文章にもどる',
   keepWriting: 'つづきを書く',
   discard: '消してとじる',
   done: '完了',
   steps: {
-    confirmingDiscard: { title: '文章を消しますか？', message: 'とじると、書いた文章は消えます。' },
+    confirmingDiscard: {
+      title: '文章を 消しますか？',
+      message: 'とじると、書いた文章は 消えます。',
+    },
     opened: {
       title: 'メールを つくりました',
       message: 'メールアプリで 送信すると、完了です。\nありがとうございます。',
@@ -58,7 +61,7 @@ export const feedback: Japanese<typeof english> = {
       message: '文章は のこっています。\n通信のようすを たしかめてください。',
     },
     rateLimited: {
-      title: 'つづけて送れません',
+      title: 'つづけて 送れません',
       message: '文章は のこっています。\nしばらくしてから おためしください。',
     },
     sent: { title: '送りました', message: 'ありがとうございます。\nアプリの改善に 役立てます。' },

@@ -7,7 +7,7 @@ export const library: Japanese<typeof english> = {
   clearSearch: '入力をけす',
   allSeasons: 'すべて',
   level: 'おぼえ度',
-  allLevels: 'すべてのおぼえ度',
+  allLevels: 'すべての おぼえ度',
   numberAffix: '番',
   rowLabel: '{{poemNumber}}番、{{author}}、{{reading}}、{{studyState}}',
   resultCount_other: '{{count}}首 見つかりました',

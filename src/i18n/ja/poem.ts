@@ -37,7 +37,7 @@ export const poem: Japanese<typeof english> = {
     all: 'すべて',
     missed: 'にがてな歌',
     numbered: 'コース{{courseNumber}}',
-    deleted: 'えらんでいたセットは削除されたので、すべての札を つかいます。',
+    deleted: 'えらんでいた セットは 削除されたので、すべての札を つかいます。',
   },
   titles: {
     memorized10: '歌の芽',

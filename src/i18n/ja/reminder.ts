@@ -6,10 +6,10 @@ export const reminder: Japanese<typeof english> = {
   subtitle: '目標を達成した日は とどきません',
   time: 'お知らせの時刻',
   failures: {
-    permissionDenied: '通知が 許可されていないため、\nお知らせはオフです。',
+    permissionDenied: '通知が 許可されて いないため、\nお知らせは オフです。',
     schedulingFailed: 'お知らせを 設定できませんでした。オンに しなおしてください。',
   },
-  openSystemSettings: '端末の設定をひらく',
+  openSystemSettings: '端末の設定を ひらく',
   notification: {
     title: 'きょうの歌の時間です',
     body: 'レッスンをひとつ、いかがですか。',

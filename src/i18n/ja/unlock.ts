@@ -3,9 +3,9 @@ import type { Japanese } from '../japanese';
 
 export const unlock: Japanese<typeof english> = {
   offer: { title: '百首すべてを、この手に。', subtitle: 'いちどの購入で、ずっとつかえます' },
-  owned: { title: '百首すべて ひらきました', subtitle: 'ご購入ありがとうございます' },
+  owned: { title: '百首すべて ひらきました', subtitle: 'ご購入 ありがとうございます' },
   benefits: {
-    poems: { title: '21〜100番の学習とかるた', subtitle: 'のこり80首が ひらきます' },
+    poems: { title: '21〜100番の 学習とかるた', subtitle: 'のこり80首が ひらきます' },
     courses: { title: '決まり字・季節のコース', subtitle: '一字決まり、秋、恋、月など' },
     master: { title: '歌の名人と対戦', subtitle: 'いちばん手ごわい相手です' },
     reciter: { title: '読み上げが 何回でも', subtitle: '1日1回の制限が なくなります' },
@@ -18,7 +18,7 @@ export const unlock: Japanese<typeof english> = {
   continue: 'つづける',
   staysUnlocked: '購入ずみの内容は、そのまま つかえます。',
   notices: {
-    owned: { title: '購入を復元しました', message: 'すべての内容を つかえます。' },
+    owned: { title: '購入を 復元しました', message: 'すべての内容を つかえます。' },
     pending: {
       title: '承認・お支払い待ちです',
       message: 'おわると、自動でひらきます。\nこの画面は とじてもかまいません。',
@@ -28,11 +28,11 @@ export const unlock: Japanese<typeof english> = {
       message: '購入したときと 同じアカウントか、\nストアで たしかめてください。',
     },
     unreachable: {
-      title: 'ストアにつながりません',
-      message: '通信のようすを たしかめてください。\n二重に請求されることは ありません。',
+      title: 'ストアに つながりません',
+      message: '通信のようすを たしかめてください。\n二重に 請求されることは ありません。',
     },
     unavailable: {
-      title: 'いまは購入できません',
+      title: 'いまは 購入できません',
       message: '端末の購入制限と、ストアへの\nサインインを たしかめてください。',
     },
     rejected: {
@@ -41,7 +41,7 @@ export const unlock: Japanese<typeof english> = {
     },
     saveFailed: {
       title: '購入を 保存できませんでした',
-      message: '端末の空き容量を ふやしてください。\n二重に請求されることは ありません。',
+      message: '端末の空き容量を ふやしてください。\n二重に 請求されることは ありません。',
     },
   },
 };

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../text/text';
+import { PhraseText } from '../text/phrase-text';
 import { spacing } from '../theme';
 import { SegmentedControl } from './segmented-control';
 
@@ -14,11 +14,11 @@ export function ChoiceRow<Value>({ subtitle, children, ...controlProps }: Choice
   return (
     <View style={styles.row}>
       <View>
-        <Text variant="bodyBold">{controlProps.label}</Text>
+        <PhraseText variant="bodyBold">{controlProps.label}</PhraseText>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <PhraseText variant="caption" color="textSecondary">
             {subtitle}
-          </Text>
+          </PhraseText>
         )}
       </View>
       <SegmentedControl {...controlProps} />

@@ -8,6 +8,8 @@ import { useIsVolumeZero } from '../../../hooks/use-is-muted';
 import { Button } from '../../../ui/controls/button';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Notice } from '../../../ui/surfaces/notice';
+import { TextScaleLimit } from '../../../ui/text/text-scale-limit';
+import { textScaleLimits } from '../../../ui/theme';
 import type { PoemRecitation } from './use-poem-recitation';
 
 interface RecitationButtonProps {
@@ -29,14 +31,22 @@ export function RecitationButton({ recitation, style }: RecitationButtonProps) {
   );
 }
 
+function getSilenceCause(recitation: PoemRecitation, isVolumeZero: boolean) {
+  if (recitation.needsVoice) return 'voiceDisabled';
+  if (recitation.hasFailed) return 'playbackFailed';
+  return recitation.isPlaying && isVolumeZero ? 'volumeZero' : null;
+}
+
 /** Says why a requested recitation is silent. */
 export function RecitationNotice({ recitation }: { recitation: PoemRecitation }) {
   const { t } = useTranslation('poemDetail');
-  const isVolumeZero = useIsVolumeZero();
-  if (recitation.needsVoice) {
-    return <Notice isAlert icon={SpeakerSlashIcon} message={t('voiceDisabled')} />;
-  }
-  if (recitation.hasFailed) return <Notice isAlert message={t('playbackFailed')} />;
-  if (!recitation.isPlaying || !isVolumeZero) return null;
-  return <Notice isAlert icon={SpeakerSlashIcon} message={t('volumeZero')} />;
+  const cause = getSilenceCause(recitation, useIsVolumeZero());
+  if (cause === null) return null;
+
+  const icon = cause === 'playbackFailed' ? undefined : SpeakerSlashIcon;
+  return (
+    <TextScaleLimit maxScale={textScaleLimits.regular}>
+      <Notice isAlert icon={icon} message={t(cause)} />
+    </TextScaleLimit>
+  );
 }

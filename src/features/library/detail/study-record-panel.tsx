@@ -9,6 +9,7 @@ import { useToday } from '../../../hooks/use-today';
 import { formatDueDate } from '../../../i18n/due-date';
 import { LevelDots } from '../../../ui/indicators/level-dots';
 import { Panel } from '../../../ui/surfaces/panel';
+import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text, TextSpan } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { DetailHeading } from './detail-heading';
@@ -28,9 +29,9 @@ export const StudyRecordPanel = memo(function StudyRecordPanel({
       <DetailHeading title={t('title')} />
       <View style={styles.row}>
         <LevelDots level={getLevel(progress)} />
-        <Text variant="bodyBold" style={styles.status}>
+        <PhraseText variant="bodyBold" style={styles.status}>
           {progress ? tPoem(`statuses.${getStudyStatus(progress)}`) : t('notStudied')}
-        </Text>
+        </PhraseText>
         {progress && (
           <Text variant="caption" size={14} color="textSecondary" style={styles.nextReview}>
             {t('nextReview')}{' '}
@@ -45,6 +46,6 @@ export const StudyRecordPanel = memo(function StudyRecordPanel({
 const styles = StyleSheet.create({
   panel: { gap: spacing.xxs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  status: { flexGrow: 1, maxWidth: '100%' },
+  status: { flexGrow: 1 },
   nextReview: { maxWidth: '100%' },
 });
