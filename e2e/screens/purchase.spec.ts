@@ -18,7 +18,7 @@ async function buyUntilAlert(page: Page) {
 
 async function buyUntilBusy(page: Page) {
   await clickBuy(page);
-  await page.locator('[role=button][aria-busy=true]', { hasText: '¥600' }).waitFor();
+  await getButton(page, /¥600/).and(page.locator('[aria-busy=true]')).waitFor();
 }
 
 function clickRestore(page: Page, { unlock }: typeof jaMessages) {
