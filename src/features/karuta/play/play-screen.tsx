@@ -12,6 +12,7 @@ import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { useEntitlement } from '../../../hooks/use-entitlement';
 import { useSettings } from '../../../hooks/use-settings';
 import { useServices } from '../../../services/services';
+import { DeferredContent } from '../../../ui/layout/deferred-content';
 import { GameRequestGuard } from '../game-request-guard';
 import { getGamePath, type GameRequest } from '../routes';
 import { useGameOptions } from '../use-game-options';
@@ -49,12 +50,15 @@ function GameSession({ request, poemNumbers }: GameSessionProps) {
 
   return (
     <GameProvider options={{ input }}>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <Board />
-      <GameAnnouncer />
-      <GameHaptics />
-      <GameWakeLock />
-      <GameSheet request={request} />
+      {/* The screen options and the sheet's removal guard each render the navigator again. */}
+      <DeferredContent>
+        <Stack.Screen options={SCREEN_OPTIONS} />
+        <GameAnnouncer />
+        <GameHaptics />
+        <GameWakeLock />
+        <GameSheet request={request} />
+      </DeferredContent>
     </GameProvider>
   );
 }
