@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPoem } from '../../../content/poems';
 import { calculateAverageResponseMs, isPlayerTake, type Take } from '../../../domain/karuta/takes';
+import { DECIDING_BOX_STYLE } from '../../../ui/poem/deciding-box-style';
 import { Panel } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { colors, spacing, textScaleLimits } from '../../../ui/theme';
@@ -13,18 +14,19 @@ import { useTakes } from './game-actor';
 const HEADING_HEIGHT = 56;
 const MIN_ROW_HEIGHT = 34;
 const MIN_AXIS_MS = 3000;
-const COLUMN_WIDTHS = { number: 22, syllables: 98, time: 72 };
+const COLUMN_WIDTHS = { number: 22, syllables: 102, time: 72 };
 const AVERAGE_LABEL_WIDTH = 64;
 
 interface TimeRowProps {
   take: Take;
   takeNumber: number;
+  isNewest: boolean;
   averageMs: number;
   axisMs: number;
   height: number;
 }
 
-function TimeRow({ take, takeNumber, averageMs, axisMs, height }: TimeRowProps) {
+function TimeRow({ take, takeNumber, isNewest, averageMs, axisMs, height }: TimeRowProps) {
   const { t } = useTranslation('karuta');
   const backgroundColor = take.responseTimeMs > averageMs ? colors.accentStrong : colors.success;
   return (
@@ -32,9 +34,17 @@ function TimeRow({ take, takeNumber, averageMs, axisMs, height }: TimeRowProps) 
       <Text variant="micro" maxScale={1} color="textSecondary" style={styles.number}>
         {takeNumber}
       </Text>
-      <Text variant="poem" size={16} maxScale={1} style={styles.syllables}>
-        {getPoem(take.poemNumber).decidingUpper}
-      </Text>
+      <View style={styles.syllablesColumn}>
+        <Text
+          variant={isNewest ? 'heading' : 'poem'}
+          size={15}
+          maxScale={1}
+          color={isNewest ? 'primary' : 'text'}
+          style={isNewest ? styles.boxedSyllables : styles.syllables}
+        >
+          {getPoem(take.poemNumber).decidingUpper}
+        </Text>
+      </View>
       <View style={styles.track}>
         {isPlayerTake(take) && (
           <View
@@ -100,6 +110,7 @@ export function DrillTimes({ height }: { height: number }) {
           key={take.poemNumber}
           take={take}
           takeNumber={takes.length - index}
+          isNewest={index === 0}
           averageMs={averageMs ?? 0}
           axisMs={axisMs}
           height={(height - HEADING_HEIGHT) / rowCount}
@@ -122,7 +133,9 @@ const styles = StyleSheet.create({
   heading: { marginBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   number: { width: COLUMN_WIDTHS.number },
-  syllables: { width: COLUMN_WIDTHS.syllables },
+  syllablesColumn: { width: COLUMN_WIDTHS.syllables, alignItems: 'flex-start' },
+  syllables: { paddingHorizontal: 4 },
+  boxedSyllables: { ...DECIDING_BOX_STYLE, paddingHorizontal: 3 },
   track: { flex: 1 },
   bar: { minWidth: 4, height: 12, borderRadius: 4 },
   time: { minWidth: COLUMN_WIDTHS.time },

@@ -118,7 +118,10 @@ export function WideBoard({ width, field, sideWidth }: WideBoardProps) {
   );
   const hasSideArt = sideWidth >= MIN_SIDE_ART_WIDTH;
   const sideArtWidth = Math.min(MAX_SIDE_ART_WIDTH, sideWidth);
-  const characterHeight = Math.min(sideArtWidth, (sideWidth - spacing.md) / CHARACTER_ASPECT_RATIO);
+  const characterHeight = Math.min(
+    sideArtWidth,
+    (sideWidth - 2 * spacing.md) / CHARACTER_ASPECT_RATIO,
+  );
 
   return (
     <>
