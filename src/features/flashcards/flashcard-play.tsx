@@ -9,6 +9,7 @@ import { useLayout } from '../../ui/layout/use-layout';
 import { Screen } from '../../ui/screen/screen';
 import { Panel } from '../../ui/surfaces/panel';
 import { Text } from '../../ui/text/text';
+import { TextScaleContext } from '../../ui/text/text-scale';
 import { colors, spacing, textScaleLimits } from '../../ui/theme';
 import { AnswerButtons } from './answer-buttons';
 import { CardStack } from './card-stack';
@@ -27,7 +28,7 @@ interface FlashcardPlayProps {
 
 export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayProps) {
   const { t } = useTranslation('flashcards');
-  const { isSideBySide } = usePlayMetrics();
+  const { isSideBySide, textScale } = usePlayMetrics();
   const { isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const { run, stopwatch, isPaused, setIsPaused, submitAnswer, toggleAnswer } =
@@ -46,11 +47,19 @@ export function FlashcardPlay({ initialRun, onComplete, onQuit }: FlashcardPlayP
     </Text>
   );
   const cardStack = <CardStack run={run} isFaceDown={isPaused} />;
-  const previousAnswer = <PreviousAnswer run={run} onToggle={toggleAnswer} />;
-  const buttons = isComplete ? (
-    <FinishButton onPress={() => onComplete(run)} />
-  ) : (
-    <AnswerButtons onAnswer={submitAnswer} />
+  const previousAnswer = (
+    <TextScaleContext value={textScale}>
+      <PreviousAnswer run={run} onToggle={toggleAnswer} />
+    </TextScaleContext>
+  );
+  const buttons = (
+    <TextScaleContext value={textScale}>
+      {isComplete ? (
+        <FinishButton onPress={() => onComplete(run)} />
+      ) : (
+        <AnswerButtons onAnswer={submitAnswer} />
+      )}
+    </TextScaleContext>
   );
 
   return (

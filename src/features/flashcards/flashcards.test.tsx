@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ScenarioName } from '../../../dev/scenarios';
 import { setAppState } from '../../../test/app-state';
 import { advanceTime, pressControl, renderApp } from '../../../test/render-app';
+import { setWindow } from '../../../test/window';
 import type { Database } from '../../db/database';
 import { flashcardResultsTable } from '../../db/schema/flashcard-results';
 
@@ -44,6 +45,12 @@ test('a run stores its total time and its missed cards', async () => {
       totalTimeMs: 3500,
     },
   ]);
+});
+
+test('the answer buttons grow less than other text on a narrow window', async () => {
+  await startTwoCards();
+  await setWindow({ width: 315, height: 568, fontScale: 2 });
+  expect(screen.getByText('Got it')).toHaveStyle({ fontSize: 27 });
 });
 
 test('the timer shows tenths of a second', async () => {

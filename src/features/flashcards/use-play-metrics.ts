@@ -15,12 +15,14 @@ const PREVIOUS_ANSWER_HEIGHT = 52;
 const MIN_CARD_WIDTH = 110;
 const MAX_CARD_WIDTH = 360;
 const MAX_CARD_WIDTH_FRACTION = 0.7;
+/** At a text scale of 1, the width that keeps the answer, and its two buttons, on one line each. */
+const MIN_CONTROLS_WIDTH = 210;
 
 /** Sizes the card to the space that the other parts leave. Below its minimum, the mat scrolls. */
 export function usePlayMetrics() {
   const { width, isShort, isSideBySide } = useLayout();
   const { safeHeight } = useContentSize();
-  const textScale = useTextScale();
+  const textScale = Math.min(useTextScale(), width / MIN_CONTROLS_WIDTH);
   const timerRowHeight = isShort ? 46 : 88;
   const previousAnswerHeight = PREVIOUS_ANSWER_HEIGHT * textScale;
 
@@ -38,6 +40,8 @@ export function usePlayMetrics() {
 
   return {
     isSideBySide,
+    /** For the answer and its buttons. */
+    textScale,
     timerRowHeight,
     previousAnswerHeight,
     cardWidth: Math.max(MIN_CARD_WIDTH, Math.floor(fittedWidth)),

@@ -128,7 +128,7 @@ export const karuta: Japanese<typeof english> = {
     confirm: 'やめる',
     cancel: 'やめない',
   },
-  unsaved: { title: '結果を まだ保存していません', save: '保存して 結果を見る' },
+  unsaved: { title: '結果を まだ 保存していません', save: '保存して 結果を見る' },
   results: {
     win: 'あなたの勝ちです',
     loss: '{{name}}の勝ちです',

@@ -49,7 +49,7 @@ export function OpponentTile({ opponent, discSize, isRow }: OpponentTileProps) {
         </Text>
         <Text
           variant={isLocked ? 'label' : 'micro'}
-          size={12}
+          size={isLocked ? 11 : 12}
           color={isLocked ? 'secondary' : 'textSecondary'}
           align="center"
         >

@@ -7,10 +7,11 @@ import { useBestFlashcardTimeMs } from '../../../hooks/use-best-flashcard-time-m
 import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { Decoration } from '../../../ui/art/decoration';
 import { LinkRow } from '../../../ui/controls/list-row';
-import { useLayout } from '../../../ui/layout/use-layout';
+import { useContentSize } from '../../../ui/layout/use-content-size';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
 import { Text } from '../../../ui/text/text';
+import { useTextScale } from '../../../ui/text/text-scale';
 import { artTints, radii } from '../../../ui/theme';
 import { getGamePath } from '../routes';
 import { formatScoreWithUnit } from '../score-format';
@@ -20,6 +21,8 @@ import { useIsLargeWindow } from '../use-is-large-window';
 import { useBestScore } from '../use-records';
 
 const ICON_SIZES = { large: 68, regular: 54 };
+/** At a text scale of 1. In a narrower column, the record replaces the summary below the title. */
+const MIN_WIDTH_FOR_TRAILING_RECORD = 330;
 const ACTIVITIES = {
   solo: { image: 'tile-solo', tint: artTints.green, unit: 'points' },
   drill: { image: 'tile-drill', tint: artTints.pink, unit: 'seconds' },
@@ -34,7 +37,8 @@ interface PracticeRowProps {
 
 function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
   const { t } = useTranslation('karuta');
-  const { isNarrowForText } = useLayout();
+  const { columnWidth } = useContentSize();
+  const hasTrailingRecord = columnWidth / useTextScale() >= MIN_WIDTH_FOR_TRAILING_RECORD;
   const iconSize = ICON_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
   const { image, tint, unit } = ACTIVITIES[activity];
   const title = t(`modes.${activity}`);
@@ -53,13 +57,13 @@ function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
     <LinkRow
       title={title}
       label={`${title}, ${recordText}`}
-      subtitle={isNarrowForText ? recordText : t(`summaries.${activity}`)}
+      subtitle={hasTrailingRecord ? t(`summaries.${activity}`) : recordText}
       leading={
         <View style={[styles.icon, { backgroundColor: tint }]}>
           <Decoration name={image} width={iconSize} />
         </View>
       }
-      trailing={!isNarrowForText && record}
+      trailing={hasTrailingRecord && record}
       onPress={() => router.navigate(href)}
     />
   );

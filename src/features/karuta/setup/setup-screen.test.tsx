@@ -8,7 +8,7 @@ import {
   SOLO_URL,
 } from '../../../../test/karuta-screens';
 import { pressControl, renderApp } from '../../../../test/render-app';
-import { PHONE_WINDOW, UNFOLDED_WINDOW } from '../../../../test/window';
+import { PHONE_WINDOW, setWindow, UNFOLDED_WINDOW } from '../../../../test/window';
 import { writeFlashcardResult } from '../../../db/flashcard-results';
 
 const SETUP_URL = '/karuta/setup?mode=solo';
@@ -19,6 +19,14 @@ describe('the hub', () => {
 
     expect(screen.getByRole('button', { name: 'Solo Take, 2,050 pts' })).toBeOnTheScreen();
     expect(screen.getByText('Won 1, lost 1')).toBeOnTheScreen();
+  });
+
+  test('shows the record instead of the summary when large text fills a column', async () => {
+    await renderApp({ url: '/karuta', scenarios: ['karutaResults', 'fourCardField'] });
+    await setWindow({ ...UNFOLDED_WINDOW, fontScale: 2 });
+
+    expect(screen.getByText('2,050 pts')).toBeOnTheScreen();
+    expect(screen.queryByText('Faster scores more')).not.toBeOnTheScreen();
   });
 
   test('shows no record of another field size', async () => {
