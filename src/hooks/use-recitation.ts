@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { PoemClip } from '../domain/clip';
 import type { Playback } from '../domain/playback';
@@ -20,7 +20,10 @@ export function useRecitation() {
     [audio],
   );
   const stopClips = useCallback(() => playback?.stop(), [playback]);
-  useFocusEffect(useCallback(() => stopClips, [stopClips]));
+  // `useFocusEffect` sets state on mount, which would render the caller a second time.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', stopClips), [navigation, stopClips]);
+  useEffect(() => stopClips, [stopClips]);
 
   return {
     playback,
