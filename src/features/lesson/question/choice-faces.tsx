@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Poem } from '../../../domain/poem';
+import { getSpacedAuthorName } from '../../../domain/poem-text/author-name';
 import { findFirstDifferingKanaIndex } from '../../../domain/poem-text/taking-card-text';
 import { useLanguage } from '../../../i18n/use-language';
 import { CardFrame } from '../../../ui/cards/card-frame';
@@ -14,7 +15,7 @@ import { VerticalPoem } from '../../../ui/poem/vertical-poem';
 import { PhraseText } from '../../../ui/text/phrase-text';
 import { Text } from '../../../ui/text/text';
 import { colors, shadows, spacing, textScaleLimits } from '../../../ui/theme';
-import { breakLongName, formatAuthorReading } from '../poem-labels';
+import { breakLongName } from '../poem-labels';
 import { isSimilarCardSelected, type Answer } from './answer-feedback';
 
 /** Fractions of the card's width. */
@@ -88,7 +89,7 @@ export const AuthorTile = memo(function AuthorTile({ poem }: { poem: Poem }) {
           color="textSecondary"
           align="center"
         >
-          {isJapanese ? formatAuthorReading(poem) : japaneseName}
+          {isJapanese ? getSpacedAuthorName(poem, 'kana') : japaneseName}
         </PhraseText>
         <Text
           variant={isJapanese ? 'heading' : 'label'}
