@@ -6,7 +6,7 @@ const RUNTIME_CODE_POINT_RANGES = [
   [0x3041, 0x3093],
   [0x30a1, 0x30f6],
 ] as const;
-const RUNTIME_CHARACTERS = '年月日火水木金土曜時分秒午前後¥￥€£';
+const RUNTIME_CHARACTERS = '年月日火水木金土曜時分秒午前後¥￥€£\u00a0';
 
 /** Old forms in two author aliases. Search matches them, but Zen Maru Gothic has no glyphs. */
 const SEARCH_ONLY_CHARACTERS = '鸕蟬';
