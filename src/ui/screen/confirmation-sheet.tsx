@@ -11,7 +11,7 @@ interface ConfirmationActionsProps {
 }
 
 /** Cancel is primary and last, so that the second tap of a double tap discards nothing. */
-export function ConfirmationActions({
+function ConfirmationActions({
   confirmLabel,
   cancelLabel,
   onConfirm,

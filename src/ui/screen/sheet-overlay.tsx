@@ -58,6 +58,7 @@ export function SheetOverlay({ title, message, pose, onClose, children }: SheetO
           <Character name={`rabbit-${pose}`} height={RABBIT_HEIGHT} style={styles.rabbit} />
         )}
         <ScrollView
+          tabIndex={0}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, hasRabbit && styles.contentBelowRabbit]}
