@@ -12,7 +12,7 @@ export const common: Japanese<typeof english> = {
   goHome: 'ホームへ',
   secondsUnit: '秒',
   locked: '購入でひらきます',
-  reportCardError: 'この札の誤りを報告',
+  reportCardError: 'この札の 誤りを報告',
   sendFeedback: 'ご意見・不具合を送る',
   tabs: {
     home: 'ホーム',

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { PhraseText } from './phrase-text';
 import { Text } from './text';
 
 export function SectionHeader({ title, note }: { title: string; note?: string }) {
@@ -10,7 +11,7 @@ export function SectionHeader({ title, note }: { title: string; note?: string })
         {title}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" color="textSecondary" style={styles.text}>
+        <PhraseText variant="caption" color="textSecondary" style={styles.text}>
           {note}
         </Text>
       )}
