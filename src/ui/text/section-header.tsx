@@ -13,7 +13,7 @@ export function SectionHeader({ title, note }: { title: string; note?: string })
       {note !== undefined && (
         <PhraseText variant="caption" color="textSecondary" style={styles.text}>
           {note}
-        </Text>
+        </PhraseText>
       )}
     </View>
   );
