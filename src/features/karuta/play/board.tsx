@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useContentSize } from '../../../ui/layout/use-content-size';
 import { useLayout } from '../../../ui/layout/use-layout';
 import { Screen } from '../../../ui/screen/screen';
-import { TextScaleContext, useTextScale } from '../../../ui/text/text-scale';
+import { TextScaleLimit } from '../../../ui/text/text-scale-limit';
 import { textScaleLimits } from '../../../ui/theme';
 import { layOutCompactBoard, layOutWideBoard } from './board-layout';
 import { DrillBoard } from './drill-board';
@@ -30,10 +30,10 @@ function BoardContent() {
 export const Board = memo(function Board() {
   const maxScale = MAX_TEXT_SCALE[useLayout().isShort ? 'short' : 'regular'];
   return (
-    <TextScaleContext value={Math.min(useTextScale(), maxScale)}>
+    <TextScaleLimit maxScale={maxScale}>
       <Screen tone="night" contentWidth="full" coversBottomInset>
         <BoardContent />
       </Screen>
-    </TextScaleContext>
+    </TextScaleLimit>
   );
 });

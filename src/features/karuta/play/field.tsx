@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { createRange } from '../../../domain/arrays';
 import { useSettings } from '../../../hooks/use-settings';
 import { Text } from '../../../ui/text/text';
-import { TextScaleContext, useTextScale } from '../../../ui/text/text-scale';
+import { TextScaleLimit } from '../../../ui/text/text-scale-limit';
 import { textScaleLimits } from '../../../ui/theme';
 import { FIELD_PADDING, type FieldLayout } from './board-layout';
 import { FieldSlot } from './field-slot';
@@ -48,7 +48,6 @@ export function Field({ layout }: { layout: FieldLayout }) {
   const [{ noVoicingMarks }] = useSettings();
   const { width, columnGap, rowGap, columnCount, cardWidth } = layout;
   const maxLabelScale = Math.max(MIN_LABEL_SCALE, cardWidth / FULL_LABEL_CARD_WIDTH);
-  const labelScale = Math.min(useTextScale(), maxLabelScale);
 
   return (
     <View style={styles.field}>
@@ -58,7 +57,7 @@ export function Field({ layout }: { layout: FieldLayout }) {
         aria-label={t('play.field')}
         style={[styles.slots, { width, columnGap, rowGap }]}
       >
-        <TextScaleContext value={labelScale}>
+        <TextScaleLimit maxScale={maxLabelScale}>
           {createRange(rules.fieldSize).map((slotIndex) => (
             <FieldSlot
               key={slotIndex}
@@ -69,7 +68,7 @@ export function Field({ layout }: { layout: FieldLayout }) {
               labelAlignment={getLabelAlignment(slotIndex % columnCount, layout)}
             />
           ))}
-        </TextScaleContext>
+        </TextScaleLimit>
       </View>
     </View>
   );
