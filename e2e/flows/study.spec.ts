@@ -3,7 +3,7 @@ import {
   answerQuestions,
   completeLearnCards,
   getChoices,
-  tapStudyControl,
+  pressStudyControl,
 } from '../support/lesson';
 import { emulateDevice } from '../support/devices';
 import { expect, test } from '../support/test';
@@ -24,7 +24,7 @@ test('a new user learns five poems, resumes after a reload, and reviews them the
   await answerQuestions(page);
   await expect(getVisibleText(page, 'Today’s goal met!')).toBeVisible();
   await expect(getVisibleText(page, 'Tomorrow')).toHaveCount(5);
-  await tapStudyControl(getButton(page, 'Go to Home'));
+  await pressStudyControl(getButton(page, 'Go to Home'));
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 
   await openApp(page, { now: '2026-11-19T09:00:00' });
@@ -48,6 +48,6 @@ test('unfolding keeps the question and sets its cards in one row', async ({ page
 
 test('a wrong answer scrolls the correct choice into view on a small phone', async ({ page }) => {
   await openApp(page, { path: '/lesson', scenarios: ['meaningQuestion'], device: 'small' });
-  await tapStudyControl(getChoices(page).last());
+  await pressStudyControl(getChoices(page).last());
   await expect(getChoices(page).nth(1)).toBeInViewport({ ratio: 1 });
 });

@@ -42,8 +42,8 @@ async function reachDrillTimes(page: Page): Promise<void> {
     if (index === DRILL_TOUCH_DELAYS_MS.length - 1) await setGameTimerSpeed(page, 'frozen');
     await page.waitForTimeout(delayMs);
     await pressReadCard(page);
-    await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
   }
+  await page.getByTestId('revealed-text').waitFor({ state: 'detached' });
 }
 
 async function reachDeadReading(page: Page, guideAction: string): Promise<void> {
@@ -94,7 +94,8 @@ testScreenStates([
     path: '/karuta/play?mode=match&opponent=master',
     scenarios: ['unlocked'],
     async prepare(page) {
-      await reachReading(page, 0);
+      await page.getByTestId('revealed-text').waitFor();
+      await setGameTimerSpeed(page, 'frozen');
       // The opponent's timer is frozen too, but a touch after its time also gives it the card.
       await page
         .getByTestId('revealed-text')

@@ -2,14 +2,14 @@ import type { Page } from '@playwright/test';
 
 import type { jaMessages } from '../../src/i18n/ja';
 import { getButton } from '../support/app';
-import { getChoices, tapStudyControl, waitUntilTappable } from '../support/lesson';
+import { getChoices, pressStudyControl, waitUntilTappable } from '../support/lesson';
 import { testScreenStates } from '../support/screen-states';
 
 type Messages = typeof jaMessages;
 
 function createChoiceSelector(choiceIndex: number) {
   return async (page: Page, { lesson }: Messages) => {
-    await tapStudyControl(getChoices(page, lesson.choices).nth(choiceIndex));
+    await pressStudyControl(getChoices(page, lesson.choices).nth(choiceIndex));
     await waitUntilTappable(getButton(page, lesson.next));
   };
 }
@@ -18,7 +18,7 @@ const selectCorrectChoice = createChoiceSelector(1);
 const selectWrongChoice = createChoiceSelector(2);
 
 async function flipCard(page: Page, { learn }: Messages) {
-  await tapStudyControl(getButton(page, learn.flip));
+  await pressStudyControl(getButton(page, learn.flip));
   await getButton(page, learn.next).waitFor();
 }
 

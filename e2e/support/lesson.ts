@@ -16,7 +16,7 @@ export async function waitUntilTappable(control: Locator): Promise<void> {
 }
 
 /** Uses the mouse, because Playwright's tap does not check that Chromium turns it into a click. */
-export async function tapStudyControl(control: Locator): Promise<void> {
+export async function pressStudyControl(control: Locator): Promise<void> {
   await waitUntilTappable(control);
   await control.click();
 }
@@ -25,21 +25,21 @@ export async function tapStudyControl(control: Locator): Promise<void> {
 async function advanceStep(page: Page, nextLabel: string, lastLabel: string): Promise<boolean> {
   const button = getButton(page, nextLabel).or(getButton(page, lastLabel));
   const label = await button.getAttribute('aria-label');
-  await tapStudyControl(button);
+  await pressStudyControl(button);
   return label === lastLabel;
 }
 
 /** Goes through every card of Learn, in English, and starts the lesson. */
 export async function completeLearnCards(page: Page): Promise<void> {
   do {
-    await tapStudyControl(getButton(page, 'Flip card'));
+    await pressStudyControl(getButton(page, 'Flip card'));
   } while (!(await advanceStep(page, 'Next poem', 'Start lesson')));
 }
 
 /** Selects the first choice of each question, up to `maxQuestionCount` or until Results opens. */
 export async function answerQuestions(page: Page, maxQuestionCount = Infinity): Promise<void> {
   for (let answerCount = 0; answerCount < maxQuestionCount; answerCount += 1) {
-    await tapStudyControl(getChoices(page).first());
+    await pressStudyControl(getChoices(page).first());
     if (await advanceStep(page, 'Next', 'See results')) return;
   }
 }
@@ -48,5 +48,5 @@ export async function answerQuestions(page: Page, maxQuestionCount = Infinity): 
 export async function completeLearnAndLesson(page: Page): Promise<void> {
   await completeLearnCards(page);
   await answerQuestions(page);
-  await tapStudyControl(getButton(page, 'Go to Home'));
+  await pressStudyControl(getButton(page, 'Go to Home'));
 }
