@@ -117,3 +117,10 @@ test('the columns of the unfolded Library meet at the fold', async ({ page }) =>
   const secondRow = page.getByTestId('poem-list').getByLabel('No. 2,');
   await expect.poll(async () => (await secondRow.boundingBox())?.x).toBeCloseTo(420, -1);
 });
+
+test('the columns of a Library without a side rail are equal', async ({ page }) => {
+  await openApp(page, { path: '/library' });
+  await page.setViewportSize({ width: 590, height: 820 });
+  const secondRow = page.getByTestId('poem-list').getByLabel('No. 2,');
+  await expect.poll(async () => (await secondRow.boundingBox())?.x).toBeCloseTo(295, -1);
+});

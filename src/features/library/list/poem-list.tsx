@@ -21,6 +21,7 @@ import type { SearchResult } from '../../../domain/search/rank-entries';
 import { useDatabaseQuery } from '../../../hooks/use-database-query';
 import { CoveredEdgeContext } from '../../../ui/layout/covered-edge';
 import { COLUMN_GAP, useContentSize } from '../../../ui/layout/use-content-size';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { panelSurface } from '../../../ui/surfaces/panel';
 import { Text } from '../../../ui/text/text';
 import { useAnnouncement } from '../../../ui/text/use-announcement';
@@ -50,7 +51,8 @@ function getResultKey({ poemNumber }: SearchResult): string {
 /** Returns the props of a list whose two columns meet where `Columns` do, which is at the fold. */
 function useTwoColumnProps() {
   const { width, columnWidth } = useContentSize();
-  const startSpan = Math.round((GRID_COLUMN_COUNT * (columnWidth + COLUMN_GAP / 2)) / width);
+  const startFraction = useLayout().isWide ? (columnWidth + COLUMN_GAP / 2) / width : 0.5;
+  const startSpan = Math.round(GRID_COLUMN_COUNT * startFraction);
   return {
     numColumns: GRID_COLUMN_COUNT,
     overrideItemLayout(layout: { span?: number }, _result: SearchResult, index: number) {
