@@ -6,7 +6,7 @@ import { Texture } from '../art/texture';
 import { ContentColumn, type ContentWidth } from '../layout/content-column';
 import { CoveredEdgeContext } from '../layout/covered-edge';
 import { colors, spacing } from '../theme';
-import { useLightStatusBar } from './use-light-status-bar';
+import { useStatusBarStyle } from './use-status-bar-style';
 
 /** `washi` is for study, `indigo` is washi under an indigo header, and `night` is all indigo. */
 type ScreenTone = 'washi' | 'indigo' | 'night';
@@ -39,7 +39,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const coveredEdge = use(CoveredEdgeContext);
-  useLightStatusBar(tone !== 'washi');
+  useStatusBarStyle(tone === 'washi' ? 'dark' : 'light');
 
   const safeAreaPadding = {
     paddingLeft: coveredEdge === 'left' ? 0 : insets.left,
