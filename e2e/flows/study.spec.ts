@@ -4,6 +4,7 @@ import {
   completeLearnCards,
   getChoices,
   pressStudyControl,
+  waitUntilTappable,
 } from '../support/lesson';
 import { emulateDevice } from '../support/devices';
 import { expect, test } from '../support/test';
@@ -44,6 +45,13 @@ test('unfolding keeps the question and sets its cards in one row', async ({ page
   await emulateDevice(page, 'unfolded');
   await expect.poll(countRows).toBe(1);
   await expect(page.getByRole('img', { name: 'Question 4 of 10' })).toBeVisible();
+});
+
+test('a touch on a choice answers the question', async ({ page }) => {
+  await openApp(page, { path: '/lesson', scenarios: ['lowerVerseQuestion'] });
+  await waitUntilTappable(getChoices(page).first());
+  await getChoices(page).first().tap();
+  await expect(getButton(page, 'Next')).toBeVisible();
 });
 
 test('a wrong answer scrolls the correct choice into view on a small phone', async ({ page }) => {

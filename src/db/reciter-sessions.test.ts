@@ -26,6 +26,13 @@ test('keeps the previous session when a write of its replacement fails', async (
   expect(writeCount).toBe(2);
 });
 
+test('a replacement is stored under a new id', async () => {
+  const { database } = await createTestDatabase();
+  replaceReciterSession(database, SESSION);
+  replaceReciterSession(database, { ...SESSION, poemNumbers: [1, 2] });
+  expect(readReciterSession(database)).toMatchObject({ id: 2, poemNumbers: [1, 2] });
+});
+
 test('ignores an update of a replaced session', async () => {
   const { database } = await createTestDatabase();
   replaceReciterSession(database, SESSION);

@@ -183,6 +183,14 @@ describe('Poem Detail', () => {
     expect(screen.queryByTestId(/^active-phrase/)).toBeNull();
   });
 
+  test('stops the audio when another screen covers the poem', async () => {
+    const { services } = await renderApp({ url: '/poems/17' });
+    await pressControl('Play recitation');
+    await advanceTime(500);
+    await pressControl(/^Report an error/);
+    expect(services.audio.getCurrentPlayback()?.getStatus()).toBe('stopped');
+  });
+
   test('reports a failed recitation for that poem only', async () => {
     const { services } = await renderApp({ url: '/poems/17' });
     services.audio.setLoadFailure(true);
