@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { jaMessages } from '../../src/i18n/ja';
 import { getButton, getVisibleText } from '../support/app';
-import { disableResponseTimeout } from '../support/response-timeout';
 import { testScreenStates } from '../support/screen-states';
 import { test } from '../support/test';
+import { disableResponseTimeout } from '../support/timers';
 
 type Messages = typeof jaMessages;
 type SendButton = 'sendByMail' | 'sendFromApp';

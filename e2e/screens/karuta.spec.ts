@@ -18,7 +18,7 @@ const DEAD_CARD_GAME = {
 /** By this much text, the master's time has passed. */
 const LATE_TEXT_PATTERN = /(\S\s*){8}/;
 
-/** The player's hesitation before each take, which gives the bars different lengths. */
+/** The delay before each take, which gives the bars different lengths. */
 const DRILL_TOUCH_DELAYS_MS = [1200, 2400, 1400];
 
 /** Takes `takeCount` cards, and freezes the game's timers in the next reading. */

@@ -1,22 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { COMPUTER_DELAY_MS } from '../../src/domain/monk-flip/turn-machine';
 import { getButton } from '../support/app';
 import { testScreenStates } from '../support/screen-states';
+import { dropTimers } from '../support/timers';
 
 const SETUP_PATH = '/monk-flip';
 const PLAY_PATH = '/monk-flip/play';
-
-/** Drops the timer of a computer's flip. A paused `page.clock` would also stop animation frames. */
-async function suspendComputerFlips(page: Page): Promise<void> {
-  await page.evaluate((computerDelayMs) => {
-    const startTimer = window.setTimeout;
-    Object.assign(window, {
-      setTimeout: (...parameters: Parameters<typeof startTimer>) =>
-        parameters[1] === computerDelayMs ? 0 : startTimer(...parameters),
-    });
-  }, COMPUTER_DELAY_MS);
-}
 
 testScreenStates([
   { name: 'monk-flip-setup', path: SETUP_PATH, scenarios: ['monkFlipFamilySetup'] },
@@ -52,7 +40,7 @@ testScreenStates([
     path: PLAY_PATH,
     scenarios: ['monkFlipBeforeComputerTurn'],
     async prepare(page, { monkFlip }) {
-      await suspendComputerFlips(page);
+      await page.evaluate(dropTimers, COMPUTER_DELAY_MS);
       await getButton(page, monkFlip.play.flip).tap();
       await page.getByTestId('moving-card').waitFor();
     },

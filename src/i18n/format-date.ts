@@ -1,8 +1,8 @@
 import { getItemAt } from '../domain/arrays';
 import { parseCalendarDate, type CalendarDate } from '../domain/calendar-date';
 import type { Language } from '../domain/language';
+import { NO_BREAK_SPACE } from './phrase-wrapping';
 
-const NO_BREAK_SPACE = '\u00A0';
 /** `Intl` does not provide these names. */
 const TRADITIONAL_MONTH_NAMES = [
   '睦月',

@@ -9,14 +9,14 @@ import { Text } from '../../ui/text/text';
 import { colors, radii, spacing, textScaleLimits } from '../../ui/theme';
 
 const BANNER_SIZES = {
-  tablet: { disc: 190, headline: 36, description: 18 },
+  large: { disc: 190, headline: 36, description: 18 },
   regular: { disc: 104, headline: 22, description: 14 },
 };
 
 export function SetupHeader() {
   const { t } = useTranslation('flashcards');
-  const { isShort, isTablet } = useLayout();
-  const sizes = BANNER_SIZES[isTablet ? 'tablet' : 'regular'];
+  const { isShort, isLargeWindow } = useLayout();
+  const sizes = BANNER_SIZES[isLargeWindow ? 'large' : 'regular'];
   return (
     <Header title={t('title')}>
       {!isShort && (

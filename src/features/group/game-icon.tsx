@@ -25,20 +25,41 @@ const CARD_PLACEMENTS = {
     { x: 55, y: 40, degrees: 0 },
   ],
 };
-/** Paths of absolute `x,y` points, relative to the center of a card. */
-const CARD_OUTLINE = 'M-7,-9.5 L7,-9.5 L7,9.5 L-7,9.5 Z';
-const CARD_TEXT_LINES = 'M-3,-5.5 L-3,3.5 M0,-5.5 L0,5.5 M3,-5.5 L3,5.5';
 
-/** Repeats `cardPath` at each placement in one path, because each SVG element is a native view. */
-function repeatCardPath(cardPath: string, gameId: keyof typeof CARD_PLACEMENTS): string {
+/** An offset from the center of a card. */
+type Point = [x: number, y: number];
+
+const CARD_OUTLINE: Point[] = [
+  [-7, -9.5],
+  [7, -9.5],
+  [7, 9.5],
+  [-7, 9.5],
+  [-7, -9.5],
+];
+const CARD_TEXT_LINES: Point[][] = [
+  [
+    [-3, -5.5],
+    [-3, 3.5],
+  ],
+  [
+    [0, -5.5],
+    [0, 5.5],
+  ],
+  [
+    [3, -5.5],
+    [3, 5.5],
+  ],
+];
+
+/** Repeats `polylines` at each placement in one path, because each SVG element is a native view. */
+function buildCardsPath(polylines: Point[][], gameId: keyof typeof CARD_PLACEMENTS): string {
   return CARD_PLACEMENTS[gameId]
-    .map(({ x, y, degrees }) => {
+    .flatMap(({ x, y, degrees }) => {
       const radians = (degrees * Math.PI) / 180;
       const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
-      return cardPath.replace(/([-\d.]+),([-\d.]+)/g, (_, pointX: string, pointY: string) => {
-        const [offsetX, offsetY] = [Number(pointX), Number(pointY)];
-        return `${x + offsetX * cos - offsetY * sin},${y + offsetX * sin + offsetY * cos}`;
-      });
+      const formatPoint = ([offsetX, offsetY]: Point) =>
+        `${x + offsetX * cos - offsetY * sin},${y + offsetX * sin + offsetY * cos}`;
+      return polylines.map((points) => `M${points.map(formatPoint).join(' L')}`);
     })
     .join(' ');
 }
@@ -49,13 +70,14 @@ export function GameIcon({ gameId }: { gameId: GroupGameId }) {
   return (
     <Svg {...GAME_ICON_SIZE}>
       <Path
-        d={repeatCardPath(CARD_OUTLINE, gameId)}
+        d={buildCardsPath([CARD_OUTLINE], gameId)}
         fill={colors.cardFace}
         stroke={colors.cardBorder}
         strokeWidth={2}
         strokeLinejoin="round"
+        strokeLinecap="round"
       />
-      <Path d={repeatCardPath(CARD_TEXT_LINES, gameId)} stroke={colors.textSecondary} />
+      <Path d={buildCardsPath(CARD_TEXT_LINES, gameId)} stroke={colors.textSecondary} />
     </Svg>
   );
 }

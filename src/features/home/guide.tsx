@@ -8,7 +8,7 @@ import type { SceneName } from '../../domain/home/scene';
 import type { Suggestion } from '../../domain/home/suggestion';
 import { clamp } from '../../domain/numbers';
 import { subscribeToAppState } from '../../hooks/subscribe-to-app-state';
-import { preventMidPhraseBreaks } from '../../i18n/phrase-wrapping';
+import { NO_BREAK_SPACE, preventMidPhraseBreaks } from '../../i18n/phrase-wrapping';
 import { useLanguage } from '../../i18n/use-language';
 import { useServices } from '../../services/services';
 import { Character, CHARACTER_ASPECT_RATIO } from '../../ui/art/character';
@@ -24,7 +24,6 @@ const BUBBLE_GROUND_CLEARANCE = 72;
 /** The share of the rabbit's image that lies below its feet. */
 const RABBIT_FOOT_RATIO = 0.028;
 const EMPHASIS_DELIMITER = '*';
-const NO_BREAK_SPACE = '\u00A0';
 const MAX_RABBIT_REDUCTION = 1.6;
 const LANDSCAPE_RABBIT_RATIO = 0.85;
 const MIN_FONT_MULTIPLIER = 0.94;

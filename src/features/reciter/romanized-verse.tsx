@@ -20,9 +20,9 @@ interface RomanizedVerseProps {
 }
 
 export function RomanizedVerse({ poem, verse, activePhraseIndex }: RomanizedVerseProps) {
-  const { isTablet, isShort } = useLayout();
+  const { isLargeWindow } = useLayout();
   const textScale = useTextScale();
-  const { verseSize, authorSize, minHeight } = isTablet && !isShort ? SIZES.large : SIZES.regular;
+  const { verseSize, authorSize, minHeight } = isLargeWindow ? SIZES.large : SIZES.regular;
   return (
     <View style={[styles.container, { minHeight: minHeight * textScale }]}>
       {poem && (

@@ -4,6 +4,7 @@ import { useTextScale } from '../text/text-scale';
 import { breakpoints, LANDSCAPE_PHONE_HEIGHT_THRESHOLD } from '../theme';
 
 const SHORT_HEIGHT_THRESHOLD = 700;
+const LARGE_WINDOW_HEIGHT_THRESHOLD = 780;
 const NARROW_TEXT_WIDTH_THRESHOLD = 310;
 
 export function useLayout() {
@@ -16,6 +17,8 @@ export function useLayout() {
     /** An unfolded phone or a tablet. */
     isWide,
     isTablet: width >= breakpoints.tablet,
+    /** Both wide and tall, which leaves room for larger art. */
+    isLargeWindow: isWide && height >= LARGE_WINDOW_HEIGHT_THRESHOLD,
     isShort: height < SHORT_HEIGHT_THRESHOLD,
     isLandscapePhone: isWide && height < LANDSCAPE_PHONE_HEIGHT_THRESHOLD,
     /** Two panes fit better beside each other than stacked. */

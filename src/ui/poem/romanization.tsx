@@ -1,11 +1,10 @@
 import type { PoemText } from '../../domain/poem';
 import { getPhrases, type VerseSelection } from '../../domain/poem-text/phrases';
+import { NO_BREAK_SPACE } from '../../i18n/phrase-wrapping';
 import { useLanguage } from '../../i18n/use-language';
 import { Text, type TextProps } from '../text/text';
 import { useTextScale } from '../text/text-scale';
 import { textScaleLimits } from '../theme';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface RomanizationProps extends TextProps {
   poem: PoemText;

@@ -8,7 +8,6 @@ import { useLayout } from '../../../ui/layout/use-layout';
 import { useSideInsetStyles } from '../../../ui/layout/use-side-inset-styles';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
-import { useIsLargeWindow } from '../use-is-large-window';
 import { OpponentTile } from './opponent-tile';
 
 /** In landscape, the smaller size leaves the top of the practice list in view. */
@@ -20,9 +19,9 @@ const SKY_HEIGHT_RATIO = 0.85;
 
 export function OpponentPicker() {
   const { t } = useTranslation('karuta');
-  const { width, isWide, isLandscapePhone, isNarrowForText } = useLayout();
+  const { isLargeWindow, width, isWide, isLandscapePhone, isNarrowForText } = useLayout();
   const { margins } = useSideInsetStyles();
-  const sizeClass = useIsLargeWindow() ? 'large' : 'regular';
+  const sizeClass = isLargeWindow ? 'large' : 'regular';
   const maxWidth = MAX_TILES_WIDTHS[sizeClass];
   const gap = isWide ? spacing.xl : spacing.xs;
   const columnWidth = (width - 2 * spacing.md - 2 * gap) / OPPONENT_IDS.length;

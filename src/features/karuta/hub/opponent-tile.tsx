@@ -7,11 +7,11 @@ import { isOpponentLocked } from '../../../domain/locks';
 import { useEntitlement } from '../../../hooks/use-entitlement';
 import { Touchable } from '../../../ui/controls/touchable';
 import { LockBadge } from '../../../ui/indicators/lock-badge';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { Text } from '../../../ui/text/text';
 import { colors, radii, shadows, spacing } from '../../../ui/theme';
 import { CharacterMedallion } from '../character-medallion';
 import { getGamePath } from '../routes';
-import { useIsLargeWindow } from '../use-is-large-window';
 import { useMatchRecordText } from '../use-records';
 
 const NAME_SIZES = { large: 22, regular: 17 };
@@ -27,7 +27,7 @@ export function OpponentTile({ opponent, discSize, isRow }: OpponentTileProps) {
   const { t } = useTranslation(['karuta', 'common']);
   const isLocked = isOpponentLocked(opponent, useEntitlement().isUnlocked);
   const recordText = useMatchRecordText(opponent);
-  const nameSize = NAME_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
+  const nameSize = NAME_SIZES[useLayout().isLargeWindow ? 'large' : 'regular'];
   const name = t(`opponents.${opponent}.name`);
   const level = t(`opponents.${opponent}.level`);
   const status = isLocked ? t('common:locked') : recordText;

@@ -8,6 +8,7 @@ import { useSelectedCardSet } from '../../../hooks/use-card-sets';
 import { Decoration } from '../../../ui/art/decoration';
 import { LinkRow } from '../../../ui/controls/list-row';
 import { useContentSize } from '../../../ui/layout/use-content-size';
+import { useLayout } from '../../../ui/layout/use-layout';
 import { ListPanel } from '../../../ui/surfaces/panel';
 import { SectionHeader } from '../../../ui/text/section-header';
 import { Text } from '../../../ui/text/text';
@@ -17,7 +18,6 @@ import { getGamePath } from '../routes';
 import { formatScoreWithUnit } from '../score-format';
 import { ScoreQuantity } from '../score-quantity';
 import { useGameOptions } from '../use-game-options';
-import { useIsLargeWindow } from '../use-is-large-window';
 import { useBestScore } from '../use-records';
 
 const ICON_SIZES = { large: 68, regular: 54 };
@@ -39,7 +39,7 @@ function PracticeRow({ activity, bestScore, href }: PracticeRowProps) {
   const { t } = useTranslation('karuta');
   const { columnWidth } = useContentSize();
   const hasTrailingRecord = columnWidth / useTextScale() >= MIN_WIDTH_FOR_TRAILING_RECORD;
-  const iconSize = ICON_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
+  const iconSize = ICON_SIZES[useLayout().isLargeWindow ? 'large' : 'regular'];
   const { image, tint, unit } = ACTIVITIES[activity];
   const title = t(`modes.${activity}`);
   const recordText =

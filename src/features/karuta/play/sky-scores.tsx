@@ -22,14 +22,14 @@ interface SkyScoresProps {
   skyHeight: number;
 }
 
-interface ScoreFigureProps extends LabeledScore {
+interface ScoreDisplayProps extends LabeledScore {
   unit: ScoreUnit;
   size: number;
   color: ColorName;
   style?: ViewStyle;
 }
 
-function ScoreFigure({ label, style, ...quantityProps }: ScoreFigureProps) {
+function ScoreDisplay({ label, style, ...quantityProps }: ScoreDisplayProps) {
   return (
     <View accessible style={style}>
       <Text variant="label" color="onInverseMuted">
@@ -40,18 +40,18 @@ function ScoreFigure({ label, style, ...quantityProps }: ScoreFigureProps) {
   );
 }
 
-/** The figures on the right of the sky. A low sky has room for the primary one only. */
+/** The scores on the right of the sky. A low sky has room for the primary one only. */
 export function SkyScores({ primary, secondary, unit, boardWidth, skyHeight }: SkyScoresProps) {
   return (
     <View style={[styles.column, { width: boardWidth * SIZE_RATIOS.column }]}>
-      <ScoreFigure
+      <ScoreDisplay
         {...primary}
         unit={unit}
         size={boardWidth * SIZE_RATIOS.primaryFont}
         color="onInverseAccent"
       />
       {skyHeight >= MIN_HEIGHT_FOR_TWO_SCORES && (
-        <ScoreFigure
+        <ScoreDisplay
           {...secondary}
           unit={unit}
           size={boardWidth * SIZE_RATIOS.secondaryFont}

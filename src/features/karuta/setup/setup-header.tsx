@@ -10,7 +10,6 @@ import { Header } from '../../../ui/screen/header';
 import { Text } from '../../../ui/text/text';
 import { spacing } from '../../../ui/theme';
 import { CharacterMedallion } from '../character-medallion';
-import { useIsLargeWindow } from '../use-is-large-window';
 
 const BANNER_SIZES = {
   large: { disc: 230, name: 40, note: 18 },
@@ -36,9 +35,9 @@ function describeGame({ mode, opponent }: GameType, t: TFunction<'karuta'>) {
 
 export function SetupHeader(gameType: GameType) {
   const { t } = useTranslation('karuta');
-  const { isShort, isNarrowForText } = useLayout();
+  const { isLargeWindow, isShort, isNarrowForText } = useLayout();
   const { category, name, summary } = describeGame(gameType, t);
-  const sizes = BANNER_SIZES[useIsLargeWindow() ? 'large' : 'regular'];
+  const sizes = BANNER_SIZES[isLargeWindow ? 'large' : 'regular'];
   const hasBanner = !isShort && !isNarrowForText;
 
   return (

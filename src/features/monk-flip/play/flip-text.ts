@@ -6,9 +6,8 @@ import type { Language } from '../../../domain/language';
 import { getPileCountChange } from '../../../domain/monk-flip/flip';
 import type { Flip, MonkFlipGame } from '../../../domain/monk-flip/game';
 import { getSpokenAuthorName } from '../../../domain/poem-text/author-name';
+import { NO_BREAK_SPACE } from '../../../i18n/phrase-wrapping';
 import type { PlayerProfile } from '../player-profiles';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 type Translate = TFunction<['monkFlip', 'poem']>;
 

@@ -31,7 +31,7 @@ const SIZES = {
   landscape: { artSize: 150, avatarSize: 36, minSize: 12, maxSize: 24 },
   regular: { artSize: 180, avatarSize: 44, minSize: 14, maxSize: 28 },
   stacked: { artSize: 260, avatarSize: 52, minSize: 16, maxSize: 40 },
-  tablet: { artSize: 320, avatarSize: 64, minSize: 16, maxSize: 48 },
+  large: { artSize: 320, avatarSize: 64, minSize: 16, maxSize: 48 },
 };
 /** The height that the screen uses above and below the panel, without its header bar. */
 const HEIGHT_AROUND_PANEL = TATAMI_EDGE_HEIGHT + spacing.sm + spacing.md + FOOTER_HEIGHT;
@@ -39,10 +39,10 @@ const HEIGHT_AROUND_PANEL = TATAMI_EDGE_HEIGHT + spacing.sm + spacing.md + FOOTE
 /** Lies on the header of a phone, and is a panel of its own on a wide screen. */
 export function WinnerBanner({ winners, isDraw }: { winners: PlayerProfile[]; isDraw: boolean }) {
   const { t } = useTranslation('monkFlip');
-  const { width, isShort, isWide, isTablet, isLandscapePhone } = useLayout();
+  const { width, isShort, isWide, isLargeWindow, isLandscapePhone } = useLayout();
   const { columnWidth, height } = useContentSize();
   const isStacked = isWide && !isLandscapePhone;
-  const stackedSizes = isTablet && !isShort ? SIZES.tablet : SIZES.stacked;
+  const stackedSizes = isLargeWindow ? SIZES.large : SIZES.stacked;
   const panelSizes = isStacked ? stackedSizes : SIZES.landscape;
   const headerSizes = isShort ? SIZES.short : SIZES.regular;
   const sizes = isWide ? panelSizes : headerSizes;
