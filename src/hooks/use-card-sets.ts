@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { getPresetCardSet, PRESET_CARD_SETS } from '../content/card-sets';
 import { readCustomCardSets } from '../db/card-sets';
 import type { Database } from '../db/database';
@@ -31,11 +33,15 @@ export function useSelectedCardSet(activity: CardSetActivity) {
   const { isUnlocked } = useEntitlement();
   const selectedCardSet = useCardSets().find(({ id }) => id === selection[activity]);
   const cardSet = selectedCardSet ?? getPresetCardSet(DEFAULT_CARD_SET_ID);
+  const availablePoemNumbers = useMemo(
+    () => getActivityPoemNumbers(cardSet, activity, isUnlocked),
+    [cardSet, activity, isUnlocked],
+  );
 
   return {
     cardSet,
     /** True when the default set replaces a selected set that no longer exists. */
     isSelectionDeleted: selectedCardSet === undefined,
-    availablePoemNumbers: getActivityPoemNumbers(cardSet, activity, isUnlocked),
+    availablePoemNumbers,
   };
 }
