@@ -1,6 +1,7 @@
 import type { ImageStyle } from 'expo-image';
 import { memo } from 'react';
 
+import { DeferredContent } from '../layout/deferred-content';
 import { Decoration } from './decoration';
 
 const ASPECT_RATIO = 140 / 32;
@@ -15,11 +16,13 @@ interface MistProps {
 /** A band of stylized mist (霞). */
 export const Mist = memo(function Mist({ style, width = 140, isNight = false }: MistProps) {
   return (
-    <Decoration
-      name={isNight ? 'mist-night' : 'mist'}
-      width={width}
-      height={width / ASPECT_RATIO}
-      style={[{ position: 'absolute' }, style]}
-    />
+    <DeferredContent>
+      <Decoration
+        name={isNight ? 'mist-night' : 'mist'}
+        width={width}
+        height={width / ASPECT_RATIO}
+        style={[{ position: 'absolute' }, style]}
+      />
+    </DeferredContent>
   );
 });

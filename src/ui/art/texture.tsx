@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TEXTURES } from '../../content/images';
 import { createRange } from '../../domain/arrays';
+import { DeferredContent } from '../layout/deferred-content';
 import { Illustration } from './illustration';
 import { TEXTURE_SIZES } from './texture-sizes';
 
@@ -12,8 +13,7 @@ interface TextureProps {
   isStrip?: boolean;
 }
 
-/** Fills its parent, up to the size of the window, with a repeating pattern. */
-export const Texture = memo(function Texture({ name, isStrip = false }: TextureProps) {
+function TextureTiles({ name, isStrip = false }: TextureProps) {
   const windowSize = useWindowDimensions();
   const { width, height } = TEXTURE_SIZES[name];
   const columnCount = Math.ceil(windowSize.width / width);
@@ -34,6 +34,18 @@ export const Texture = memo(function Texture({ name, isStrip = false }: TextureP
         );
       })}
     </View>
+  );
+}
+
+/**
+ * Fills its parent, up to the size of the window, with a repeating pattern. The parent's color
+ * stands in for it in the first frame, as it does while an image decodes.
+ */
+export const Texture = memo(function Texture(props: TextureProps) {
+  return (
+    <DeferredContent>
+      <TextureTiles {...props} />
+    </DeferredContent>
   );
 });
 

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '../layout/deferred-content';
 import { colors } from '../theme';
 import { Texture } from './texture';
 import { TEXTURE_SIZES } from './texture-sizes';
@@ -11,10 +12,12 @@ const FADE_COLORS = [colors.inverseSurface, `${colors.inverseSurface}00`] as con
 /** A wave pattern (青海波) that fades in toward the bottom of an `inverseSurface` parent. */
 export const Waves = memo(function Waves() {
   return (
-    <View style={styles.waves}>
-      <Texture name="waves" isStrip />
-      <LinearGradient colors={FADE_COLORS} style={styles.fade} />
-    </View>
+    <DeferredContent>
+      <View style={styles.waves}>
+        <Texture name="waves" isStrip />
+        <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+      </View>
+    </DeferredContent>
   );
 });
 

@@ -6,7 +6,7 @@ interface DeferredContentProps {
   children: ReactNode;
 }
 
-/** Mounts `children` after the first frame, for content that starts hidden or below the viewport. */
+/** Mounts `children` after the first frame: hidden or offscreen content, and faint decoration. */
 export function DeferredContent({ isDeferred = true, children }: DeferredContentProps) {
   return useDeferredValue(true, !isDeferred) ? children : null;
 }
