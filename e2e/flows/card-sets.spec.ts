@@ -29,7 +29,7 @@ async function selectTestRange(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'My sets' }).click();
   await page.getByRole('radio', { name: 'Term test, 15 poems' }).click();
   await getButton(page, 'Use this set').click();
-  await page.waitForURL((url) => !url.pathname.startsWith('/card-sets'));
+  await page.waitForURL(({ pathname }) => !pathname.startsWith('/card-sets'));
 }
 
 test('a 15-poem test range is saved, learned, played in a match and recited', async ({ page }) => {
@@ -40,7 +40,7 @@ test('a 15-poem test range is saved, learned, played in a match and recited', as
     await dragThroughCells(page, [31, 32, 58, 45]);
     await expect(page.getByRole('textbox', { name: 'Numbers' })).toHaveValue('31-45');
     await getButton(page, 'Save').click();
-    await page.waitForURL(/\/courses$/);
+    await page.waitForURL(({ pathname }) => pathname === '/courses');
   });
 
   await test.step('learn', async () => {

@@ -10,7 +10,7 @@ test('a purchase from Settings is kept after a restart', async ({ page }) => {
   await getButton(page, 'Unlock all 100 poems').click();
   await getButton(page, 'Buy for ¥600').click();
   await getButton(page, 'Continue').click();
-  await page.waitForURL(/\/settings$/);
+  await page.waitForURL(({ pathname }) => pathname === '/settings');
   await openApp(page, { path: '/settings' });
   await expect(getVisibleText(page, 'All 100 poems are unlocked')).toBeVisible();
 });
