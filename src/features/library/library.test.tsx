@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createProgress } from '../../../dev/sample-records';
 import type { Scenario } from '../../../dev/scenarios/scenario';
@@ -187,7 +188,7 @@ describe('Poem Detail', () => {
     const { services } = await renderApp({ url: '/poems/17' });
     await pressControl('Play recitation');
     await advanceTime(500);
-    await pressControl(/^Report an error/);
+    await act(() => router.push('/settings'));
     expect(services.audio.getCurrentPlayback()?.getStatus()).toBe('stopped');
   });
 
